@@ -1,0 +1,6 @@
+declare module "*.css";
+
+declare module "*.db" {
+    const assetId: number;
+    export default assetId;
+}

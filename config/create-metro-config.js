@@ -1,0 +1,19 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const ROOT_DIRECTORY = path.resolve(__dirname, "..");
+
+/** Creates the Metro configuration for `projectRoot`, the directory of the production or the dev entry point. */
+function createMetroConfig(projectRoot) {
+    const config = getDefaultConfig(projectRoot);
+    return withNativeWind(config, {
+        input: path.join(ROOT_DIRECTORY, "global.css"),
+        configPath: path.join(ROOT_DIRECTORY, "tailwind.config.js"),
+        inlineRem: 16,
+        disableTypeScriptGeneration: true,
+    });
+}
+
+module.exports = { createMetroConfig };

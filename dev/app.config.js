@@ -1,0 +1,3 @@
+const { expo } = require("../app.config");
+
+module.exports = { expo: { ...expo, platforms: ["android", "web"], web: { output: "single" } } };

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("./config/create-metro-config");
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,5 @@
+export const IMPORTANT_LEVELS = ["A1", "A2", "B1", "B2", "C1"] as const;
+
+/** CEFR levels in ascending difficulty. Only frequency bands assign C2. */
+export const LEVELS = [...IMPORTANT_LEVELS, "C2"] as const;
+export type Level = (typeof LEVELS)[number];

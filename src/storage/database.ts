@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+/** The subset of expo-sqlite's asynchronous API that storage functions use. */
+export type Database = {
+    getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+    getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
+    runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>;
+    execAsync(sql: string): Promise<void>;
+};
+
+/** `dictionary` is read-only and replaced by app updates; `user` holds everything that the user created. */
+export type Databases = { dictionary: Database; user: Database };
