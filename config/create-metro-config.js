@@ -10,7 +10,7 @@ function createMetroConfig(projectRoot) {
     const config = getDefaultConfig(projectRoot);
     return withNativeWind(config, {
         input: path.join(ROOT_DIRECTORY, "global.css"),
-        configPath: path.join(ROOT_DIRECTORY, "tailwind.config.js"),
+        configPath: path.join(ROOT_DIRECTORY, "tailwind.config.ts"),
         inlineRem: 16,
         disableTypeScriptGeneration: true,
     });
