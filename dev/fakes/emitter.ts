@@ -1,0 +1,15 @@
+import type { Unsubscribe } from "@/services/subscription";
+
+type Emitter<Value> = { emit(value: Value): void; subscribe(listener: (value: Value) => void): Unsubscribe };
+
+/** Creates a synchronous event source. */
+export function createEmitter<Value = void>(): Emitter<Value> {
+    const listeners = new Set<(value: Value) => void>();
+    return {
+        emit: (value) => [...listeners].forEach((listener) => listener(value)),
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => void listeners.delete(listener);
+        },
+    };
+}

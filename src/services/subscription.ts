@@ -1,0 +1,2 @@
+/** Removes the listener that a `subscribeTo…` method added. */
+export type Unsubscribe = () => void;
