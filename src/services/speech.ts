@@ -1,6 +1,7 @@
 import { requireNativeModule } from "expo";
 
 import type { Language } from "@/models/language";
+import { nativePackages } from "@/services/native-packages";
 
 export type Speech = {
     /** Interrupts any current utterance. Never falls back to the voice of another language. */
