@@ -49,6 +49,8 @@ module.exports = defineConfig([
             ],
         },
     },
+    // Screens are loaded through `getComponent`, which takes a synchronous require.
+    { files: ["src/navigation/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
     restrictImports(["index.ts", "src/**", "modules/**"], []),
     restrictImports(["src/{components,hooks,context}/**"], ["screens"]),
     restrictImports(["src/{storage,services}/**"], UI_LAYERS),

@@ -30,7 +30,10 @@ export type Typography = Record<TextVariant, { fontFamily: FontFamily; fontSize:
 export function createTypography(bodyFontSize: number): Typography {
     const entries = Object.entries(VARIANTS).map(([variant, { fontFamily, size, lineHeight, growth }]) => {
         const scale = 1 + (bodyFontSize / DEFAULT_FONT_SIZE - 1) * growth;
-        return [variant, { fontFamily, fontSize: Math.round(size * scale), lineHeight: Math.round(lineHeight * scale) }];
+        return [
+            variant,
+            { fontFamily, fontSize: Math.round(size * scale), lineHeight: Math.round(lineHeight * scale) },
+        ];
     });
     return Object.fromEntries(entries);
 }

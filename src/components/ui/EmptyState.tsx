@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
+import Button from "@/components/controls/Button";
+import AppText from "@/components/ui/AppText";
+import type { IconName } from "@/components/ui/Icon";
+import IconBadge from "@/components/ui/IconBadge";
+
+type EmptyStateProps = {
+    icon: IconName;
+    title: string;
+    message?: string;
+    action: { label: string; onPress: () => void };
+    children?: ReactNode;
+};
+
+/** Fills a screen or list that has nothing to show, and offers the next step. */
+export default function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
+    return (
+        <ScrollView
+            contentContainerClassName="grow items-center justify-center gap-2 px-8 py-4"
+            keyboardShouldPersistTaps="handled"
+        >
+            <IconBadge icon={icon} size={56} />
+            <AppText role="heading" variant="title" className="mt-1 text-center">
+                {title}
+            </AppText>
+            {message !== undefined && (
+                <AppText variant="detail" color="muted" className="text-center">
+                    {message}
+                </AppText>
+            )}
+            <Button label={action.label} onPress={action.onPress} className="mt-2" />
+            {children}
+        </ScrollView>
+    );
+}

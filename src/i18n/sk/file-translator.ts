@@ -1,0 +1,4 @@
+import type en from "@/i18n/en/file-translator";
+import type { TranslationOf } from "@/i18n/translation-of";
+
+export default {} satisfies TranslationOf<typeof en>;
