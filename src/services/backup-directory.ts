@@ -1,3 +1,5 @@
+import { requireNativeModule } from "expo";
+
 import type { ReadableFile } from "@/services/file-picker";
 import { nativePackages } from "@/services/native-packages";
 import type { TextFile } from "@/services/sharing";
@@ -16,6 +18,11 @@ export type BackupDirectory = {
     deleteFile(fileUri: string): Promise<void>;
 };
 
+type DocumentTreeModule = {
+    getDirectoryName(treeUri: string): string;
+    listFiles(treeUri: string): Promise<Omit<DirectoryFile, "readBytes">[]>;
+};
+
 /** Returns the last path segment of the document ID in `uri`, such as "Backups" for "primary%3ADocs%2FBackups". */
 function getDocumentName(uri: string): string {
     return decodeURIComponent(uri).split(/[/:]/).filter(Boolean).at(-1) ?? uri;
@@ -25,13 +32,21 @@ function getDocumentName(uri: string): string {
 export function createBackupDirectory(): BackupDirectory {
     const { Directory, File } = nativePackages.loadFileSystem();
     const { StorageAccessFramework } = nativePackages.loadLegacyFileSystem();
+    const documentTree = requireNativeModule<DocumentTreeModule>("DocumentTree");
     return {
         async pickDirectory() {
             // The launcher behind Directory.pickDirectoryAsync is lost when the first of two activities is destroyed.
             const result = await StorageAccessFramework.requestDirectoryPermissionsAsync();
             return result.granted ? result.directoryUri : null;
         },
-        getDirectoryName: getDocumentName,
+        getDirectoryName(directoryUri) {
+            try {
+                return documentTree.getDirectoryName(directoryUri);
+            } catch {
+                // A directory that is gone still needs a name beside the failed backup's status.
+                return getDocumentName(directoryUri);
+            }
+        },
         async writeFile(directoryUri, { name, mimeType, content }) {
             const file = new Directory(directoryUri).createFile(name, mimeType);
             try {
@@ -43,15 +58,8 @@ export function createBackupDirectory(): BackupDirectory {
             }
         },
         async listFiles(directoryUri) {
-            return new Directory(directoryUri)
-                .list()
-                .filter((entry) => entry instanceof File)
-                .map((file) => ({
-                    uri: file.uri,
-                    name: getDocumentName(file.uri),
-                    size: file.size,
-                    readBytes: () => file.bytes(),
-                }));
+            const files = await documentTree.listFiles(directoryUri);
+            return files.map((file) => ({ ...file, readBytes: () => new File(file.uri).bytes() }));
         },
         async deleteFile(fileUri) {
             new File(fileUri).delete();

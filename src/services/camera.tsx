@@ -39,7 +39,7 @@ async function saveImage(context: ImageManipulatorContext): Promise<ImageFile> {
 export function createCamera(): Camera {
     const camera = nativePackages.loadCamera();
     const { ImageManipulator } = nativePackages.loadImageManipulator();
-    const { launchImageLibraryAsync } = nativePackages.loadImagePicker();
+    const { getDocumentAsync } = nativePackages.loadDocumentPicker();
     const viewRef = createRef<CameraView>();
 
     function Preview({ isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
@@ -65,7 +65,8 @@ export function createCamera(): Camera {
             return viewRef.current.takePictureAsync({ quality: JPEG_QUALITY, shutterSound: false });
         },
         async pickImage() {
-            const result = await launchImageLibraryAsync({ mediaTypes: "images" });
+            // expo-image-picker loses its launcher when the first of two activities is destroyed.
+            const result = await getDocumentAsync({ type: "image/*" });
             // Re-encoding applies the EXIF rotation, so that the displayed and the recognized pixels agree.
             return result.canceled ? null : saveImage(ImageManipulator.manipulate(result.assets[0].uri));
         },

@@ -16,7 +16,6 @@ export const nativePackages = {
     loadFileSystem: (): typeof import("expo-file-system") => require("expo-file-system"),
     loadHaptics: (): typeof import("expo-haptics") => require("expo-haptics"),
     loadImageManipulator: (): typeof import("expo-image-manipulator") => require("expo-image-manipulator"),
-    loadImagePicker: (): typeof import("expo-image-picker") => require("expo-image-picker"),
     loadLegacyFileSystem: (): typeof import("expo-file-system/legacy") => require("expo-file-system/legacy"),
     loadLinking: (): typeof import("expo-linking") => require("expo-linking"),
     loadLocalization: (): typeof import("expo-localization") => require("expo-localization"),
