@@ -1,0 +1,55 @@
+import type { Level } from "@/models/level";
+import type { MatchedForm } from "@/models/lookup";
+import type { PartOfSpeech } from "@/models/part-of-speech";
+import type { WordKey } from "@/models/word";
+import type { Entry, Sense, WordDetail } from "@/models/word-detail";
+
+/** `translations` keep the lexicon's notation. `antonyms` are in the word's own language. */
+export type CompiledSense = Omit<Sense, "translations"> & {
+    translations: string[];
+    synonyms: string[];
+    antonyms: string[];
+};
+
+export type Inflection = {
+    /** The forms that Word Detail shows. */
+    displayForms: string[];
+    /** Every form that lookup recognizes. The forms of one paradigm tend to share a stem. */
+    paradigms: MatchedForm[][];
+};
+export type Inflector = (lemma: string, pos: PartOfSpeech) => Inflection;
+
+export type CompiledEntry = Pick<Entry, "pos" | "grammarMarks"> & Inflection & { senses: CompiledSense[] };
+
+export type UnrankedWord = WordKey &
+    Pick<WordDetail, "ipa" | "variants"> & { isVariant: boolean; entries: CompiledEntry[] };
+
+/** `frequency` is the estimated share of running text. */
+export type WeightedWord = UnrankedWord & { frequency: number; isRareHomograph: boolean };
+
+export type CompiledWord = WeightedWord & {
+    id: number;
+    frequencyRank: number;
+    level: Level | null;
+    isImportant: boolean;
+};
+
+/** Tests whether `sense` is labelled vulgar or offensive. */
+export function isVulgarSense(sense: Pick<Sense, "labels">): boolean {
+    return sense.labels.includes("vulgar") || sense.labels.includes("offensive");
+}
+
+/** Tests whether the first sense of `word`, or at least a quarter of its senses, is vulgar or offensive. */
+export function isVulgarWord(word: UnrankedWord): boolean {
+    const senses = word.entries.flatMap((entry) => entry.senses);
+    return isVulgarSense(senses[0]) || senses.filter(isVulgarSense).length * 4 >= senses.length;
+}
+
+/** Lists `headword` and the spellings of its forms in `inflections`. */
+export function listSpellings(headword: string, inflections: Inflection[]): string[] {
+    const forms = inflections.flatMap(({ displayForms, paradigms }) => [
+        ...displayForms,
+        ...paradigms.flat().map((form) => form.text),
+    ]);
+    return [...new Set([headword, ...forms])];
+}

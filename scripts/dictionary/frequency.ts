@@ -1,0 +1,73 @@
+import { normalizeText } from "@/domain/text/search-key";
+import { compareText } from "@/domain/text/sort-key";
+import type { Level } from "@/models/level";
+
+import type { CompiledWord, UnrankedWord, WeightedWord } from "./compiled-word";
+
+/** `weight` is proportional to the expected number of occurrences of a word in the spelling `text`. */
+export type SpellingWeight = { text: string; weight: number };
+
+const RARE_HOMOGRAPH_SHARE = 0.25;
+const LEVEL_BANDS: { maxRank: number; level: Level }[] = [
+    { maxRank: 600, level: "A1" },
+    { maxRank: 1500, level: "A2" },
+    { maxRank: 3000, level: "B1" },
+    { maxRank: 6000, level: "B2" },
+    { maxRank: 12_000, level: "C1" },
+];
+
+/** Adds up `values`. */
+export function sum(values: number[]): number {
+    return values.reduce((total, value) => total + value, 0);
+}
+
+/** Divides the frequency of each token among the words that can be spelled so, in proportion to their weights. */
+export function distributeFrequencies(
+    words: UnrankedWord[],
+    tokenFrequencies: Map<string, number>,
+    listWeights: (word: UnrankedWord) => SpellingWeight[],
+): WeightedWord[] {
+    const headwords = new Set(words.map((word) => word.headword.toLowerCase()));
+    const weightsByWord = words.map((word) =>
+        listWeights(word)
+            .map(({ text, weight }) => ({ text: text.toLowerCase(), weight }))
+            .filter(({ text }) => tokenFrequencies.has(text) || headwords.has(text)),
+    );
+    const totalWeights = new Map<string, number>();
+    for (const { text, weight } of weightsByWord.flat()) {
+        totalWeights.set(text, (totalWeights.get(text) ?? 0) + weight);
+    }
+    return words.map((word, index) => {
+        const shares = weightsByWord[index].map(({ text, weight }) => ({
+            text,
+            share: weight / (totalWeights.get(text) ?? weight),
+        }));
+        const headwordShares = shares.filter(({ text }) => text === word.headword.toLowerCase());
+        return {
+            ...word,
+            frequency: sum(shares.map(({ text, share }) => share * (tokenFrequencies.get(text) ?? 0))),
+            isRareHomograph: sum(headwordShares.map(({ share }) => share)) < RARE_HOMOGRAPH_SHARE,
+        };
+    });
+}
+
+function getBandLevel(headword: string, frequencyRank: number): Level | null {
+    // The corpora count single words, so the rank of an expression says too little about its difficulty.
+    if (/[ ']/.test(normalizeText(headword))) {
+        return null;
+    }
+    return LEVEL_BANDS.find(({ maxRank }) => frequencyRank <= maxRank)?.level ?? "C2";
+}
+
+/** Orders the words of one language by frequency, and numbers them from `firstId`. */
+export function rankWords(words: WeightedWord[], firstId: number, importantLevels: Map<string, Level>): CompiledWord[] {
+    return [...words]
+        .sort((left, right) => right.frequency - left.frequency || compareText(left.headword, right.headword))
+        .map((word, index) => ({
+            ...word,
+            id: firstId + index,
+            frequencyRank: index + 1,
+            level: importantLevels.get(word.headword) ?? getBandLevel(word.headword, index + 1),
+            isImportant: importantLevels.has(word.headword),
+        }));
+}

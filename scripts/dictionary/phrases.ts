@@ -1,0 +1,52 @@
+import { splitPhrase } from "@/domain/lookup/phrase-pattern";
+import { parseTranslation } from "@/domain/text/translation-text";
+
+import type { CompiledEntry, CompiledWord } from "./compiled-word";
+import { listEnglishPatterns } from "./english/english-patterns";
+import type { Pattern } from "./pattern-element";
+import { isInfinitive } from "./slovak/phrase-structure";
+import { listSlovakPatterns } from "./slovak/slovak-patterns";
+
+export type CompiledPhrase = { word: CompiledWord; pattern: Pattern; isNegated: boolean };
+
+function mapVerbLemmas(words: CompiledWord[]): Map<string, string> {
+    const verbs = words.filter(({ lang, entries }) => lang === "en" && entries.some(({ pos }) => pos === "verb"));
+    const presentForms = verbs.flatMap(({ headword, entries }) =>
+        entries[0].paradigms
+            .flat()
+            .filter(({ kind }) => kind === "present")
+            .map(({ text }) => [text, headword] as const),
+    );
+    return new Map([...presentForms, ...verbs.map(({ headword }) => [headword, headword] as const)]);
+}
+
+/** English does not mark the infinitive, but the Slovak translation does. */
+function isCitedAsInfinitive({ pos, senses }: CompiledEntry): boolean {
+    return (
+        pos === "verb" ||
+        senses[0].translations.some((notation) =>
+            splitPhrase(parseTranslation(notation).text).slice(0, 3).some(isInfinitive),
+        )
+    );
+}
+
+/** Compiles the patterns of every multiword headword, and of multiword forms such as "nie je". */
+export function compilePhrases(words: CompiledWord[], flagsByRoot: Map<string, string>): CompiledPhrase[] {
+    const verbLemmas = mapVerbLemmas(words);
+    const listPatterns = ({ lang, headword }: CompiledWord, entry: CompiledEntry): Pattern[] =>
+        lang === "sk"
+            ? listSlovakPatterns(headword, entry.pos, flagsByRoot)
+            : listEnglishPatterns({ headword, pos: entry.pos, isInfinitive: isCitedAsInfinitive(entry) }, verbLemmas);
+
+    return words.flatMap((word) => {
+        if (splitPhrase(word.headword).length > 1) {
+            return word.entries
+                .flatMap((entry) => listPatterns(word, entry))
+                .map((pattern) => ({ word, pattern, isNegated: false }));
+        }
+        return word.entries
+            .flatMap((entry) => entry.paradigms.flat())
+            .filter((form) => form.text.includes(" "))
+            .map(({ text, isNegated }) => ({ word, pattern: splitPhrase(text), isNegated }));
+    });
+}

@@ -1,0 +1,17 @@
+import { writeCollectionTables } from "./tables/collection-tables";
+import { writeEntryTables } from "./tables/entry-tables";
+import { writeFormTables } from "./tables/form-tables";
+import { writePhraseTables } from "./tables/phrase-tables";
+import { writeSuggestionTables } from "./tables/suggestion-tables";
+import type { TableWriter } from "./tables/table-writer";
+import { writeWordTables } from "./tables/word-tables";
+
+/** The build runs these in order, in one transaction. `name` appears in the progress output. */
+export const TABLE_WRITERS: { name: string; write: TableWriter }[] = [
+    { name: "words", write: writeWordTables },
+    { name: "entries", write: writeEntryTables },
+    { name: "forms", write: writeFormTables },
+    { name: "phrases", write: writePhraseTables },
+    { name: "suggestions", write: writeSuggestionTables },
+    { name: "collections", write: writeCollectionTables },
+];

@@ -1,0 +1,77 @@
+import type { JSValue } from "node-sqlite3-wasm";
+
+import { LEMMA_MARKER, listPatternKeys } from "@/domain/lookup/phrase-pattern";
+import type { PartOfSpeech } from "@/models/part-of-speech";
+import { serializeList } from "@/storage/dictionary/list-column";
+import { groupBy, uniqueBy } from "@/utils/collections";
+
+import type { BuildContext } from "../build-context";
+import { isVulgarWord } from "../compiled-word";
+import { insertRows, type TableWriter } from "./table-writer";
+
+const MAX_RELATED_PHRASE_COUNT = 30;
+const CONTENT_WORD_POS: PartOfSpeech[] = ["noun", "verb", "adj", "adv"];
+
+// A pattern is indexed under its word that the fewest patterns contain, so "up" and "sa" fetch almost none.
+const SCHEMA = `
+CREATE TABLE phrase_patterns (
+    anchor_key TEXT NOT NULL,
+    word_id INTEGER NOT NULL,
+    elements TEXT NOT NULL,
+    is_negated INTEGER NOT NULL,
+    PRIMARY KEY (anchor_key, word_id, elements)
+) WITHOUT ROWID;
+
+CREATE TABLE related_phrases (
+    word_id INTEGER NOT NULL,
+    phrase_id INTEGER NOT NULL,
+    PRIMARY KEY (word_id, phrase_id)
+) WITHOUT ROWID;`;
+
+function listPatternRows({ phrases }: BuildContext): JSValue[][] {
+    const patterns = phrases.map(({ word, pattern, isNegated }) => {
+        const notations = pattern.map((element) =>
+            typeof element === "string" ? element : LEMMA_MARKER + element.lemma,
+        );
+        return {
+            wordId: word.id,
+            elements: serializeList(notations),
+            searchKeys: listPatternKeys(notations),
+            isNegated,
+        };
+    });
+    const occurrencesByKey = groupBy(
+        patterns.flatMap((pattern) => pattern.searchKeys),
+        (key) => key,
+    );
+    const countOccurrences = (key: string): number => occurrencesByKey.get(key)?.length ?? 0;
+    return uniqueBy(patterns, ({ wordId, elements }) => `${wordId} ${elements}`).map(
+        ({ wordId, elements, searchKeys, isNegated }) => {
+            const [anchorKey] = searchKeys.sort((left, right) => countOccurrences(left) - countOccurrences(right));
+            return [anchorKey, wordId, elements, isNegated];
+        },
+    );
+}
+
+function listRelatedPhraseRows({ phrases, findWord }: BuildContext): JSValue[][] {
+    const links = phrases
+        .filter(({ word }) => word.headword.includes(" ") && !word.isVariant)
+        .flatMap(({ word: phrase, pattern }) =>
+            pattern
+                .flatMap(
+                    (element) => findWord(phrase.lang, typeof element === "string" ? element : element.lemma) ?? [],
+                )
+                .filter((word) => CONTENT_WORD_POS.includes(word.entries[0].pos))
+                .filter((word) => !isVulgarWord(phrase) || isVulgarWord(word))
+                .map((word) => [word.id, phrase.id]),
+        );
+    const linksByWord = groupBy(uniqueBy(links, String), ([wordId]) => wordId);
+    return [...linksByWord.values()].flatMap((wordLinks) => wordLinks.slice(0, MAX_RELATED_PHRASE_COUNT));
+}
+
+/** Writes the patterns that match phrases in text, and the links from a word to its commonest phrases. */
+export const writePhraseTables: TableWriter = (connection, context) => {
+    connection.exec(SCHEMA);
+    insertRows(connection, "phrase_patterns", listPatternRows(context));
+    insertRows(connection, "related_phrases", listRelatedPhraseRows(context));
+};
