@@ -4,11 +4,11 @@ import path from "node:path";
 import { Resvg } from "@resvg/resvg-js";
 
 import appConfig from "../app.config";
+import { PROJECT_DIRECTORY } from "./support/paths";
 
 /** `markScale` is the mark's share of the icon's side. Without `background`, the icon is transparent. */
 type Icon = { outputPath: string; size: number; markScale: number; background?: string };
 
-const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 const BRAND_COLOR = appConfig.expo.primaryColor;
 
 const ICONS: Icon[] = [
@@ -40,9 +40,9 @@ function renderIcon(markSvg: string, { size, markScale, background = "none" }: I
     return new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng();
 }
 
-const markSvg = readFileSync(path.join(ROOT_DIRECTORY, "assets/brand/mark.svg"), "utf8");
+const markSvg = readFileSync(path.join(PROJECT_DIRECTORY, "assets/brand/mark.svg"), "utf8");
 for (const icon of ICONS) {
-    const outputPath = path.join(ROOT_DIRECTORY, icon.outputPath);
+    const outputPath = path.join(PROJECT_DIRECTORY, icon.outputPath);
     mkdirSync(path.dirname(outputPath), { recursive: true });
     writeFileSync(outputPath, renderIcon(markSvg, icon));
     console.log(`Wrote ${icon.outputPath}`);
