@@ -32,6 +32,7 @@ export type CompiledWord = WeightedWord & {
     frequencyRank: number;
     level: Level | null;
     isImportant: boolean;
+    isVulgar: boolean;
 };
 
 /** Tests whether `sense` is labelled vulgar or offensive. */
@@ -47,9 +48,10 @@ export function isVulgarWord(word: UnrankedWord): boolean {
 
 /** Lists `headword` and the spellings of its forms in `inflections`. */
 export function listSpellings(headword: string, inflections: Inflection[]): string[] {
-    const forms = inflections.flatMap(({ displayForms, paradigms }) => [
-        ...displayForms,
-        ...paradigms.flat().map((form) => form.text),
-    ]);
-    return [...new Set([headword, ...forms])];
+    const spellings = new Set([headword]);
+    for (const { displayForms, paradigms } of inflections) {
+        displayForms.forEach((text) => spellings.add(text));
+        paradigms.forEach((forms) => forms.forEach(({ text }) => spellings.add(text)));
+    }
+    return [...spellings];
 }

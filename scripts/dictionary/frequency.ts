@@ -1,8 +1,9 @@
 import { normalizeText } from "@/domain/text/search-key";
 import { compareText } from "@/domain/text/sort-key";
 import type { Level } from "@/models/level";
+import { sum } from "@/utils/collections";
 
-import type { CompiledWord, UnrankedWord, WeightedWord } from "./compiled-word";
+import { type CompiledWord, isVulgarWord, type UnrankedWord, type WeightedWord } from "./compiled-word";
 
 /** `weight` is proportional to the expected number of occurrences of a word in the spelling `text`. */
 export type SpellingWeight = { text: string; weight: number };
@@ -16,22 +17,14 @@ const LEVEL_BANDS: { maxRank: number; level: Level }[] = [
     { maxRank: 12_000, level: "C1" },
 ];
 
-/** Adds up `values`. */
-export function sum(values: number[]): number {
-    return values.reduce((total, value) => total + value, 0);
-}
-
 /** Divides the frequency of each token among the words that can be spelled so, in proportion to their weights. */
 export function distributeFrequencies(
     words: UnrankedWord[],
     tokenFrequencies: Map<string, number>,
     listWeights: (word: UnrankedWord) => SpellingWeight[],
 ): WeightedWord[] {
-    const headwords = new Set(words.map((word) => word.headword.toLowerCase()));
     const weightsByWord = words.map((word) =>
-        listWeights(word)
-            .map(({ text, weight }) => ({ text: text.toLowerCase(), weight }))
-            .filter(({ text }) => tokenFrequencies.has(text) || headwords.has(text)),
+        listWeights(word).map(({ text, weight }) => ({ text: text.toLowerCase(), weight })),
     );
     const totalWeights = new Map<string, number>();
     for (const { text, weight } of weightsByWord.flat()) {
@@ -69,5 +62,6 @@ export function rankWords(words: WeightedWord[], firstId: number, importantLevel
             frequencyRank: index + 1,
             level: importantLevels.get(word.headword) ?? getBandLevel(word.headword, index + 1),
             isImportant: importantLevels.has(word.headword),
+            isVulgar: isVulgarWord(word),
         }));
 }

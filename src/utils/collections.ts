@@ -17,3 +17,8 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
 export function uniqueBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Item[] {
     return Array.from(groupBy(items, getKey).values(), (group) => group[0]);
 }
+
+/** Adds up `values`. */
+export function sum(values: number[]): number {
+    return values.reduce((total, value) => total + value, 0);
+}

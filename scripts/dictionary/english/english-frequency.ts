@@ -1,8 +1,9 @@
 import type { FormKind } from "@/models/lookup";
 import type { PartOfSpeech } from "@/models/part-of-speech";
+import { sum } from "@/utils/collections";
 
 import type { UnrankedWord, WeightedWord } from "../compiled-word";
-import { distributeFrequencies, type SpellingWeight, sum } from "../frequency";
+import { distributeFrequencies, type SpellingWeight } from "../frequency";
 import type { Lexicon } from "../lexicon/lexicon";
 import type { Sources } from "../sources/sources";
 

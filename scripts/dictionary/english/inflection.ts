@@ -13,6 +13,7 @@ type Form = MatchedForm & { isDisplayed: boolean };
 
 const KINDS_BY_POS: Partial<Record<PartOfSpeech, RegularKind[]>> = {
     noun: ["plural"],
+    num: ["plural"],
     verb: ["present", "past", "pastParticiple", "presentParticiple"],
     adj: ["comparative", "superlative"],
     adv: ["comparative", "superlative"],

@@ -39,6 +39,14 @@ function isValidTranslation(notation: string): boolean {
     return /^[^()~]+$/.test(parseTranslation(notation).text);
 }
 
+function isValidPattern(source: string): boolean {
+    try {
+        return Boolean(new RegExp(source));
+    } catch {
+        return false;
+    }
+}
+
 const text = z.string().min(1, "empty value");
 const headword = text.regex(/^[^;~()]*[\p{L}\p{N}][^;~()]*$/u, "expected a word without ; ~ ( or )");
 const pos = z.enum(POS_CODES).transform(expandPosCode);
@@ -110,7 +118,10 @@ export const englishFormSchema = z.object({
 export const slovakFormSchema = z.object({ headword, type: slovakFormType, forms: textList });
 export const slovakRuleSchema = z.object({
     pos,
-    suffix: z.string(),
+    suffix: z
+        .string()
+        .refine(isValidPattern, "expected a regular expression")
+        .transform((source) => new RegExp(`${source}$`)),
     type: slovakFormType,
     replacements: createListSchema(";", z.string()),
 });

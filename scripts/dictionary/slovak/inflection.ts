@@ -12,6 +12,8 @@ import { removeReflexivePronoun } from "./phrase-structure";
 type FormSet = Pick<LexiconRow<"slovakForms">, "type" | "forms">;
 
 const SUPERLATIVE_PREFIX = "naj";
+/** Shorter proposals mostly coincide with function words, as "sú" from "sať" does. */
+const MIN_RULE_FORM_LENGTH = 3;
 
 /** The affix flag that declines a derived word: a verbal noun, a comparative, or another adjective or participle. */
 const DERIVED_WORD_FLAGS: [ending: RegExp, flag: string][] = [
@@ -20,10 +22,15 @@ const DERIVED_WORD_FLAGS: [ending: RegExp, flag: string][] = [
     [/(ý|y|i|ov|in)$/, "Y"],
 ];
 
+/** The flag Y generates a comparative of every adjective; only those that a rule finds attested are kept. */
+function applyFlags(word: string, flags: string, spelling: SlovakSpelling): string[] {
+    const forms = spelling.applySuffixes(word, flags);
+    return flags.includes("Y") ? forms.filter((form) => !form.includes("š", word.length - 1)) : forms;
+}
+
 function declineDerivedWord(word: string, spelling: SlovakSpelling): string[] {
     const flag = DERIVED_WORD_FLAGS.find(([ending]) => ending.test(word))?.[1] ?? "";
-    // The flag Y also generates comparatives, which a participle or a possessive does not have.
-    return [word, ...spelling.applySuffixes(word, flag).filter((form) => !form.includes("ejš", word.length - 1))];
+    return [word, ...applyFlags(word, flag, spelling)];
 }
 
 function expandFormSet({ type, forms }: FormSet, spelling: SlovakSpelling): MatchedForm[][] {
@@ -36,14 +43,29 @@ function expandFormSet({ type, forms }: FormSet, spelling: SlovakSpelling): Matc
     return words.map((word) => toParadigm(declineDerivedWord(word, spelling)));
 }
 
-/** A rule only proposes forms. A proposal counts when the spelling dictionary lists it and it is no other lemma. */
-function applyRule(lemma: string, rule: LexiconRow<"slovakRules">, { flagsByRoot }: SlovakSpelling): FormSet {
-    const stem = lemma.slice(0, lemma.length - rule.suffix.length);
-    const isAttested = (form: string): boolean => {
-        const flags = flagsByRoot.get(form);
-        return flags !== undefined && (rule.type !== "form" || /^[NFP]*$/.test(flags));
+function isAttested(form: string, type: FormSet["type"], { flagsByRoot }: SlovakSpelling): boolean {
+    if (type === "comparative") {
+        const spellings = [form, form.replace(/ie$/, "í")];
+        return spellings.some(
+            (spelling) => flagsByRoot.has(spelling) || flagsByRoot.has(SUPERLATIVE_PREFIX + spelling),
+        );
+    }
+    // A listed word with a paradigm of its own is another lemma, not a form of this one.
+    const flags = flagsByRoot.get(form);
+    return flags !== undefined && (type === "declined" || /^[NFP]*$/.test(flags));
+}
+
+/** A rule only proposes forms; a proposal counts when the spelling dictionary lists it. */
+function applyRule(
+    lemma: string,
+    { suffix, type, replacements }: LexiconRow<"slovakRules">,
+    spelling: SlovakSpelling,
+): FormSet {
+    const proposals = replacements.map((replacement) => lemma.replace(suffix, replacement));
+    return {
+        type,
+        forms: proposals.filter((form) => form.length >= MIN_RULE_FORM_LENGTH && isAttested(form, type, spelling)),
     };
-    return { type: rule.type, forms: rule.replacements.map((suffix) => stem + suffix).filter(isAttested) };
 }
 
 /** Creates the Slovak inflector, which joins affix flags (listed or predicted), the form table and the rules. */
@@ -74,21 +96,11 @@ export function createSlovakInflector(
         if (lemma.includes(" ")) {
             return { displayForms: [], paradigms: [] };
         }
-        const rules = (rulesByPos.get(pos) ?? []).filter((rule) => lemma.endsWith(rule.suffix));
+        const rules = (rulesByPos.get(pos) ?? []).filter((rule) => rule.suffix.test(lemma));
         const tableRows = tableRowsByLemma.get(lemma) ?? [];
-        const flagForms = spelling.applySuffixes(lemma, getFlags(lemma, pos));
         const isAdjectival = ["pron", "det", "num"].includes(pos) && /..[ýyí]$/.test(lemma) && tableRows.length === 0;
         const formSets: FormSet[] = [
-            { type: "form", forms: flagForms },
-            {
-                type: "form",
-                forms:
-                    pos === "adj"
-                        ? flagForms
-                              .filter((form) => form.includes("š", lemma.length - 1))
-                              .map((form) => SUPERLATIVE_PREFIX + form)
-                        : [],
-            },
+            { type: "form", forms: applyFlags(lemma, getFlags(lemma, pos), spelling) },
             { type: "declined", forms: isAdjectival ? [lemma] : [] },
             ...tableRows,
             ...rules.map((rule) => applyRule(lemma, rule, spelling)),

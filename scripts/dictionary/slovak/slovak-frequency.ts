@@ -1,5 +1,7 @@
+import { sum } from "@/utils/collections";
+
 import { listSpellings, type UnrankedWord, type WeightedWord } from "../compiled-word";
-import { distributeFrequencies, type SpellingWeight, sum } from "../frequency";
+import { distributeFrequencies, type SpellingWeight } from "../frequency";
 import type { ReversedSense } from "./reversal";
 
 /** The prior of a word that only the Slovak side has. */
@@ -8,14 +10,22 @@ const INFLECTED_HEADWORD_SHARE = 0.4;
 const FORM_SHARE = 0.1;
 const CORPUS_WEIGHT = 0.7;
 
-function listSpellingWeights(word: UnrankedWord, prior: number): SpellingWeight[] {
-    const [headword, ...forms] = listSpellings(word.headword, word.entries);
-    const isVerb = word.entries.some((entry) => entry.pos === "verb");
-    const negatedForms = isVerb ? forms.map((form) => `ne${form}`) : [];
-    return [
-        { text: headword, weight: prior * (word.entries[0].paradigms.length > 0 ? INFLECTED_HEADWORD_SHARE : 1) },
-        ...[...forms, ...negatedForms].map((text) => ({ text, weight: prior * FORM_SHARE })),
-    ];
+/** Only `tokens` matter: the spellings that have a frequency or are a headword. */
+function createWeightLister(tokens: string[]): (word: UnrankedWord, prior: number) => SpellingWeight[] {
+    const knownForms = new Set(tokens);
+    const negatableForms = new Set(tokens.filter((token) => token.startsWith("ne")).map((token) => token.slice(2)));
+    return ({ headword, entries }, prior) => {
+        const forms = listSpellings(headword, entries).slice(1);
+        const verbForms = entries.some((entry) => entry.pos === "verb") ? forms : [];
+        const texts = [
+            ...forms.filter((form) => knownForms.has(form)),
+            ...verbForms.filter((form) => negatableForms.has(form)).map((form) => `ne${form}`),
+        ];
+        return [
+            { text: headword, weight: prior * (entries[0].paradigms.length > 0 ? INFLECTED_HEADWORD_SHARE : 1) },
+            ...texts.map((text) => ({ text, weight: prior * FORM_SHARE })),
+        ];
+    };
 }
 
 /**
@@ -29,6 +39,7 @@ export function weighSlovakWords(
 ): WeightedWord[] {
     const getPrior = ({ headword }: UnrankedWord): number =>
         sum(reversedSenses.get(headword)?.map((sense) => sense.frequency) ?? [DEFAULT_PRIOR]);
+    const listSpellingWeights = createWeightLister([...tokenFrequencies.keys(), ...words.map((word) => word.headword)]);
     return distributeFrequencies(words, tokenFrequencies, (word) => listSpellingWeights(word, getPrior(word))).map(
         (word) => ({
             ...word,

@@ -23,9 +23,11 @@ type SlovakInputs = {
     getGrammarMarks: GrammarMarker;
 };
 
-function reverseExamples({ englishSense }: ReversedSense, spellings: string[]): Example[] {
+type HeadwordLocator = (sentence: string) => Example["headwordRange"];
+
+function reverseExamples({ englishSense }: ReversedSense, locateHeadword: HeadwordLocator): Example[] {
     return englishSense.examples.flatMap(({ text, translation }) => {
-        const headwordRange = translation === null ? null : findWordRange(translation, spellings);
+        const headwordRange = translation === null ? null : locateHeadword(translation);
         return translation === null || headwordRange === null
             ? []
             : { text: translation, translation: text, headwordRange };
@@ -41,13 +43,17 @@ function listAntonyms(sense: ReversedSense, englishWords: Map<string, WeightedWo
     });
 }
 
-function compileSense(sense: SlovakSense, spellings: string[], englishWords: Map<string, WeightedWord>): CompiledSense {
+function compileSense(
+    sense: SlovakSense,
+    locateHeadword: HeadwordLocator,
+    englishWords: Map<string, WeightedWord>,
+): CompiledSense {
     const { translations, definition, labels, sharedSenses } = sense;
     return {
         translations,
         definition,
         labels,
-        examples: sharedSenses.flatMap((sharedSense) => reverseExamples(sharedSense, spellings)).slice(0, 1),
+        examples: sharedSenses.flatMap((sharedSense) => reverseExamples(sharedSense, locateHeadword)).slice(0, 1),
         synonyms: sharedSenses.flatMap(({ englishSense }) =>
             englishSense.translations.map((notation) => parseTranslation(notation).text),
         ),
@@ -65,12 +71,13 @@ export function compileSlovakWords(inputs: SlovakInputs): UnrankedWord[] {
             groupBy(senses, (sense) => sense.pos),
             ([pos, entrySenses]) => {
                 const inflection = inputs.inflect(headword, pos);
-                const spellings = listSpellings(headword, [inflection]);
+                const locateHeadword: HeadwordLocator = (sentence) =>
+                    findWordRange(sentence, listSpellings(headword, [inflection]));
                 return {
                     pos,
                     grammarMarks: inputs.getGrammarMarks(headword, pos),
                     ...inflection,
-                    senses: entrySenses.map((sense) => compileSense(sense, spellings, englishWords)),
+                    senses: entrySenses.map((sense) => compileSense(sense, locateHeadword, englishWords)),
                 };
             },
         );

@@ -10,7 +10,7 @@ import { serializeGroups } from "@/storage/dictionary/list-column";
 import { uniqueBy } from "@/utils/collections";
 
 import type { BuildContext } from "../build-context";
-import { type CompiledWord, isVulgarWord } from "../compiled-word";
+import type { CompiledWord } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
 import { insertRows, type TableWriter } from "./table-writer";
 import { listMeanings } from "./word-tables";
@@ -93,7 +93,7 @@ function listItemRows(collection: Collection, { lexicon, findWord }: BuildContex
 /** Writes the browsable collections, and the numbered list from which the word of the day is drawn. */
 export const writeCollectionTables: TableWriter = (connection, context) => {
     const collections = Object.keys(ITEM_SOURCES) as Collection[];
-    const importantWords = sortAlphabetically(context.words.filter((word) => word.isImportant && !isVulgarWord(word)));
+    const importantWords = sortAlphabetically(context.words.filter((word) => word.isImportant && !word.isVulgar));
     connection.exec(SCHEMA);
     insertRows(
         connection,

@@ -3,7 +3,7 @@ import type { JSValue } from "node-sqlite3-wasm";
 import { serializeList } from "@/storage/dictionary/list-column";
 
 import type { BuildContext } from "../build-context";
-import { type CompiledEntry, type CompiledWord, isVulgarSense, isVulgarWord } from "../compiled-word";
+import { type CompiledEntry, type CompiledWord, isVulgarSense } from "../compiled-word";
 import { insertRows, type TableWriter } from "./table-writer";
 
 const MAX_RELATED_WORD_COUNT = 8;
@@ -52,7 +52,7 @@ function selectRelatedWords(
     relation: "synonyms" | "antonyms",
     { findWord }: BuildContext,
 ): string[] {
-    const allowsVulgar = isVulgarWord(word);
+    const allowsVulgar = word.isVulgar;
     const headwords = entry.senses
         .filter((sense) => allowsVulgar || !isVulgarSense(sense))
         .flatMap((sense) => sense[relation]);
@@ -60,7 +60,7 @@ function selectRelatedWords(
         .flatMap((headword) => findWord(word.lang, headword) ?? [])
         .filter((other) => other !== word && other.entries.some(({ pos }) => pos === entry.pos))
         .filter((other) => !other.isVariant && !word.variants.some(({ headword }) => headword === other.headword))
-        .filter((other) => allowsVulgar || !isVulgarWord(other))
+        .filter((other) => allowsVulgar || !other.isVulgar)
         .slice(0, MAX_RELATED_WORD_COUNT)
         .map((other) => other.headword);
 }

@@ -69,12 +69,15 @@ function listPhraseOnlyLemmas({ phrases, inflectors, findWord }: BuildContext): 
 function listStemGroups({ word, paradigms }: Lemma): StemGroup[] {
     const seenTexts = new Set(word ? [normalizeText(word.headword)] : []);
     return paradigms.flatMap((paradigm) => {
-        const forms = paradigm
-            .filter((form) => !form.text.includes(" "))
-            .map((form) => ({ ...form, text: normalizeText(form.text) }))
-            .filter((form) => !seenTexts.has(form.text));
-        forms.forEach((form) => seenTexts.add(form.text));
-        return groupByStem(uniqueBy(forms, (form) => form.text));
+        const forms: MatchedForm[] = [];
+        for (const form of paradigm) {
+            const text = normalizeText(form.text);
+            if (!seenTexts.has(text) && !form.text.includes(" ")) {
+                seenTexts.add(text);
+                forms.push({ ...form, text });
+            }
+        }
+        return groupByStem(forms);
     });
 }
 
@@ -87,7 +90,7 @@ export const writeFormTables: TableWriter = (connection, context) => {
 
     const internParadigm = ({ stem, forms }: StemGroup): number => {
         const endings = forms.map(({ text, kind, isNegated }) => [text.slice(stem.length), kind, isNegated] as const);
-        const signature = endings.map(String).sort().join();
+        const signature = JSON.stringify(endings);
         const paradigmId = paradigmIds.get(signature) ?? paradigmIds.size;
         if (!paradigmIds.has(signature)) {
             paradigmIds.set(signature, paradigmId);

@@ -6,7 +6,6 @@ import { serializeList } from "@/storage/dictionary/list-column";
 import { groupBy, uniqueBy } from "@/utils/collections";
 
 import type { BuildContext } from "../build-context";
-import { isVulgarWord } from "../compiled-word";
 import { insertRows, type TableWriter } from "./table-writer";
 
 const MAX_RELATED_PHRASE_COUNT = 30;
@@ -62,7 +61,7 @@ function listRelatedPhraseRows({ phrases, findWord }: BuildContext): JSValue[][]
                     (element) => findWord(phrase.lang, typeof element === "string" ? element : element.lemma) ?? [],
                 )
                 .filter((word) => CONTENT_WORD_POS.includes(word.entries[0].pos))
-                .filter((word) => !isVulgarWord(phrase) || isVulgarWord(word))
+                .filter((word) => !phrase.isVulgar || word.isVulgar)
                 .map((word) => [word.id, phrase.id]),
         );
     const linksByWord = groupBy(uniqueBy(links, String), ([wordId]) => wordId);

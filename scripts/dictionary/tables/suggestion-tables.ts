@@ -1,11 +1,14 @@
-import { listDeletionKeys, toPhoneticKey } from "@/domain/lookup/corrections";
+import { listDeletionKeys, listOutlineKeys, toPhoneticKey } from "@/domain/lookup/corrections";
 import { toSearchKey } from "@/domain/text/search-key";
 import { SHORT_PREFIX_LENGTH, SHORT_PREFIX_WORD_COUNT } from "@/storage/dictionary/prefix-storage";
 import { LANGUAGES } from "@/models/language";
 import { groupBy } from "@/utils/collections";
 
-import { type CompiledWord, isVulgarWord } from "../compiled-word";
+import type { CompiledWord } from "../compiled-word";
 import { insertRows, type TableWriter } from "./table-writer";
+
+/** To save space, only English words up to this rank are also found through their forms and outline keys. */
+const MAX_COMMON_WORD_RANK = 10_000;
 
 // `word_ids` is a JSON array, commonest word first.
 const SCHEMA = `
@@ -33,7 +36,7 @@ function listShortPrefixes({ headword }: CompiledWord): string[] {
 
 function listTypoKeys(word: CompiledWord): string[] {
     const searchKey = toSearchKey(word.headword);
-    if (isVulgarWord(word) || searchKey.split(" ").length > 2) {
+    if (word.isVulgar || searchKey.split(" ").length > 2) {
         return [];
     }
     if (word.lang === "sk") {
@@ -42,8 +45,15 @@ function listTypoKeys(word: CompiledWord): string[] {
     if (word.headword.includes(" ")) {
         return [toPhoneticKey(searchKey)];
     }
+    if (word.frequencyRank > MAX_COMMON_WORD_RANK) {
+        return [...listDeletionKeys(searchKey), toPhoneticKey(searchKey)];
+    }
     const spellings = [searchKey, ...word.entries.flatMap((entry) => entry.displayForms.map(toSearchKey))];
-    return spellings.flatMap((spelling) => [...listDeletionKeys(spelling), toPhoneticKey(spelling)]);
+    return spellings.flatMap((spelling) => [
+        ...listDeletionKeys(spelling),
+        toPhoneticKey(spelling),
+        ...listOutlineKeys(spelling),
+    ]);
 }
 
 /** Writes the precomputed suggestions of short prefixes, and the index of typo corrections. */

@@ -8,7 +8,7 @@ import { serializeWordKey } from "@/models/word";
 import type { FalseFriend } from "@/models/word-detail";
 import { serializeGroups } from "@/storage/dictionary/list-column";
 
-import { type CompiledEntry, type CompiledWord, isVulgarSense, isVulgarWord } from "../compiled-word";
+import { type CompiledEntry, type CompiledWord, isVulgarSense } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
 import { insertRows, type TableWriter } from "./table-writer";
 
@@ -71,7 +71,7 @@ function toWordRow(word: CompiledWord, falseFriend: FalseFriend | undefined): JS
         word.level,
         word.entries[0].pos,
         word.isImportant,
-        isVulgarWord(word),
+        word.isVulgar,
         word.isVariant,
         word.isRareHomograph,
         serializeGroups(

@@ -2,6 +2,7 @@
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const APOSTROPHES = /[\u2018\u2019\u02bc\u00b4`]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const LOWERCASE_WORD = /^[a-záäčďéíĺľňóôŕšťúýž]+$/;
 const WORD = /[\p{L}\p{N}]+(?:'[\p{L}\p{N}]+)*/gu;
 
 /**
@@ -9,6 +10,9 @@ const WORD = /[\p{L}\p{N}]+(?:'[\p{L}\p{N}]+)*/gu;
  * Text without a letter or digit keeps its symbols, so that only blank text normalizes to the empty string.
  */
 export function normalizeText(text: string): string {
+    if (LOWERCASE_WORD.test(text)) {
+        return text;
+    }
     const lowercaseText = text
         .replace(INVISIBLE_CHARACTERS, "")
         .replace(APOSTROPHES, "'")
