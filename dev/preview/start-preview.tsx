@@ -1,0 +1,28 @@
+import { registerRootComponent } from "expo";
+
+import App from "@/App";
+
+import type { FakeServices } from "../fakes/create-fake-services";
+import { createPreviewServices } from "./create-preview-services";
+import { insertSampleData, SAMPLE_SIZES } from "./sample-data";
+
+function connectSampleData(services: FakeServices): void {
+    const sizeName = new URLSearchParams(location.search).get("sample");
+    if (sizeName !== "typical" && sizeName !== "heavy") {
+        return;
+    }
+    const { openDatabases } = services;
+    services.openDatabases = async () => {
+        const databases = await openDatabases();
+        await insertSampleData(databases, SAMPLE_SIZES[sizeName], services.clock.getNow());
+        return databases;
+    };
+}
+
+/** Starts the app in a browser. Its fakes are exposed as `fakeServices` for the console and for browser tests. */
+export function startPreview(): void {
+    const services = createPreviewServices();
+    connectSampleData(services);
+    Object.assign(globalThis, { fakeServices: services });
+    registerRootComponent(() => <App services={services} />);
+}

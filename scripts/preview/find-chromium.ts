@@ -1,0 +1,15 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
+export function findChromium(): string {
+    const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
+    const candidates = directories.flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+    const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+    if (executablePath === undefined) {
+        throw new Error(`PATH holds none of ${EXECUTABLE_NAMES.join(", ")}; install Chromium or set CHROMIUM_PATH`);
+    }
+    return executablePath;
+}

@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+
+import AppText from "@/components/ui/AppText";
+import Badge from "@/components/ui/Badge";
+import { useServices } from "@/context/runtime-context";
+import { useInterfaceLanguage } from "@/hooks/use-interface-language";
+import { useOpenUrl } from "@/hooks/use-open-url";
+
+/** One of the publisher's campaigns as a labelled banner; nothing when there are none. */
+export default function AdBanner(): ReactNode {
+    const { t } = useTranslation();
+    const { ads, random } = useServices();
+    const language = useInterfaceLanguage();
+    const openUrl = useOpenUrl();
+    const [seed] = useState(() => random.createSeed());
+    const campaigns = ads.getCampaigns();
+    const campaign = campaigns.at(seed % campaigns.length);
+
+    if (campaign === undefined) {
+        return null;
+    }
+    const { title, action } = campaign.text[language];
+    return (
+        <Pressable
+            testID="ad-banner"
+            role="link"
+            aria-label={`${t("ad")}: ${title}`}
+            onPress={() => openUrl(campaign.url)}
+            className="min-h-12 flex-row items-center gap-2.5 bg-card px-4 py-1 active:bg-border"
+        >
+            <Badge label={t("ad")} />
+            <AppText variant="caption" numberOfLines={2} className="flex-1">
+                {title}
+            </AppText>
+            <AppText variant="label" color="accent">
+                {action}
+            </AppText>
+        </Pressable>
+    );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/controls/Button";
+import AppText from "@/components/ui/AppText";
+import Banner from "@/components/ui/Banner";
+import Card from "@/components/ui/Card";
+import type { OnlineDetection } from "@/hooks/dictionary/use-search-submission";
+import { type Language, languageSchema } from "@/models/language";
+import { MAX_HEADWORD_LENGTH } from "@/models/user-entry";
+import { useRootNavigation } from "@/navigation/use-root-navigation";
+
+type NoMatchCardProps = { query: string; lang: Language | null; onlineDetection: OnlineDetection | null };
+
+/** Says that the dictionary lacks `query`, and offers to add it. */
+export default function NoMatchCard({ query, lang, onlineDetection }: NoMatchCardProps): ReactNode {
+    const { t } = useTranslation(["dictionary", "common", "word"]);
+    const navigation = useRootNavigation();
+
+    function handleAddWord(): void {
+        navigation.navigate("WordEditor", {
+            headword: query,
+            lang: lang ?? languageSchema.safeParse(onlineDetection).data,
+        });
+    }
+
+    if (query.length > MAX_HEADWORD_LENGTH) {
+        return <Banner tone="info" message={t("noMatch.tooLong")} />;
+    }
+    return (
+        <Card className="gap-2.5">
+            <AppText variant="bodyStrong" numberOfLines={2}>
+                {t("noMatch.title", { query })}
+            </AppText>
+            {onlineDetection !== null && (
+                <AppText variant="detail" color="muted" aria-live="polite">
+                    {onlineDetection === "offline" ? t("common:offline") : t(`noMatch.detected.${onlineDetection}`)}
+                </AppText>
+            )}
+            <Button variant="secondary" icon="add" label={t("word:addWord")} onPress={handleAddWord} />
+        </Card>
+    );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+
+import Card from "@/components/ui/Card";
+
+/** UNFINISHED */
+export default function DailyQuoteCard(): ReactNode {
+    return <Card className="grow" />;
+}

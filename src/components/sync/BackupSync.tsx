@@ -1,0 +1,4 @@
+/** UNFINISHED */
+export default function BackupSync(): null {
+    return null;
+}

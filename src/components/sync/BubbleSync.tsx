@@ -1,0 +1,4 @@
+/** UNFINISHED */
+export default function BubbleSync(): null {
+    return null;
+}

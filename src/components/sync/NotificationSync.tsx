@@ -1,0 +1,4 @@
+/** UNFINISHED */
+export default function NotificationSync(): null {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** UNFINISHED */
+export default function WallpaperSync(): null {
+    return null;
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import IconButton from "@/components/controls/IconButton";
+import { useServices } from "@/context/runtime-context";
+import { useShowToast } from "@/context/toast-context";
+import type { WordDetail } from "@/models/word-detail";
+
+type ShareWordButtonProps = { word: WordDetail };
+
+/** Sends a word and its meanings to the system share sheet. */
+export default function ShareWordButton({ word }: ShareWordButtonProps): ReactNode {
+    const { t } = useTranslation(["word", "common"]);
+    const { sharing } = useServices();
+    const showToast = useShowToast();
+
+    function handlePress(): void {
+        const heading = word.ipa === null ? word.headword : `${word.headword} /${word.ipa}/`;
+        const entryLines = word.entries.map(({ pos, senses }) => {
+            const meanings = senses.map((sense) => sense.translations.map(({ text }) => text).join(", "));
+            return `${t(`partsOfSpeech.${pos}`)}: ${meanings.join("; ")}`;
+        });
+        sharing
+            .shareText([heading, ...entryLines].join("\n"))
+            .catch(() => showToast({ message: t("common:shareFailed") }));
+    }
+
+    return <IconButton icon="share-social-outline" label={t("common:actions.share")} onPress={handlePress} />;
+}

@@ -1,0 +1,29 @@
+import { fireEventAsync, screen, within } from "@testing-library/react-native";
+
+/** Waits for the control with `role` and accessible `name`, and presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+    await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+    return pressControl("button", name);
+}
+
+/** Waits for the field with `label`, and replaces its text. */
+export async function enterText(label: string, text: string) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Types `query` on Home and returns queries scoped to its suggestions. */
+export async function searchDictionary(query: string) {
+    await enterText("Search the dictionary", query);
+    return within(await screen.findByTestId("suggestions"));
+}
+
+/** Searches for `headword` on Home and opens its entry. */
+export async function openEntry(headword: string) {
+    const suggestions = await searchDictionary(headword);
+    const [row] = await suggestions.findAllByLabelText(new RegExp(`^${headword},`));
+    await fireEventAsync.press(row);
+    await screen.findByRole("heading", { name: headword });
+}

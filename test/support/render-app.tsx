@@ -1,0 +1,43 @@
+import { render, screen } from "@testing-library/react-native";
+
+import App from "@/App";
+import { loadRuntime } from "@/context/runtime";
+import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
+import type { Services } from "@/services/services";
+import { writeSettings } from "@/storage/settings/settings-storage";
+
+import { createFakeServices } from "../../dev/fakes/create-fake-services";
+import { openTestDatabases } from "./test-databases";
+
+const startedServices = new Set<Services>();
+
+// Garbage collection timers of the query cache would keep the worker alive.
+afterEach(async () => {
+    for (const services of startedServices) {
+        (await loadRuntime(services)).queryClient.clear();
+    }
+    startedServices.clear();
+});
+
+/** Creates a freshly installed device: the real dictionary, an empty user database and fake services. */
+export async function createTestDevice(settings?: Partial<Settings>) {
+    const databases = await openTestDatabases();
+    const services = createFakeServices(databases);
+    if (settings) {
+        await writeSettings(services.keyValueStore, { ...DEFAULT_SETTINGS, ...settings });
+    }
+    return { databases, services };
+}
+
+/** Renders the app and waits for Home. */
+export async function renderApp(services: Services) {
+    startedServices.add(services);
+    render(<App services={services} />);
+    await screen.findByTestId("home-tabs");
+}
+
+/** Ends the app and starts it again with the same storage but a new runtime. */
+export async function restartApp(services: Services) {
+    screen.unmount();
+    await renderApp({ ...services });
+}
