@@ -1,0 +1,98 @@
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
+
+import Button from "@/components/controls/Button";
+import AnswerOption, { type AnswerState } from "@/components/learn/AnswerOption";
+import RunProgress from "@/components/learn/RunProgress";
+import ScreenFooter from "@/components/ui/ScreenFooter";
+import { useServices } from "@/context/runtime-context";
+import type { QuestionRun } from "@/hooks/learn/use-question-run";
+
+type QuestionViewProps = {
+    run: QuestionRun;
+    prompt: ReactNode;
+    options: string[];
+    correctIndex: number;
+    /** Shown under the options once the question is answered. */
+    feedback?: ReactNode;
+    /** Called by the button of the last question. */
+    onFinish: () => void;
+    isFinishing?: boolean;
+};
+
+/** The body and footer of a screen that asks the current question of `run` and marks the answer at once. */
+export default function QuestionView({
+    run,
+    prompt,
+    options,
+    correctIndex,
+    feedback,
+    onFinish,
+    isFinishing = false,
+}: QuestionViewProps): ReactNode {
+    const { t } = useTranslation(["learn", "common"]);
+    const { haptics } = useServices();
+    const scrollViewRef = useRef<ScrollView>(null);
+    const isAnswered = run.selectedIndex !== null;
+    const isLastQuestion = run.questionIndex === run.questionCount - 1;
+
+    function getAnswerState(optionIndex: number): AnswerState {
+        if (isAnswered && optionIndex === correctIndex) {
+            return "right";
+        }
+        return optionIndex === run.selectedIndex ? "wrong" : "idle";
+    }
+
+    function handleSelect(optionIndex: number): void {
+        run.selectOption(optionIndex);
+        if (optionIndex === correctIndex) {
+            haptics.playSuccess();
+            AccessibilityInfo.announceForAccessibility(t("question.right"));
+        } else {
+            haptics.playError();
+            AccessibilityInfo.announceForAccessibility(t("question.wrong", { option: options[correctIndex] }));
+        }
+    }
+
+    function handleContentSizeChange(): void {
+        // On a small screen the feedback appears below the visible area.
+        if (isAnswered) {
+            scrollViewRef.current?.scrollToEnd();
+        }
+    }
+
+    return (
+        <>
+            <RunProgress completedCount={run.selectedIndexes.length} totalCount={run.questionCount} />
+            <ScrollView
+                key={run.questionIndex}
+                ref={scrollViewRef}
+                contentContainerClassName="gap-3 px-4 pb-2"
+                onContentSizeChange={handleContentSizeChange}
+            >
+                <View testID="question-prompt" className="min-h-40 items-center justify-center gap-1 py-4">
+                    {prompt}
+                </View>
+                {options.map((option, optionIndex) => (
+                    <AnswerOption
+                        key={option}
+                        label={option}
+                        state={getAnswerState(optionIndex)}
+                        isDisabled={isAnswered}
+                        onPress={() => handleSelect(optionIndex)}
+                    />
+                ))}
+                {isAnswered && feedback}
+            </ScrollView>
+            <ScreenFooter>
+                <Button
+                    label={isLastQuestion ? t("question.finish") : t("common:actions.next")}
+                    isDisabled={!isAnswered}
+                    isBusy={isFinishing}
+                    onPress={isLastQuestion ? onFinish : run.showNextQuestion}
+                />
+            </ScreenFooter>
+        </>
+    );
+}

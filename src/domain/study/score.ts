@@ -1,0 +1,4 @@
+/** Returns the rounded percentage of correct answers. Multiplying first keeps 23 of 40 at exactly 57.5, so 58. */
+export function calculateScore(correctCount: number, totalCount: number): number {
+    return totalCount === 0 ? 0 : Math.round((correctCount * 100) / totalCount);
+}
