@@ -1,7 +1,8 @@
 import type { ScreenLoaders } from "@/navigation/screen-loaders";
 
 export type FileTranslatorRoutes = {
-    FileTranslator: undefined;
+    /** Without parameters, the screen offers the file picker. */
+    FileTranslator: { text: string; title: string } | undefined;
 };
 
 export const FILE_TRANSLATOR_SCREENS: ScreenLoaders<FileTranslatorRoutes> = {
