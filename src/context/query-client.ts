@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 import type { UserTable } from "@/models/user-table";
 
@@ -12,6 +12,10 @@ declare module "@tanstack/react-query" {
 /** Creates a client for local data, which needs no network and goes stale only through a write. */
 export function createQueryClient(): QueryClient {
     return new QueryClient({
+        queryCache: new QueryCache({
+            // The rest of the key may hold what the user typed.
+            onError: (error, query) => console.info(`Query "${query.queryKey[0]}" failed:`, error.message),
+        }),
         defaultOptions: {
             queries: { networkMode: "always", staleTime: Infinity, retry: false },
             mutations: { networkMode: "always", gcTime: 0 },
