@@ -1,6 +1,7 @@
 import { writeCollectionTables } from "./tables/collection-tables";
 import { writeEntryTables } from "./tables/entry-tables";
 import { writeFormTables } from "./tables/form-tables";
+import { writeGameTables } from "./tables/game-tables";
 import { writePhraseTables } from "./tables/phrase-tables";
 import { writeSuggestionTables } from "./tables/suggestion-tables";
 import type { TableWriter } from "./tables/table-writer";
@@ -14,4 +15,5 @@ export const TABLE_WRITERS: { name: string; write: TableWriter }[] = [
     { name: "phrases", write: writePhraseTables },
     { name: "suggestions", write: writeSuggestionTables },
     { name: "collections", write: writeCollectionTables },
+    { name: "games", write: writeGameTables },
 ];

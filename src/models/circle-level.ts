@@ -1,0 +1,19 @@
+import type { IMPORTANT_LEVELS } from "@/models/level";
+
+export type Difficulty = (typeof IMPORTANT_LEVELS)[number];
+
+/** One level of the circle quiz. Its sentence is `textBefore`, `word` and `textAfter`; `translation` is the hint. */
+export type CircleLevel = {
+    levelNumber: number;
+    difficulty: Difficulty;
+    word: string;
+    textBefore: string;
+    textAfter: string;
+    translation: string;
+};
+
+/** The stored result of a completed level. */
+export type QuizProgress = { levelNumber: number; bestStars: number };
+
+/** `bestStars` is 0 until the level is completed. */
+export type LevelState = CircleLevel & QuizProgress & { isUnlocked: boolean };
