@@ -38,7 +38,7 @@ export function compilePhrases(words: CompiledWord[], flagsByRoot: Map<string, s
             ? listSlovakPatterns(headword, entry.pos, flagsByRoot)
             : listEnglishPatterns({ headword, pos: entry.pos, isInfinitive: isCitedAsInfinitive(entry) }, verbLemmas);
 
-    return words.flatMap((word) => {
+    return words.flatMap((word): CompiledPhrase[] => {
         if (splitPhrase(word.headword).length > 1) {
             return word.entries
                 .flatMap((entry) => listPatterns(word, entry))

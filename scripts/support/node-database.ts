@@ -8,13 +8,21 @@ import { migrateUserDatabase } from "@/storage/user/migrations";
 
 import { DICTIONARY_FILE_NAME, OUTPUT_DIRECTORY } from "./paths";
 
-/** Like expo-sqlite, the adapter prepares each statement anew. */
+/** Like expo-sqlite, the adapter compiles a statement on each call, except through `prepareAsync`. */
 function adaptConnection(connection: Connection): Database {
     return {
         getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) => connection.all(sql, parameters) as Row[],
         getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
             connection.get(sql, parameters) as Row | null,
         runAsync: async (sql, parameters) => connection.run(sql, parameters),
+        prepareAsync: async (sql) => {
+            const statement = connection.prepare(sql);
+            return {
+                executeAsync: async <Row>(parameters: SqlValue[]) => ({
+                    getAllAsync: async () => statement.all(parameters) as Row[],
+                }),
+            };
+        },
         execAsync: async (sql) => connection.exec(sql),
     };
 }

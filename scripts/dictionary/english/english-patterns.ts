@@ -16,7 +16,7 @@ type VerbLemmas = Map<string, string>;
 
 const PLACEHOLDERS: [placeholder: RegExp, slot: SlotName][] = [
     [/^(someone|somebody|something)$/, "<object>"],
-    [/^((one|someone|somebody)'s|your)$/, "<possessive>"],
+    [/^((one|someone|somebody)'s|your|their)$/, "<possessive>"],
     [/^(oneself|yourself)$/, "<reflexive>"],
 ];
 const ADVERB_PARTICLE = /^(up|down|out|away|back|apart|aside|together|forward)$/;

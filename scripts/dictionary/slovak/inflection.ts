@@ -1,3 +1,4 @@
+import { PRESENT_COPULA_FORMS } from "@/domain/lookup/affix-rules";
 import type { MatchedForm } from "@/models/lookup";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import { groupBy } from "@/utils/collections";
@@ -11,6 +12,7 @@ import { removeReflexivePronoun } from "./phrase-structure";
 
 type FormSet = Pick<LexiconRow<"slovakForms">, "type" | "forms">;
 
+const NEGATION_PREFIX = "ne";
 const SUPERLATIVE_PREFIX = "naj";
 /** Shorter proposals mostly coincide with function words, as "sú" from "sať" does. */
 const MIN_RULE_FORM_LENGTH = 3;
@@ -68,6 +70,21 @@ function applyRule(
     };
 }
 
+/** "nemať" is not listed itself, whereas "nechať" is. */
+function isNegatedVerb(verb: string, { flagsByRoot }: SlovakSpelling): boolean {
+    return (
+        verb.startsWith(NEGATION_PREFIX) &&
+        !flagsByRoot.get(verb) &&
+        flagsByRoot.has(verb.slice(NEGATION_PREFIX.length))
+    );
+}
+
+function negateForms(forms: MatchedForm[]): MatchedForm[] {
+    return forms
+        .filter((form) => !form.isNegated && !PRESENT_COPULA_FORMS.includes(form.text))
+        .map((form) => ({ ...form, text: NEGATION_PREFIX + form.text }));
+}
+
 /** Creates the Slovak inflector, which joins affix flags (listed or predicted), the form table and the rules. */
 export function createSlovakInflector(
     lexicon: Lexicon,
@@ -90,12 +107,7 @@ export function createSlovakInflector(
         return pos === "verb" || pos === "adj" ? predictFlags(lemma, [pos]) : "";
     };
 
-    // A reflexive verb has the forms of its verb. Phrase patterns match the forms of other multiword headwords.
-    return (headword, pos) => {
-        const lemma = pos === "verb" ? removeReflexivePronoun(headword) : headword;
-        if (lemma.includes(" ")) {
-            return { displayForms: [], paradigms: [] };
-        }
+    const listParadigms = (lemma: string, pos: PartOfSpeech): MatchedForm[][] => {
         const rules = (rulesByPos.get(pos) ?? []).filter((rule) => rule.suffix.test(lemma));
         const tableRows = tableRowsByLemma.get(lemma) ?? [];
         const isAdjectival = ["pron", "det", "num"].includes(pos) && /..[ýyí]$/.test(lemma) && tableRows.length === 0;
@@ -105,11 +117,21 @@ export function createSlovakInflector(
             ...tableRows,
             ...rules.map((rule) => applyRule(lemma, rule, spelling)),
         ];
-        return {
-            displayForms: [],
-            paradigms: formSets
-                .filter(({ forms }) => forms.length > 0)
-                .flatMap((formSet) => expandFormSet(formSet, spelling)),
-        };
+        return formSets.filter(({ forms }) => forms.length > 0).flatMap((formSet) => expandFormSet(formSet, spelling));
+    };
+
+    // A reflexive verb has the forms of its verb. Phrase patterns match the forms of other multiword headwords.
+    return (headword, pos) => {
+        const lemma = pos === "verb" ? removeReflexivePronoun(headword) : headword;
+        if (lemma.includes(" ")) {
+            return { displayForms: [], paradigms: [] };
+        }
+        if (pos === "verb" && isNegatedVerb(lemma, spelling)) {
+            return {
+                displayForms: [],
+                paradigms: listParadigms(lemma.slice(NEGATION_PREFIX.length), pos).map(negateForms),
+            };
+        }
+        return { displayForms: [], paradigms: listParadigms(lemma, pos) };
     };
 }

@@ -1,4 +1,4 @@
-import { listDeletionKeys, listOutlineKeys, toPhoneticKey } from "@/domain/lookup/corrections";
+import { listDeletionKeys, listOutlineKeys, MAX_COMMON_WORD_RANK, toPhoneticKey } from "@/domain/lookup/corrections";
 import { toSearchKey } from "@/domain/text/search-key";
 import { SHORT_PREFIX_LENGTH, SHORT_PREFIX_WORD_COUNT } from "@/storage/dictionary/prefix-storage";
 import { LANGUAGES } from "@/models/language";
@@ -6,9 +6,6 @@ import { groupBy } from "@/utils/collections";
 
 import type { CompiledWord } from "../compiled-word";
 import { insertRows, type TableWriter } from "./table-writer";
-
-/** To save space, only English words up to this rank are also found through their forms and outline keys. */
-const MAX_COMMON_WORD_RANK = 10_000;
 
 // `word_ids` is a JSON array, commonest word first.
 const SCHEMA = `
@@ -45,6 +42,7 @@ function listTypoKeys(word: CompiledWord): string[] {
     if (word.headword.includes(" ")) {
         return [toPhoneticKey(searchKey)];
     }
+    // To save space, a rarer word is not indexed by its forms or its outline.
     if (word.frequencyRank > MAX_COMMON_WORD_RANK) {
         return [...listDeletionKeys(searchKey), toPhoneticKey(searchKey)];
     }

@@ -11,7 +11,7 @@ export type AffixRule = {
 };
 
 // These forms of "byť" are negated with a separate "nie"; "nesú" and "neje" belong to "niesť" and "jesť".
-const PRESENT_COPULA_FORMS = ["som", "si", "je", "sme", "ste", "sú"];
+export const PRESENT_COPULA_FORMS = ["som", "si", "je", "sme", "ste", "sú"];
 
 function hasPartOfSpeech({ word }: IndexedForm, partsOfSpeech: PartOfSpeech[]): boolean {
     return word?.entries.some((entry) => partsOfSpeech.includes(entry.pos)) ?? false;

@@ -2,21 +2,25 @@ import { doubleMetaphone } from "double-metaphone";
 
 import { getSpellingDistance } from "@/domain/lookup/edit-distance";
 
+/** Words up to this frequency rank are searched more thoroughly for corrections. */
+export const MAX_COMMON_WORD_RANK = 10_000;
+
 const DELETION_PREFIX_LENGTH = 6;
+const SUFFIX_KEY_LENGTH = 6;
 const MIN_CORRECTABLE_LENGTH = 3;
 const MAX_LENGTH_DIFFERENCE = 3;
 const MAX_DISTANCE = 3.6;
-const MAX_DISTANCE_PER_LETTER = 0.4;
-const FREQUENCY_WEIGHT = 0.14;
+const MAX_DISTANCE_PER_LETTER = 0.45;
+const FREQUENCY_WEIGHT = 0.22;
 /** Keeps the few commonest words from outranking closer spellings. */
 const RANK_OFFSET = 100;
 const PHONETIC_FACTOR = 0.75;
+const INFLECTION_COST = 0.15;
 const REGULARIZATION_COST = 0.5;
 const ENGLISH_SUFFIX = /(ed|ing|s)$/;
 
 /** A word that shares a typo key with the query. `spellings` are the search keys of its headword and its forms. */
-export type CorrectionCandidate = {
-    wordId: number;
+type CorrectionCandidate = {
     frequencyRank: number;
     spellings: string[];
     isPhoneticMatch: boolean;
@@ -39,10 +43,11 @@ export function toPhoneticKey(searchKey: string): string {
     return doubleMetaphone(searchKey)[0];
 }
 
-/** Lists two keys that survive several errors: the word's outer letters, and its first letter and set of consonants. */
+/** Lists keys that survive several errors: the outer letters, the set of consonants, and the end of a long word. */
 export function listOutlineKeys(searchKey: string): string[] {
     const consonants = [...new Set(searchKey.replace(/[aeiouy]/g, ""))].sort().join("");
-    return [`${searchKey.slice(0, 2)}*${searchKey.slice(-3)}`, `${searchKey[0]}+${consonants}`];
+    const keys = [`${searchKey.slice(0, 2)}*${searchKey.slice(-3)}`, `${searchKey[0]}+${consonants}`];
+    return searchKey.length > SUFFIX_KEY_LENGTH ? [...keys, `*${searchKey.slice(-SUFFIX_KEY_LENGTH)}`] : keys;
 }
 
 /** Lists the keys under which the corrections of `searchKey` may be indexed. */
@@ -54,30 +59,38 @@ export function listTypoQueryKeys(searchKey: string): string[] {
 }
 
 function measureDistance(searchKey: string, { spellings, isPhoneticMatch }: CorrectionCandidate): number {
-    const distances = spellings
-        .filter((spelling) => Math.abs(spelling.length - searchKey.length) <= MAX_LENGTH_DIFFERENCE)
-        .filter((spelling, index) => index === 0 || searchKey.slice(-2).includes(spelling.slice(-1)))
-        .map((spelling) => getSpellingDistance(searchKey, spelling));
+    const [headword, ...forms] = spellings;
+    const measureSpelling = (spelling: string): number =>
+        Math.abs(spelling.length - searchKey.length) > MAX_LENGTH_DIFFERENCE
+            ? Infinity
+            : getSpellingDistance(searchKey, spelling);
+    const formDistances = forms
+        .filter((form) => searchKey.slice(-2).includes(form.slice(-1)))
+        .map((form) => measureSpelling(form) + INFLECTION_COST);
     // A regular ending on a word that does not take it: "breaked", "childs".
-    const isRegularized = searchKey.replace(ENGLISH_SUFFIX, "") === spellings[0].replace(/e$/, "");
-    return (
-        Math.min(...distances, isRegularized ? REGULARIZATION_COST : Infinity) * (isPhoneticMatch ? PHONETIC_FACTOR : 1)
+    const isRegularized =
+        ENGLISH_SUFFIX.test(searchKey) && searchKey.replace(ENGLISH_SUFFIX, "") === headword.replace(/e$/, "");
+    const distance = Math.min(
+        measureSpelling(headword),
+        ...formDistances,
+        isRegularized ? REGULARIZATION_COST : Infinity,
     );
+    return isPhoneticMatch ? distance * PHONETIC_FACTOR : distance;
 }
 
-/** Returns the ids of the plausible corrections of `searchKey`, best first by spelling distance and frequency. */
-export function rankCorrections(searchKey: string, candidates: CorrectionCandidate[]): number[] {
-    const maxDistance = Math.min(MAX_DISTANCE, searchKey.length * MAX_DISTANCE_PER_LETTER);
+/** Keeps the plausible corrections of `searchKey`, best first by spelling distance and frequency. */
+export function rankCorrections<Candidate extends CorrectionCandidate>(
+    searchKey: string,
+    candidates: Candidate[],
+    maxDistance: number = MAX_DISTANCE,
+): Candidate[] {
     return candidates
         .map((candidate) => {
             const distance = measureDistance(searchKey, candidate);
-            return {
-                wordId: candidate.wordId,
-                distance,
-                cost: distance + FREQUENCY_WEIGHT * Math.log(candidate.frequencyRank + RANK_OFFSET),
-            };
+            const rarity = Math.log(candidate.frequencyRank + RANK_OFFSET);
+            return { candidate, distance, cost: distance + FREQUENCY_WEIGHT * rarity };
         })
-        .filter(({ distance }) => distance <= maxDistance)
+        .filter(({ distance }) => distance <= Math.min(maxDistance, searchKey.length * MAX_DISTANCE_PER_LETTER))
         .sort((left, right) => left.cost - right.cost)
-        .map(({ wordId }) => wordId);
+        .map(({ candidate }) => candidate);
 }

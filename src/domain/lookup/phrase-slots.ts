@@ -32,12 +32,18 @@ function isDeterminer(key: string): boolean {
     return DETERMINERS.has(key) || isPossessive(key);
 }
 
+/** Accepts one word ("it", "John"), a determiner with its noun ("the new word"), or a pronoun like "them all". */
 function isNounPhrase(keys: string[]): boolean {
     if (keys.length === 0 || keys.some((key) => NON_OBJECT_WORDS.has(key))) {
         return false;
     }
     const isQuantifiedPronoun = keys.length === 2 && OBJECT_PRONOUNS.has(keys[0]) && DETERMINERS.has(keys[1]);
     return keys.length === 1 || isDeterminer(keys[0]) || isQuantifiedPronoun;
+}
+
+/** Tests whether a query may have `key` before or after a phrase, as in "to give up" and "my mind went blank". */
+export function isPhraseContext(key: string): boolean {
+    return POSSESSIVES.has(key) || OBJECT_PRONOUNS.has(key) || /^(i|he|she|we|they|to|a|an|the)$/.test(key);
 }
 
 export const PHRASE_SLOTS = {

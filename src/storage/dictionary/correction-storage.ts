@@ -1,8 +1,16 @@
-import { isCorrectable, listTypoQueryKeys, rankCorrections, toPhoneticKey } from "@/domain/lookup/corrections";
+import {
+    isCorrectable,
+    listDeletionKeys,
+    listTypoQueryKeys,
+    MAX_COMMON_WORD_RANK,
+    rankCorrections,
+    toPhoneticKey,
+} from "@/domain/lookup/corrections";
 import type { WordRecord } from "@/domain/lookup/word-record";
 import type { Database } from "@/storage/database";
 import { parseList } from "@/storage/dictionary/list-column";
 import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
+import { runPreparedQuery } from "@/storage/prepared-query";
 
 type CandidateRow = {
     id: number;
@@ -12,6 +20,7 @@ type CandidateRow = {
     is_phonetic_match: number;
 };
 
+// A headword may be shorter than the query by an inflectional ending as well as by the errors.
 const SELECT_CANDIDATES = `
     SELECT words.id, frequency_rank, search_key, is_phonetic_match,
         (SELECT lower(group_concat(forms, ';')) FROM entries WHERE word_id = words.id AND forms <> '') AS forms
@@ -21,25 +30,52 @@ const SELECT_CANDIDATES = `
         CROSS JOIN json_each(word_ids) AS posting
         GROUP BY posting.value
     ) AS candidate
-    CROSS JOIN words ON words.id = candidate.id`;
+    CROSS JOIN words ON words.id = candidate.id
+    WHERE length(search_key) BETWEEN ?3 - 5 AND ?3 + 3`;
+
+const SELECT_SIMILAR_WORDS = `
+    SELECT DISTINCT search_key, ${WORD_COLUMNS} FROM json_each(?1) AS query_key
+    CROSS JOIN typo_keys ON typo_key = query_key.value
+    CROSS JOIN json_each(word_ids) AS posting
+    CROSS JOIN words ON words.id = posting.value
+    WHERE abs(length(search_key) - length(?2)) <= 1 AND unicode(search_key) = unicode(?2) AND frequency_rank <= ?3`;
+
+const SELECT_WORDS_BY_ID = `
+    SELECT ${WORD_COLUMNS} FROM json_each(?) AS word_id CROSS JOIN words ON words.id = word_id.value
+    ORDER BY word_id.key`;
 
 /** Finds up to `limit` words that `searchKey` may be a misspelling of, best first. */
 export async function findCorrections(dictionary: Database, searchKey: string, limit: number): Promise<WordRecord[]> {
     if (!isCorrectable(searchKey)) {
         return [];
     }
-    const parameters = [JSON.stringify(listTypoQueryKeys(searchKey)), toPhoneticKey(searchKey)];
-    const candidateRows = await dictionary.getAllAsync<CandidateRow>(SELECT_CANDIDATES, parameters);
+    const parameters = [JSON.stringify(listTypoQueryKeys(searchKey)), toPhoneticKey(searchKey), searchKey.length];
+    const candidateRows = await runPreparedQuery<CandidateRow>(dictionary, SELECT_CANDIDATES, parameters);
     const candidates = candidateRows.map((row) => ({
         wordId: row.id,
         frequencyRank: row.frequency_rank,
         isPhoneticMatch: row.is_phonetic_match === 1,
         spellings: [...new Set([row.search_key, ...parseList(row.forms ?? "")])],
     }));
-    const rows = await dictionary.getAllAsync<WordRow>(
-        `SELECT ${WORD_COLUMNS} FROM json_each(?) AS word_id CROSS JOIN words ON words.id = word_id.value
-        ORDER BY word_id.key`,
-        [JSON.stringify(rankCorrections(searchKey, candidates).slice(0, limit))],
-    );
+    const wordIds = rankCorrections(searchKey, candidates).map(({ wordId }) => wordId);
+    const rows = await runPreparedQuery<WordRow>(dictionary, SELECT_WORDS_BY_ID, [
+        JSON.stringify(wordIds.slice(0, limit)),
+    ]);
     return rows.map(toWordRecord);
+}
+
+/** Finds the common headwords with the same first letter that are about one edit from `searchKey`, best first. */
+export async function findNearestCorrections(dictionary: Database, searchKey: string): Promise<WordRecord[]> {
+    if (!isCorrectable(searchKey)) {
+        return [];
+    }
+    const parameters = [JSON.stringify(listDeletionKeys(searchKey)), searchKey, MAX_COMMON_WORD_RANK];
+    const rows = await runPreparedQuery<WordRow & { search_key: string }>(dictionary, SELECT_SIMILAR_WORDS, parameters);
+    const candidates = rows.map((row) => ({
+        row,
+        frequencyRank: row.frequency_rank,
+        isPhoneticMatch: false,
+        spellings: [row.search_key],
+    }));
+    return rankCorrections(searchKey, candidates, 1).map(({ row }) => toWordRecord(row));
 }

@@ -3,6 +3,7 @@ import { normalizeText } from "@/domain/text/search-key";
 import type { FormKind } from "@/models/lookup";
 import type { Database } from "@/storage/database";
 import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
+import { runPreparedQuery } from "@/storage/prepared-query";
 
 type FormRow = { search_key: string; text: string; lemma: string; kind: FormKind | null; is_negated: number } & (
     WordRow | { headword: null }
@@ -26,7 +27,10 @@ const SELECT_FORMS = `
 
 /** Finds the headwords and inflected forms whose search key is among `searchKeys`, in one query. */
 export async function findForms(dictionary: Database, searchKeys: string[]): Promise<IndexedForm[]> {
-    const rows = await dictionary.getAllAsync<FormRow>(SELECT_FORMS, [JSON.stringify(searchKeys), ENDING_LENGTHS]);
+    const rows = await runPreparedQuery<FormRow>(dictionary, SELECT_FORMS, [
+        JSON.stringify(searchKeys),
+        ENDING_LENGTHS,
+    ]);
     return rows.map((row) => ({
         searchKey: row.search_key,
         text: normalizeText(row.text),

@@ -2,6 +2,7 @@ import type { WordRecord } from "@/domain/lookup/word-record";
 import { getPrefixUpperBound } from "@/domain/text/search-key";
 import type { Database } from "@/storage/database";
 import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
+import { runPreparedQuery } from "@/storage/prepared-query";
 
 /** `short_prefixes` holds the commonest `SHORT_PREFIX_WORD_COUNT` words of each prefix up to this length. */
 export const SHORT_PREFIX_LENGTH = 3;
@@ -24,7 +25,7 @@ const SELECT_BY_RANGE = `
 export async function findWordsByPrefix(dictionary: Database, prefix: string, limit: number): Promise<WordRecord[]> {
     const isPrecomputed = prefix.length <= SHORT_PREFIX_LENGTH && limit <= SHORT_PREFIX_WORD_COUNT;
     const rows = isPrecomputed
-        ? await dictionary.getAllAsync<WordRow>(SELECT_BY_SHORT_PREFIX, [prefix, limit])
-        : await dictionary.getAllAsync<WordRow>(SELECT_BY_RANGE, [prefix, limit, getPrefixUpperBound(prefix)]);
+        ? await runPreparedQuery<WordRow>(dictionary, SELECT_BY_SHORT_PREFIX, [prefix, limit])
+        : await runPreparedQuery<WordRow>(dictionary, SELECT_BY_RANGE, [prefix, limit, getPrefixUpperBound(prefix)]);
     return rows.map(toWordRecord);
 }

@@ -3,12 +3,13 @@ import { toSortKey } from "@/domain/text/sort-key";
 import { type UserEntry, type UserEntryKey, userEntrySchema } from "@/models/user-entry";
 import type { WordKey } from "@/models/word";
 import type { Database, SqlValue } from "@/storage/database";
+import { runPreparedQuery } from "@/storage/prepared-query";
 import { runInTransaction } from "@/storage/transaction";
 
 type UserEntryRow = UserEntryKey & Record<"meanings" | "synonyms" | "antonyms" | "examples" | "updated_at", string>;
 
 async function queryEntries(user: Database, sql: string, parameters: SqlValue[]): Promise<UserEntry[]> {
-    const rows = await user.getAllAsync<UserEntryRow>(sql, parameters);
+    const rows = await runPreparedQuery<UserEntryRow>(user, sql, parameters);
     return rows.map((row) => ({
         headword: row.headword,
         lang: row.lang,
@@ -45,7 +46,8 @@ export async function findUserEntries(user: Database, wordKeys: WordKey[]): Prom
 
 /** Finds the first `limit` user words, in search key order, whose search key starts with `prefix`. */
 export function findUserWordsByPrefix(user: Database, prefix: string, limit: number): Promise<WordKey[]> {
-    return user.getAllAsync<WordKey>(
+    return runPreparedQuery<WordKey>(
+        user,
         `SELECT DISTINCT lang, headword FROM user_entries WHERE search_key >= ? AND search_key < ?
         ORDER BY search_key LIMIT ?`,
         [prefix, getPrefixUpperBound(prefix), limit],
