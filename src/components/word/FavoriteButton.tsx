@@ -5,12 +5,12 @@ import IconButton from "@/components/controls/IconButton";
 import { useFavoriteToggle } from "@/hooks/dictionary/use-favorites";
 import type { WordKey } from "@/models/word";
 
-type FavoriteButtonProps = { word: WordKey };
+type FavoriteButtonProps = { word: WordKey; sentence?: string };
 
-/** The star that adds a word to the favorites or removes it. */
-export default function FavoriteButton({ word }: FavoriteButtonProps): ReactNode {
+/** The star that adds a word to the favorites or removes it. `sentence` is saved with the favorite. */
+export default function FavoriteButton({ word, sentence }: FavoriteButtonProps): ReactNode {
     const { t } = useTranslation("word");
-    const { isFavorite, toggleFavorite } = useFavoriteToggle(word);
+    const { isFavorite, toggleFavorite } = useFavoriteToggle(word, sentence);
 
     return isFavorite ? (
         <IconButton icon="star" color="star" label={t("removeFavorite")} onPress={toggleFavorite} />
