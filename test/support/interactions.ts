@@ -1,8 +1,12 @@
-import { fireEventAsync, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, within } from "@testing-library/react-native";
 
 /** Waits for the control with `role` and accessible `name`, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
-    await fireEventAsync.press(await screen.findByRole(role, { name }));
+    const control = await screen.findByRole(role, { name });
+    // The handler's own promise is not awaited, because it may wait for the answer to a dialog.
+    await act(async () => {
+        fireEvent.press(control);
+    });
 }
 
 export function pressButton(name: string | RegExp) {

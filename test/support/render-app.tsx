@@ -29,10 +29,15 @@ export async function createTestDevice(settings?: Partial<Settings>) {
     return { databases, services };
 }
 
+/** Renders `Root` without waiting for any screen. */
+export function mountRoot(services: Services, Root = App) {
+    startedServices.add(services);
+    render(<Root services={services} />);
+}
+
 /** Renders the app and waits for Home. */
 export async function renderApp(services: Services) {
-    startedServices.add(services);
-    render(<App services={services} />);
+    mountRoot(services);
     await screen.findByTestId("home-tabs");
 }
 

@@ -5,8 +5,10 @@ import { useRequestConfirmation } from "@/context/confirm-context";
 import { useDatabases, useRuntime } from "@/context/runtime-context";
 import { type EntryDraft, mergeEntryDraft } from "@/domain/editor/entry-form";
 import { useWriteMutation } from "@/hooks/use-write-mutation";
-import type { UserEntry, UserEntryKey } from "@/models/user-entry";
-import { deleteUserEntry, listUserEntries, saveUserEntry } from "@/storage/user/user-entry-storage";
+import type { UserEntryKey } from "@/models/user-entry";
+import { deleteUserEntry, saveUserEntry } from "@/storage/user/user-entry-storage";
+import { type CustomEntry, listCustomEntries } from "@/storage/words/custom-entry-storage";
+import { moveWordReferences, WORD_REFERENCE_TABLES } from "@/storage/user/word-reference-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 
 type EntryRemoval = { key: UserEntryKey; source: "user" | "override" };
@@ -16,11 +18,11 @@ function isSameEntry(first: UserEntryKey, second: UserEntryKey | null): boolean 
 }
 
 /** Lists the user's own and overridden entries. */
-export function useUserEntries(): UseQueryResult<UserEntry[]> {
-    const { user } = useDatabases();
+export function useUserEntries(): UseQueryResult<CustomEntry[]> {
+    const databases = useDatabases();
     return useQuery({
         queryKey: ["user-entries"],
-        queryFn: () => listUserEntries(user),
+        queryFn: () => listCustomEntries(databases),
         meta: { tables: ["user_entries"] },
     });
 }
@@ -31,7 +33,7 @@ export function useSaveEntry(editedKey: UserEntryKey | null): UseMutationResult<
     const requestConfirmation = useRequestConfirmation();
     const { t } = useTranslation("editor");
 
-    return useWriteMutation(["user_entries"], async (draft: EntryDraft) => {
+    return useWriteMutation(["user_entries", ...WORD_REFERENCE_TABLES], async (draft: EntryDraft) => {
         const existingWord = isSameEntry(draft, editedKey) ? null : await getWordDetail(databases, draft);
         const duplicate = existingWord?.entries.find((entry) => entry.pos === draft.pos);
         if (duplicate && !(await requestConfirmation(t("merge", { returnObjects: true, headword: draft.headword })))) {
@@ -40,6 +42,9 @@ export function useSaveEntry(editedKey: UserEntryKey | null): UseMutationResult<
         const savedDraft = duplicate ? mergeEntryDraft(duplicate, draft) : draft;
         const updatedAt = services.clock.getNow().toISOString();
         await saveUserEntry(databases.user, { ...savedDraft, updatedAt }, editedKey);
+        if (editedKey !== null) {
+            await moveWordReferences(databases, editedKey, draft);
+        }
         return true;
     });
 }

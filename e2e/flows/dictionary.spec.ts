@@ -1,0 +1,44 @@
+import { expect } from "@playwright/test";
+
+import { openApp, test } from "../support/fixtures";
+
+test("a word found by its form and starred is still a favorite after a reload", async ({ page }) => {
+    await openApp(page);
+    await page.getByLabel("Search the dictionary").pressSequentially("went");
+    await page.getByTestId("suggestions").getByRole("button", { name: /^go,/ }).click();
+    await expect(page.getByRole("link", { name: "ísť", exact: true }).first()).toBeVisible();
+    await page.getByRole("button", { name: "Add to favorites" }).click();
+    await expect(page.getByRole("button", { name: "Remove from favorites" })).toBeVisible();
+
+    await page.reload();
+    await page.getByRole("tab", { name: "Favorites" }).click();
+
+    await expect(page.getByTestId("favorites-list").getByRole("button", { name: /^go,/ })).toBeVisible();
+});
+
+test("the word list returns to the same row after scrolling far up and back", async ({ page }) => {
+    await openApp(page, { settings: { suggestApp: { on: false, max: 8 } } });
+    await page.getByLabel("Search the dictionary").fill("house");
+    const anchorRow = page.getByTestId("word-list").getByRole("button", { name: /^house,/ });
+    await anchorRow.hover();
+
+    // Ten steps pass the start of the first window; the pause lets the list prepend rows.
+    for (const distance of [...Array(10).fill(-800), ...Array(10).fill(800)]) {
+        await page.mouse.wheel(0, distance);
+        await page.waitForTimeout(500);
+    }
+
+    await expect(anchorRow).toBeInViewport();
+});
+
+test("the word list keeps loading rows below", async ({ page }) => {
+    await openApp(page, { settings: { suggestApp: { on: false, max: 8 } } });
+    await page.getByLabel("Search the dictionary").fill("hu");
+    const wordList = page.getByTestId("word-list");
+    await wordList.getByRole("button", { name: /^hub,/ }).hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        expect(await wordList.getByRole("button", { name: /^i/ }).count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [200] });
+});

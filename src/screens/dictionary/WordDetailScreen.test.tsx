@@ -1,0 +1,47 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import type { FakeServices } from "../../../dev/fakes/create-fake-services";
+import { openEntry, pressButton } from "../../../test/support/interactions";
+import { createTestDevice, renderApp } from "../../../test/support/render-app";
+
+let services: FakeServices;
+
+beforeEach(async () => {
+    ({ services } = await createTestDevice());
+    await renderApp(services);
+    await openEntry("house");
+});
+
+test("opens the entry of a meaning", async () => {
+    await fireEventAsync.press(screen.getAllByRole("link", { name: "dom" })[0]);
+
+    expect(await screen.findByRole("heading", { name: "dom" })).toBeOnTheScreen();
+});
+
+test("shares the word with its meanings", async () => {
+    const shareText = jest.spyOn(services.sharing, "shareText");
+
+    await pressButton("Share");
+
+    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/^house \/haʊs\/\nNoun: dom/));
+});
+
+test("speaks the word in its own language", async () => {
+    const speak = jest.spyOn(services.speech, "speak");
+
+    await pressButton("Pronounce house");
+
+    expect(speak).toHaveBeenCalledWith("house", "en");
+});
+
+test("says so when no voice is installed", async () => {
+    jest.spyOn(services.speech, "speak").mockResolvedValue("noVoice");
+
+    await pressButton("Pronounce house");
+
+    expect(await screen.findByText("No English voice is installed.")).toBeOnTheScreen();
+});
+
+test("shows a labelled ad", () => {
+    expect(screen.getByRole("link", { name: /^Ad: / })).toBeOnTheScreen();
+});

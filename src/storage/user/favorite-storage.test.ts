@@ -1,0 +1,24 @@
+import { addFavorites, getFavorite } from "@/storage/user/favorite-storage";
+
+import { openTestDatabases } from "../../../test/support/test-databases";
+
+const HOUSE = { lang: "en", headword: "house" } as const;
+const NOW = new Date(2027, 0, 9);
+
+test("counts only the favorites that are new", async () => {
+    const { user } = await openTestDatabases();
+    await addFavorites(user, [{ ...HOUSE, sentence: null }], NOW);
+
+    const words = [HOUSE, { lang: "sk", headword: "dom" } as const].map((word) => ({ ...word, sentence: null }));
+
+    expect(await addFavorites(user, words, NOW)).toBe(1);
+});
+
+test("keeps the sentence of a favorite that is added again", async () => {
+    const { user } = await openTestDatabases();
+    await addFavorites(user, [{ ...HOUSE, sentence: "A house by the sea." }], NOW);
+
+    await addFavorites(user, [{ ...HOUSE, sentence: null }], NOW);
+
+    expect(await getFavorite(user, HOUSE)).toMatchObject({ sentence: "A house by the sea." });
+});
