@@ -26,6 +26,8 @@ export const MIN_FONT_SIZE = 12;
 export const DEFAULT_FONT_SIZE = 16;
 export const MAX_FONT_SIZE = 28;
 export const MAX_SUGGESTION_COUNT = 20;
+export const MIN_WALLPAPER_FONT_SIZE = 20;
+export const MAX_WALLPAPER_FONT_SIZE = 64;
 
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 
@@ -67,7 +69,7 @@ export const settingsSchema = z.object({
     ocrToast: z.boolean().catch(true),
     ocrDetail: z.enum(OCR_DETAILS).catch("word"),
     wallpaper: createGroupSchema({
-        fontSize: z.int().min(20).max(64).catch(36),
+        fontSize: z.int().min(MIN_WALLPAPER_FONT_SIZE).max(MAX_WALLPAPER_FONT_SIZE).catch(36),
         bg: hexColorSchema.catch("#0f2a47"),
         intervalMin: z.int().min(1).max(1440).catch(30),
         sourceList: z.enum(WALLPAPER_SOURCE_LISTS).catch("important"),
