@@ -4,3 +4,8 @@ declare module "*.db" {
     const assetId: number;
     export default assetId;
 }
+
+declare module "*.png" {
+    const assetId: number;
+    export default assetId;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import SettingsRow from "@/components/controls/SettingsRow";
+import SwitchRow from "@/components/controls/SwitchRow";
+import Banner from "@/components/ui/Banner";
+import RowGroup from "@/components/ui/RowGroup";
+import Section from "@/components/ui/Section";
+import { useBubbleSwitch } from "@/hooks/settings/use-bubble-switch";
+import { useSystemSettingsAction } from "@/hooks/settings/use-system-settings-action";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
+import { useRootNavigation } from "@/navigation/use-root-navigation";
+
+/** The keyboard at start, the floating bubble and the link to the tab order. */
+export default function QuickAccessSection(): ReactNode {
+    const { t } = useTranslation("settings");
+    const navigation = useRootNavigation();
+    const keyboardOnStart = useSetting("keyboardOnStart");
+    const updateSettings = useUpdateSettings();
+    const bubbleSwitch = useBubbleSwitch();
+    const systemSettingsAction = useSystemSettingsAction();
+
+    return (
+        <Section title={t("display.quickAccess")}>
+            <RowGroup>
+                <SwitchRow
+                    icon="keypad-outline"
+                    label={t("display.keyboardOnStart")}
+                    value={keyboardOnStart}
+                    onChange={(value) => updateSettings({ keyboardOnStart: value })}
+                />
+                <View>
+                    <SwitchRow
+                        icon="radio-button-on"
+                        label={t("display.bubble.label")}
+                        description={t("display.bubble.hint")}
+                        value={bubbleSwitch.isOn}
+                        onChange={bubbleSwitch.setOn}
+                    />
+                    {bubbleSwitch.isPermissionRefused && (
+                        <View className="px-4 pb-3">
+                            <Banner tone="error" message={t("display.bubble.refused")} action={systemSettingsAction} />
+                        </View>
+                    )}
+                </View>
+                <SettingsRow
+                    icon="reorder-three-outline"
+                    label={t("tabOrder.title")}
+                    onPress={() => navigation.navigate("TabOrder")}
+                />
+            </RowGroup>
+        </Section>
+    );
+}

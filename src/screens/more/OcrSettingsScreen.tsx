@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import SelectRow from "@/components/controls/SelectRow";
+import SwitchRow from "@/components/controls/SwitchRow";
+import RowGroup from "@/components/ui/RowGroup";
+import Screen from "@/components/ui/Screen";
+import ScreenScrollView from "@/components/ui/ScreenScrollView";
+import Section from "@/components/ui/Section";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
+import { OCR_DETAILS } from "@/models/settings";
+
+/** The detail level and the confirmation toast of text recognition. */
+export default function OcrSettingsScreen(): ReactNode {
+    const { t } = useTranslation("settings");
+    const ocrDetail = useSetting("ocrDetail");
+    const ocrToast = useSetting("ocrToast");
+    const updateSettings = useUpdateSettings();
+
+    return (
+        <Screen title={t("ocr.title")}>
+            <ScreenScrollView>
+                <Section title={t("ocr.summary")} footnote={t("ocr.hint")}>
+                    <RowGroup>
+                        <SelectRow
+                            icon="scan-outline"
+                            label={t("ocr.detail")}
+                            description={t(`ocr.details.${ocrDetail}.description`)}
+                            options={OCR_DETAILS.map((value) => ({
+                                value,
+                                ...t(`ocr.details.${value}`, { returnObjects: true }),
+                            }))}
+                            value={ocrDetail}
+                            onChange={(value) => updateSettings({ ocrDetail: value })}
+                        />
+                        <SwitchRow
+                            icon="chatbox-ellipses-outline"
+                            label={t("ocr.toast")}
+                            description={t("ocr.toastHint")}
+                            value={ocrToast}
+                            onChange={(value) => updateSettings({ ocrToast: value })}
+                        />
+                    </RowGroup>
+                </Section>
+            </ScreenScrollView>
+        </Screen>
+    );
+}
