@@ -3,6 +3,7 @@ import { writeEntryTables } from "./tables/entry-tables";
 import { writeFormTables } from "./tables/form-tables";
 import { writeGameTables } from "./tables/game-tables";
 import { writePhraseTables } from "./tables/phrase-tables";
+import { writeStudyTables } from "./tables/study-tables";
 import { writeSuggestionTables } from "./tables/suggestion-tables";
 import type { TableWriter } from "./tables/table-writer";
 import { writeWordTables } from "./tables/word-tables";
@@ -15,5 +16,6 @@ export const TABLE_WRITERS: { name: string; write: TableWriter }[] = [
     { name: "phrases", write: writePhraseTables },
     { name: "suggestions", write: writeSuggestionTables },
     { name: "collections", write: writeCollectionTables },
+    { name: "study lists", write: writeStudyTables },
     { name: "games", write: writeGameTables },
 ];

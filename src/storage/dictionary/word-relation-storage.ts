@@ -1,0 +1,58 @@
+import type { WordRecord } from "@/domain/lookup/word-record";
+import { parseTranslation } from "@/domain/text/translation-text";
+import type { WordKey } from "@/models/word";
+import type { FalseFriend } from "@/models/word-detail";
+import type { Database } from "@/storage/database";
+import { parseGroups } from "@/storage/dictionary/list-column";
+import {
+    serializeWordKeys,
+    toWordRecord,
+    WORD_COLUMNS,
+    type WordRow,
+    WORDS_BY_KEYS,
+} from "@/storage/dictionary/word-record-storage";
+
+export type WordRelations = WordRecord & {
+    ipa: string | null;
+    isVulgar: boolean;
+    falseFriend: FalseFriend | null;
+    /** The translations of every sense. */
+    translations: string[];
+    /** The synonyms and antonyms of every entry. */
+    relatedWords: string[];
+    /** The words of the definitions of the first three senses. */
+    definitionWords: string[];
+};
+
+type RelationRow = WordRow & {
+    ipa: string | null;
+    is_vulgar: number;
+    false_friend: string | null;
+    translations: string;
+    related_words: string;
+    definitions: string | null;
+};
+
+const SELECT_RELATIONS = `
+    SELECT ${WORD_COLUMNS}, ipa, is_vulgar, false_friend,
+        (SELECT group_concat(translations, '|') FROM senses WHERE word_id = words.id) AS translations,
+        (SELECT group_concat(synonyms || '|' || antonyms, '|') FROM entries WHERE word_id = words.id) AS related_words,
+        (SELECT group_concat(text, ' ') FROM senses JOIN definitions ON definitions.id = definition_id
+            WHERE word_id = words.id AND sense_index < 3) AS definitions
+    FROM ${WORDS_BY_KEYS}`;
+
+/** Reads the bundled words among `wordKeys` with every word that their entries point to. */
+export async function findWordRelations(dictionary: Database, wordKeys: WordKey[]): Promise<WordRelations[]> {
+    const rows = await dictionary.getAllAsync<RelationRow>(SELECT_RELATIONS, [serializeWordKeys(wordKeys)]);
+    return rows.map((row) => ({
+        ...toWordRecord(row),
+        ipa: row.ipa,
+        isVulgar: row.is_vulgar === 1,
+        falseFriend: row.false_friend === null ? null : JSON.parse(row.false_friend),
+        translations: parseGroups(row.translations)
+            .flat()
+            .map((notation) => parseTranslation(notation).text),
+        relatedWords: parseGroups(row.related_words).flat(),
+        definitionWords: row.definitions?.split(/\W+/) ?? [],
+    }));
+}

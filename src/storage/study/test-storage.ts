@@ -1,0 +1,76 @@
+import { buildQuestion } from "@/domain/study/question-builder";
+import type { StudyWord } from "@/domain/study/study-word";
+import { type PlannedQuestion, planQuestions } from "@/domain/study/test-plan";
+import { MIN_TEST_WORD_COUNT, type Question, type TestOptions } from "@/models/question";
+import { serializeWordKey, type WordKey } from "@/models/word";
+import type { Databases } from "@/storage/database";
+import { findStudyLists, getDifficultyBand, getDistractorListName } from "@/storage/dictionary/study-list-storage";
+import { findStudyWords } from "@/storage/study/study-word-storage";
+import { sampleSourceWords } from "@/storage/study/test-source-storage";
+import { createSeededRandom, type Random, shuffleItems } from "@/utils/random";
+
+/** More than the three that a question needs: related words are dropped, and the most plausible of the rest win. */
+const CANDIDATE_COUNT = 10;
+
+/** `listName` is null for a grammar question, whose fact brings its own distractors. */
+type LoadedQuestion = PlannedQuestion & {
+    subject: StudyWord;
+    answerWord: StudyWord | undefined;
+    listName: string | null;
+};
+
+function getAnswerKey({ word, fact }: PlannedQuestion): WordKey | null {
+    return fact?.distractors.length === 0 ? { lang: word.lang, headword: fact.answer } : null;
+}
+
+async function loadSubjects(databases: Databases, plan: PlannedQuestion[]): Promise<LoadedQuestion[]> {
+    const answerKeys = plan.flatMap((question) => getAnswerKey(question) ?? []);
+    const words = await findStudyWords(databases, [...plan.map(({ word }) => word), ...answerKeys]);
+    return plan.flatMap((question) => {
+        const { word, fact } = question;
+        const subject = words.get(serializeWordKey(word));
+        if (!subject) {
+            return [];
+        }
+        const answerKey = getAnswerKey(question);
+        const answerWord = answerKey ? words.get(serializeWordKey(answerKey)) : undefined;
+        const band = getDifficultyBand(answerWord ?? subject);
+        const listName = getDistractorListName({ lang: word.lang, pos: fact?.pos ?? subject.pos }, band);
+        return { ...question, subject, answerWord, listName: fact && !answerKey ? null : listName };
+    });
+}
+
+async function buildQuestions(databases: Databases, plan: PlannedQuestion[], random: Random): Promise<Question[]> {
+    const questions = await loadSubjects(databases, plan);
+    const lists = await findStudyLists(
+        databases.dictionary,
+        questions.flatMap(({ listName }) => listName ?? []),
+    );
+    const candidateKeys = questions.map(({ word, listName }) => {
+        const headwords = listName === null ? [] : (lists.get(listName) ?? []);
+        return shuffleItems(headwords, random)
+            .slice(0, CANDIDATE_COUNT)
+            .map((headword) => ({ lang: word.lang, headword }));
+    });
+    const candidateWords = await findStudyWords(databases, candidateKeys.flat());
+    return questions.flatMap((question, index) => {
+        const candidates = candidateKeys[index].flatMap((key) => candidateWords.get(serializeWordKey(key)) ?? []);
+        return buildQuestion(question, { ...question, candidates }, random) ?? [];
+    });
+}
+
+/**
+ * Creates the questions of a test; equal `options` give equal questions. There are fewer than `questionCount` when
+ * the source allows no more distinct questions, and none when it has fewer than four eligible words.
+ */
+export async function createTest(databases: Databases, options: TestOptions): Promise<Question[]> {
+    const random = createSeededRandom(options.seed);
+    const plan = planQuestions(await sampleSourceWords(databases, options, random), options, random);
+    const questions: Question[] = [];
+    while (questions.length < options.questionCount && plan.length > 0) {
+        const batch = plan.splice(0, options.questionCount - questions.length);
+        questions.push(...(await buildQuestions(databases, batch, random)));
+    }
+    const wordCount = new Set(questions.map(({ word }) => serializeWordKey(word))).size;
+    return wordCount < MIN_TEST_WORD_COUNT ? [] : questions;
+}
