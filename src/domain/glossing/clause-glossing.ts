@@ -1,33 +1,41 @@
 import type { GlossedToken } from "@/domain/glossing/glossed-token";
+import { type PhraseCandidate, selectPhrases } from "@/domain/glossing/phrase-selection";
+import { selectReadings, type TokenReading } from "@/domain/glossing/reading-selection";
 import type { Clause } from "@/domain/glossing/tokenization";
+import type { EntryMeanings } from "@/domain/lookup/word-record";
 import type { Language } from "@/models/language";
 import type { LookupResult } from "@/models/lookup";
+import { serializeWordKey } from "@/models/word";
 
-type PhraseCandidate = { result: LookupResult; tokenIndexes: number[] };
+/** What the dictionary holds in `lang` for a batch of clauses. */
+export type BatchMatches = {
+    lang: Language;
+    /** Likeliest lemma first. */
+    resultsByToken: Map<string, LookupResult[]>;
+    /** Longest phrase first. */
+    phrasesByClause: Map<Clause, PhraseCandidate[]>;
+    /** The entries of the words with several parts of speech, by serialized word key. */
+    entriesByWord: Map<string, EntryMeanings[]>;
+};
 
-/** A clause with the lookup results of each token, likeliest first, and its phrases, longest first. */
-export type MatchedClause = { tokens: Clause; tokenResults: LookupResult[][]; phrases: PhraseCandidate[] };
-
-/** Maps token indexes to phrases. A phrase that shares a token with an earlier one is dropped. */
-function assignPhrases(phrases: PhraseCandidate[]): Map<number, PhraseCandidate> {
-    const phrasesByIndex = new Map<number, PhraseCandidate>();
-    for (const phrase of phrases) {
-        if (!phrase.tokenIndexes.some((index) => phrasesByIndex.has(index))) {
-            phrase.tokenIndexes.forEach((index) => phrasesByIndex.set(index, phrase));
-        }
-    }
-    return phrasesByIndex;
+/** Restricts the meanings to the reading's part of speech, so that "booked" is not glossed as a noun. */
+function resolveMeanings({ result, pos }: TokenReading, { entriesByWord }: BatchMatches): LookupResult {
+    const entry = entriesByWord.get(serializeWordKey(result))?.find((candidate) => candidate.pos === pos);
+    return entry ? { ...result, meanings: entry.meanings } : result;
 }
 
-/** Gives each token of a text's `clauses` its phrase or its likeliest lemma in `lang`. */
-export function glossClauses(clauses: MatchedClause[], lang: Language): GlossedToken[] {
+/** Gives each token of one text's `clauses` its phrase, or else its likeliest lemma. */
+export function glossClauses(clauses: Clause[], matches: BatchMatches): GlossedToken[] {
     const glossedTokens: GlossedToken[] = [];
-    for (const { tokens, tokenResults, phrases } of clauses) {
+    for (const clause of clauses) {
         const firstIndex = glossedTokens.length;
-        const phrasesByIndex = assignPhrases(phrases.filter(({ result }) => result.lang === lang));
-        tokens.forEach(({ start, end }, index) => {
+        const phrasesByIndex = selectPhrases(matches.phrasesByClause.get(clause) ?? [], clause);
+        const tokens = clause.map(({ text }) => ({ text, results: matches.resultsByToken.get(text) ?? [] }));
+        const readings = selectReadings(tokens, matches.lang);
+        clause.forEach(({ start, end }, index) => {
             const phrase = phrasesByIndex.get(index);
-            const word = phrase?.result ?? tokenResults[index].find((result) => result.lang === lang) ?? null;
+            const reading = readings[index];
+            const word = phrase?.result ?? (reading && resolveMeanings(reading, matches));
             glossedTokens.push({ start, end, word, headIndex: firstIndex + (phrase?.tokenIndexes[0] ?? index) });
         });
     }

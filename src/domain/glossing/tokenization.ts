@@ -1,4 +1,5 @@
 import type { TextRange } from "@/domain/glossing/glossed-token";
+import { removeDiacritics } from "@/domain/text/search-key";
 
 /** `text` is the spelling to look up, which differs from the range's text when a line break divides the word. */
 export type Token = TextRange & { text: string };
@@ -6,10 +7,13 @@ export type Token = TextRange & { text: string };
 /** A run of tokens that no punctuation interrupts. */
 export type Clause = Token[];
 
-const WORD_PART = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['‘’´`\u00ad][\p{L}\p{M}\p{N}]+)*/gu;
-const LINE_BREAK_HYPHEN = /[-\u2010\u00ad][ \t]*(?:\r*\n|\r)[ \t]*(?=\p{Ll})/gu;
-const HYPHEN = `(?:${LINE_BREAK_HYPHEN.source}|[-\\u2010\\u2011])`;
-const URL_OR_WORD = new RegExp(`(https?://\\S+|www\\.\\S+)|${WORD_PART.source}(?:${HYPHEN}${WORD_PART.source})*`, "gu");
+const WORD_PART_PATTERN = String.raw`[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['\u2018\u2019\u00b4\u0060\u00ad][\p{L}\p{M}\p{N}]+)*`;
+const LINE_BREAK_HYPHEN_PATTERN = String.raw`[-\u2010\u00ad][ \t]*(?:\r*\n|\r)[ \t]*(?=\p{L})`;
+const WORD_PATTERN = String.raw`${WORD_PART_PATTERN}(?:(?:${LINE_BREAK_HYPHEN_PATTERN}|[-\u2010\u2011])${WORD_PART_PATTERN})*`;
+
+const WORD_PART = new RegExp(WORD_PART_PATTERN, "gu");
+const LINE_BREAK_HYPHEN = new RegExp(LINE_BREAK_HYPHEN_PATTERN, "gu");
+const URL_OR_WORD = new RegExp(String.raw`((?:https?://|www\.)\S+)|${WORD_PATTERN}`, "gu");
 const COMPOUND_SEPARATOR = /[-\u2010\u2011\r\n]/;
 const LETTER = /\p{L}/u;
 
@@ -37,12 +41,18 @@ export function splitClauses(text: string): Clause[] {
     return clauses;
 }
 
+/** Tests whether any of `tokens` has an accented letter. */
+export function hasDiacritics(tokens: { text: string }[]): boolean {
+    return tokens.some(({ text }) => text !== removeDiacritics(text));
+}
+
 /** Lists the spellings under which a hyphenated `token` may be a single word; empty for any other token. */
 export function listCompoundSpellings({ text }: Token): string[] {
     if (!COMPOUND_SEPARATOR.test(text)) {
         return [];
     }
-    return [text.replace(LINE_BREAK_HYPHEN, ""), text.replace(LINE_BREAK_HYPHEN, "-")];
+    const unbrokenText = text.replace(LINE_BREAK_HYPHEN, "");
+    return [unbrokenText, text.replace(LINE_BREAK_HYPHEN, "-"), unbrokenText.replaceAll("-", "")];
 }
 
 /** Keeps a hyphenated `token` whole if `isKnownWord` accepts one of its spellings, and otherwise splits it. */

@@ -1,1 +1,92 @@
-export default {};
+export default {
+    sources: {
+        title: "Translate a text",
+        footnote: "Words are looked up on your phone, so this works offline.",
+        file: { label: "Open a file", description: "Subtitles (.srt) or text (.txt), up to 2 MB" },
+        paste: { label: "Paste text", description: "An article, a message or song lyrics" },
+        camera: { label: "Scan with the camera", description: "A page, a sign or a menu" },
+    },
+    otherApps: {
+        title: "Read in other apps",
+        preview: { copy: "Copy", textBefore: "What a", word: "breathtaking", textAfter: "view!" },
+        selection: {
+            label: "Select a word",
+            description: "Touch and hold it in any app, then choose Slovko. It may be under the three dots.",
+        },
+        share: {
+            label: "Share a sentence",
+            description: "Tap Share, choose Slovko, then tap the word you don’t know.",
+        },
+        bubble: { label: "Floating bubble", description: "Copy a word, then tap the bubble to see its meaning." },
+        notification: { label: "Word of the day", description: "A new word in your notifications every day." },
+        wallpaper: { label: "Live wallpaper", description: "Pick up a word each time you unlock your phone." },
+    },
+    file: {
+        title: "File Translator",
+        prompt: "Subtitles or a text",
+        promptMessage: "Choose a .srt or .txt file of up to 2 MB. Each line is shown with the meanings of its words.",
+        choose: "Choose a file",
+        chooseAnother: "Choose another file",
+    },
+    failures: {
+        tooLarge: { title: "File too large", message: "“{{name}}” is over 2 MB. Split it, or choose a smaller file." },
+        empty: { title: "This file is empty", message: "There is no text in “{{name}}”." },
+        binary: {
+            title: "Unreadable file",
+            message:
+                "“{{name}}” isn’t plain text. Save it as a .txt or .srt file in UTF-8, or copy and paste its text.",
+        },
+        corrupt: { title: "Unreadable file", message: "“{{name}}” is damaged. Download or save it again." },
+        readFailed: {
+            title: "Unreadable file",
+            message: "The file couldn’t be opened. Check that it is saved on your phone, and try again.",
+        },
+        unknownEncoding: {
+            title: "Unreadable file",
+            message: "“{{name}}” isn’t saved as UTF-8, so its accented letters can be read in more than one way.",
+        },
+    },
+    encodings: {
+        prompt: "Tap the line that looks right",
+        "windows-1250": "Central European (Windows-1250)",
+        "windows-1252": "Western (Windows-1252)",
+    },
+    paste: {
+        field: "Text",
+        placeholder: "English or Slovak",
+        readClipboard: "Paste from clipboard",
+        emptyClipboard: "Copy some text first.",
+        submit: "Show meanings",
+        documentTitle: "Pasted text",
+        errors: { empty: "Paste or type some text first.", tooLarge: "This text is over 2 MB. Paste a shorter part." },
+    },
+    views: { lines: "Lines {{count}}", vocabulary: "Vocabulary {{count}}" },
+    hideEasyWords: "Harder words only",
+    emptyCue: "No text",
+    progress: {
+        label: "Lines looked up",
+        running: "Looking up words… {{percent}}%",
+        canceled: "Stopped at {{percent}}%",
+        resume: "Continue",
+    },
+    online: { translate: "Translate", translating: "Translating…" },
+    vocabulary: {
+        occurrences: "{{count}}×",
+        addAll_one: "Add {{count}} word to favorites",
+        addAll_other: "Add {{count}} words to favorites",
+        confirmMessage: "Each word is saved with the sentence it comes from.",
+        confirm: "Add",
+        added_one: "{{count}} word added to favorites",
+        added_other: "{{count}} words added to favorites",
+        noneAdded: "All of them are already in your favorites",
+        onlyEasyWords: "Only easy words here",
+        showAll: "Show all words",
+        noWords: "No English or Slovak words found",
+        showLines: "Show the lines",
+    },
+    export: {
+        title: "Export",
+        txt: { label: "Text (.txt)", description: "Each line followed by its meanings" },
+        srt: { label: "Subtitles (.srt)", description: "Plays with the video, with meanings under each line" },
+    },
+};

@@ -5,6 +5,7 @@ import { type Clause, listCompoundSpellings, resolveCompound, splitClauses } fro
 import type { Language } from "@/models/language";
 import type { LookupResult } from "@/models/lookup";
 import type { Databases } from "@/storage/database";
+import { matchBatch } from "@/storage/glossing/batch-match-storage";
 import { matchWords } from "@/storage/words/word-match-storage";
 
 export type GlossedText = { lang: Language; tokens: GlossedToken[] };
@@ -39,20 +40,8 @@ export async function detectTextLanguage(databases: Databases, text: string): Pr
 /** Returns the glossed tokens of each of `texts`, which are in `lang`. The query count does not grow with them. */
 export async function glossTexts(databases: Databases, texts: string[], lang: Language): Promise<GlossedToken[][]> {
     const clausesByText = await tokenizeTexts(databases, texts, lang);
-    const allClauses = clausesByText.flat();
-    const matches = await matchWords(
-        databases,
-        allClauses.map((clause) => clause.map((token) => token.text)),
-    );
-    const phrasesByClause = new Map(allClauses.map((clause, index) => [clause, matches.phrasesByClause[index]]));
-    return clausesByText.map((clauses) => {
-        const matchedClauses = clauses.map((tokens) => ({
-            tokens,
-            tokenResults: tokens.map((token) => matches.resultsByToken.get(token.text) ?? []),
-            phrases: phrasesByClause.get(tokens) ?? [],
-        }));
-        return glossClauses(matchedClauses, lang);
-    });
+    const matches = await matchBatch(databases, clausesByText.flat(), lang);
+    return clausesByText.map((clauses) => glossClauses(clauses, matches));
 }
 
 /** Detects the language of a sentence or a short `text`, and gives each of its words a range and a gloss. */

@@ -1,0 +1,26 @@
+import { type Clause, hasDiacritics } from "@/domain/glossing/tokenization";
+import type { LookupResult } from "@/models/lookup";
+
+export type PhraseCandidate = { result: LookupResult; tokenIndexes: number[] };
+
+/** Such a phrase is idiomatic only as a whole clause: "I see", but not "I see a dog". */
+const TWO_WORD_UTTERANCE = /^(I|you|let's) \S+$/;
+
+function isPlausiblePhrase({ result, tokenIndexes }: PhraseCandidate, clause: Clause): boolean {
+    if (TWO_WORD_UTTERANCE.test(result.headword)) {
+        return tokenIndexes.length === clause.length;
+    }
+    // In a clause that is written with diacritics, "ma" does not stand for "má".
+    return result.matchType !== "unaccented" || !hasDiacritics(clause);
+}
+
+/** Maps token indexes of `clause` to phrases. A candidate that shares a token with an earlier one is dropped. */
+export function selectPhrases(candidates: PhraseCandidate[], clause: Clause): Map<number, PhraseCandidate> {
+    const phrasesByIndex = new Map<number, PhraseCandidate>();
+    for (const phrase of candidates) {
+        if (isPlausiblePhrase(phrase, clause) && !phrase.tokenIndexes.some((index) => phrasesByIndex.has(index))) {
+            phrase.tokenIndexes.forEach((index) => phrasesByIndex.set(index, phrase));
+        }
+    }
+    return phrasesByIndex;
+}

@@ -1,0 +1,36 @@
+import type { GlossedDocument, GlossedPassage, VocabularyItem } from "@/domain/documents/document";
+import { batchPassages, splitPassages } from "@/domain/documents/passages";
+import { removeTags } from "@/domain/documents/subtitle-parsing";
+import { addToVocabulary } from "@/domain/documents/vocabulary";
+import { listGlosses } from "@/domain/glossing/gloss-format";
+import { sampleText } from "@/domain/glossing/text-language";
+import type { Databases } from "@/storage/database";
+import { detectTextLanguage, glossTexts } from "@/storage/glossing/gloss-storage";
+
+/** In characters. The JavaScript thread is free only between queries, so a batch bounds how long a tap can wait. */
+const BATCH_LENGTH = 2_000;
+
+/**
+ * Glosses `text` in batches, as far as the caller iterates. Yields the document so far after the first batch and after
+ * each further percent; the last value is complete.
+ */
+export async function* glossDocument(databases: Databases, text: string): AsyncGenerator<GlossedDocument> {
+    const lang = await detectTextLanguage(databases, removeTags(sampleText(text)));
+    const passages: GlossedPassage[] = [];
+    const vocabulary = new Map<string, VocabularyItem>();
+    let reportedPercent = -1;
+    for (const batch of batchPassages(splitPassages(text), BATCH_LENGTH)) {
+        const texts = batch.map((passage) => passage.text);
+        for (const [index, tokens] of (await glossTexts(databases, texts, lang)).entries()) {
+            const passage = { ...batch[index], tokens, glosses: listGlosses(tokens) };
+            passages.push(passage);
+            addToVocabulary(vocabulary, passage);
+        }
+        const progressPercent = Math.floor((batch[batch.length - 1].endOffset * 100) / text.length);
+        if (progressPercent > reportedPercent && progressPercent < 99) {
+            reportedPercent = progressPercent;
+            yield { lang, passages: [...passages], vocabulary: [...vocabulary.values()], progressPercent };
+        }
+    }
+    yield { lang, passages, vocabulary: [...vocabulary.values()], progressPercent: 100 };
+}
