@@ -9,7 +9,7 @@ import TranslationLink from "@/components/word/TranslationLink";
 import { useTheme } from "@/context/theme-context";
 import type { Sense } from "@/models/word-detail";
 
-type SenseItemProps = { sense: Sense; number: number; onOpenTranslation: (headword: string) => void };
+type SenseItemProps = { sense: Sense; number: number; onOpenTranslation?: (headword: string) => void };
 
 /** One numbered meaning: translations, labels, definition and examples. */
 export default function SenseItem({ sense, number, onOpenTranslation }: SenseItemProps): ReactNode {
@@ -28,7 +28,7 @@ export default function SenseItem({ sense, number, onOpenTranslation }: SenseIte
                             key={index}
                             translation={translation}
                             isLast={index === sense.translations.length - 1}
-                            onPress={() => onOpenTranslation(translation.text)}
+                            onPress={onOpenTranslation && (() => onOpenTranslation(translation.text))}
                         />
                     ))}
                     {sense.labels.map((label) => (

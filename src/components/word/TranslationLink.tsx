@@ -8,9 +8,9 @@ import type { Translation } from "@/models/word-detail";
 /** Extends one line of text to a 48 dp target. */
 const HIT_SLOP = { top: 13, bottom: 12, left: 3, right: 3 };
 
-type TranslationLinkProps = { translation: Translation; isLast: boolean; onPress: () => void };
+type TranslationLinkProps = { translation: Translation; isLast: boolean; onPress?: () => void };
 
-/** One translation with its grammar marks and hint. It opens its own entry if it has one. */
+/** One translation with its grammar marks and hint. With `onPress`, it links to its own entry if it has one. */
 export default function TranslationLink({ translation, isLast, onPress }: TranslationLinkProps): ReactNode {
     const { t } = useTranslation("word");
     const { text, hint, grammarMarks, hasEntry } = translation;
@@ -24,7 +24,7 @@ export default function TranslationLink({ translation, isLast, onPress }: Transl
             {!isLast && ","}
         </AppText>
     );
-    if (!hasEntry) {
+    if (!hasEntry || !onPress) {
         return content;
     }
     return (

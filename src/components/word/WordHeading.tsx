@@ -11,12 +11,13 @@ import type { WordDetail } from "@/models/word-detail";
 
 const MAX_LARGE_HEADWORD_LENGTH = 13;
 
-type WordHeadingProps = { word: WordDetail; form?: MatchedForm | null };
+type WordHeadingProps = { word: WordDetail; form?: MatchedForm | null; isCompact?: boolean };
 
 /** The headword with its pronunciation, language, level and the form that led to it. */
-export default function WordHeading({ word, form }: WordHeadingProps): ReactNode {
+export default function WordHeading({ word, form, isCompact = false }: WordHeadingProps): ReactNode {
     const { t } = useTranslation("word");
     const { t: tCommon } = useTranslation();
+    const isLarge = !isCompact && word.headword.length <= MAX_LARGE_HEADWORD_LENGTH;
     const variants = word.variants.map(({ headword, labels }) =>
         labels.length === 0 ? headword : `${headword} (${labels.map((label) => t(`labels.${label}`)).join(", ")})`,
     );
@@ -24,10 +25,7 @@ export default function WordHeading({ word, form }: WordHeadingProps): ReactNode
     return (
         <View className="flex-row items-start gap-3">
             <View className="flex-1 gap-1">
-                <AppText
-                    role="heading"
-                    variant={word.headword.length > MAX_LARGE_HEADWORD_LENGTH ? "headwordMedium" : "headwordLarge"}
-                >
+                <AppText role="heading" variant={isLarge ? "headwordLarge" : "headwordMedium"}>
                     {word.headword}
                 </AppText>
                 <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -44,7 +42,7 @@ export default function WordHeading({ word, form }: WordHeadingProps): ReactNode
                         {describeForm(t, form, word.headword)}
                     </AppText>
                 )}
-                {variants.length > 0 && (
+                {!isCompact && variants.length > 0 && (
                     <AppText variant="detail" color="muted">
                         {t("variants", { variants: variants.join(", ") })}
                     </AppText>
