@@ -16,7 +16,11 @@ export type SearchSubmission = {
     submitSearch: () => void;
 };
 
-async function detectLanguageOnline({ online, network }: Services, text: string): Promise<OnlineDetection | null> {
+/** Asks the online detector about `text`. Resolves to null when no endpoint is configured. */
+export async function detectLanguageOnline(
+    { online, network }: Services,
+    text: string,
+): Promise<OnlineDetection | null> {
     if (online === null) {
         return null;
     }
