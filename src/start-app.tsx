@@ -1,9 +1,13 @@
 import { registerRootComponent } from "expo";
+import { AppRegistry } from "react-native";
 
 import App from "@/App";
+import InstantWindowApp from "@/InstantWindowApp";
 import type { Services } from "@/services/services";
 
 /** Registers everything that Android can start: both activities' roots and the background task. */
 export function startApp(services: Services): void {
     registerRootComponent(() => <App services={services} />);
+    // The name must equal COMPONENT_NAME in InstantWindowActivity.kt.
+    AppRegistry.registerComponent("InstantWindow", () => () => <InstantWindowApp services={services} />);
 }

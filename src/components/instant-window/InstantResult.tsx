@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Button from "@/components/controls/Button";
+import AlternativeWords from "@/components/instant-window/AlternativeWords";
+import CompactEntryCard from "@/components/instant-window/CompactEntryCard";
+import InstantBody from "@/components/instant-window/InstantBody";
+import type { OpenInAppHandler } from "@/components/instant-window/open-in-app-handler";
+import FalseFriendCard from "@/components/word/FalseFriendCard";
+import WordHeading from "@/components/word/WordHeading";
+import { prioritizeEntry } from "@/domain/reading/entry-order";
+import { useFavoriteToggle } from "@/hooks/dictionary/use-favorites";
+import { useRecordWordView } from "@/hooks/dictionary/use-history";
+import type { LookupResult } from "@/models/lookup";
+import { serializeWordKey, toWordKey } from "@/models/word";
+import type { InstantLookup } from "@/storage/reading/instant-lookup-storage";
+
+type InstantResultProps = NonNullable<InstantLookup["match"]> & {
+    /** Saved with the favorite. */
+    sentence?: string;
+    onSelectLemma: (word: LookupResult) => void;
+    onOpenInApp: OpenInAppHandler;
+};
+
+/** The compact entry of a word, with its two actions. Showing it adds the word to the history. */
+export default function InstantResult({
+    word,
+    detail,
+    alternatives,
+    sentence,
+    onSelectLemma,
+    onOpenInApp,
+}: InstantResultProps): ReactNode {
+    const { t } = useTranslation("reading");
+    const wordKey = toWordKey(word);
+    const { isFavorite, toggleFavorite } = useFavoriteToggle(wordKey, sentence);
+    useRecordWordView(wordKey);
+
+    return (
+        <View className="shrink">
+            <InstantBody key={serializeWordKey(word)} hasFixedHeight={sentence !== undefined}>
+                <WordHeading isCompact word={detail} form={word.form} />
+                <AlternativeWords words={alternatives} onSelect={onSelectLemma} />
+                {prioritizeEntry(detail.entries, word.meanings[0]).map((entry) => (
+                    <CompactEntryCard key={entry.pos} entry={entry} />
+                ))}
+                {detail.falseFriend && <FalseFriendCard falseFriend={detail.falseFriend} />}
+            </InstantBody>
+            <View className="flex-row gap-2.5 px-4 pb-4 pt-2">
+                <Button
+                    variant="secondary"
+                    icon={isFavorite ? "star" : "star-outline"}
+                    label={t(isFavorite ? "saved" : "favorite")}
+                    onPress={toggleFavorite}
+                    className="flex-1"
+                />
+                <Button label={t("openInApp")} onPress={() => onOpenInApp("word", wordKey)} className="flex-1" />
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
+
+import IconButton from "@/components/controls/IconButton";
+import SentenceWord from "@/components/instant-window/SentenceWord";
+import { listTextSegments } from "@/domain/reading/text-segments";
+import type { WordContext } from "@/storage/reading/instant-lookup-storage";
+
+const MAX_HEIGHT_RATIO = 0.185;
+
+type SentenceBarProps = { context: WordContext; onSelect: (offset: number) => void; onSearch: () => void };
+
+/** Running text as tappable words, with the selected word or phrase highlighted, beside the search button. */
+export default function SentenceBar({ context, onSelect, onSearch }: SentenceBarProps): ReactNode {
+    const { t } = useTranslation("reading");
+    const { text, tokens, selectedToken } = context;
+    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+    const scrollRef = useRef<ScrollView>(null);
+    const [initialOffset] = useState(selectedToken.start);
+    const isSelected = (index: number): boolean => tokens[index]?.headIndex === selectedToken.headIndex;
+
+    function handleInitialWordLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        if (selectedToken.start === initialOffset && layout.y + layout.height > maxHeight) {
+            scrollRef.current?.scrollTo({ y: layout.y - layout.height, animated: false });
+        }
+    }
+
+    return (
+        <View className="flex-row items-start px-4">
+            <ScrollView
+                ref={scrollRef}
+                testID="instant-sentence"
+                persistentScrollbar
+                style={{ flex: 1, maxHeight, marginLeft: -2 }}
+                contentContainerClassName="min-h-12 flex-row flex-wrap content-center"
+            >
+                {listTextSegments(text, tokens).map(({ token, ...parts }, index) => (
+                    <SentenceWord
+                        key={token.start}
+                        {...parts}
+                        offset={token.start}
+                        isSelected={isSelected(index)}
+                        isHighlightStart={isSelected(index) && !isSelected(index - 1)}
+                        isHighlightEnd={isSelected(index) && !isSelected(index + 1)}
+                        onSelect={onSelect}
+                        onLayout={token.start === initialOffset ? handleInitialWordLayout : undefined}
+                    />
+                ))}
+            </ScrollView>
+            <IconButton icon="search" label={t("searchAnother")} onPress={onSearch} />
+        </View>
+    );
+}

@@ -1,0 +1,27 @@
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { useRuntime } from "@/context/runtime-context";
+import type { TextSelection } from "@/models/instant-lookup";
+import { glossText } from "@/storage/glossing/gloss-storage";
+import { type InstantLookup, lookupSelection } from "@/storage/reading/instant-lookup-storage";
+
+/** Looks up `selection`. A text is glossed once, and its previous word stays available until the next is loaded. */
+export function useInstantLookup(selection: TextSelection | null): UseQueryResult<InstantLookup> {
+    const { databases, queryClient } = useRuntime();
+
+    async function loadLookup(currentSelection: TextSelection): Promise<InstantLookup> {
+        const glossedText = await queryClient.fetchQuery({
+            queryKey: ["glossed-text", currentSelection.text],
+            queryFn: () => glossText(databases, currentSelection.text),
+            meta: { tables: ["user_entries"] },
+        });
+        return lookupSelection(databases, currentSelection, glossedText);
+    }
+
+    return useQuery<InstantLookup>({
+        queryKey: ["instant-lookup", selection?.text, selection?.offset, selection?.word],
+        queryFn: selection ? () => loadLookup(selection) : skipToken,
+        meta: { tables: ["user_entries"] },
+        placeholderData: (lookup, query) => (query?.queryKey[1] === selection?.text ? lookup : undefined),
+    });
+}
