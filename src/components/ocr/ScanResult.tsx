@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import ChipGroup from "@/components/controls/ChipGroup";
+import InstantSheet from "@/components/instant-window/InstantSheet";
+import RegionMap from "@/components/ocr/RegionMap";
+import StepFooter from "@/components/ocr/StepFooter";
+import { joinBlocks, listTextRegions, toTextSelection } from "@/domain/ocr/text-regions";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
+import type { TextSelection } from "@/models/instant-lookup";
+import type { ImageFile, RecognizedBlock } from "@/models/recognized-text";
+import { OCR_DETAILS } from "@/models/settings";
+import { useRootNavigation } from "@/navigation/use-root-navigation";
+
+type ScanResultProps = { image: ImageFile; blocks: RecognizedBlock[]; onRetake: () => void };
+
+/** The photo with its recognized text as tappable boxes, which open the Instant Window. */
+export default function ScanResult({ image, blocks, onRetake }: ScanResultProps): ReactNode {
+    const { t } = useTranslation(["ocr", "settings"]);
+    const navigation = useRootNavigation();
+    const detail = useSetting("ocrDetail");
+    const updateSettings = useUpdateSettings();
+    const [selection, setSelection] = useState<TextSelection | null>(null);
+
+    function handleGlossAll(): void {
+        navigation.push("FileTranslator", { text: joinBlocks(blocks), title: t("result.documentTitle") });
+    }
+
+    return (
+        <>
+            <View className="px-4 pb-1 pt-3">
+                <ChipGroup
+                    label={t("settings:ocr.detail")}
+                    options={OCR_DETAILS.map((value) => ({ value, label: t(`settings:ocr.details.${value}.label`) }))}
+                    value={detail}
+                    onChange={(ocrDetail) => updateSettings({ ocrDetail })}
+                />
+            </View>
+            <RegionMap
+                image={image}
+                regions={listTextRegions(blocks, detail)}
+                onSelect={(region) => setSelection(toTextSelection(region))}
+            />
+            <StepFooter label={t("result.glossAll")} onPress={handleGlossAll} onRetake={onRetake} />
+            {selection && <InstantSheet selection={selection} onClose={() => setSelection(null)} />}
+        </>
+    );
+}
