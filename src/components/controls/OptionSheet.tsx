@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Option } from "@/components/controls/option";
-import PressableRow from "@/components/controls/PressableRow";
-import Icon from "@/components/ui/Icon";
-import RowGroup from "@/components/ui/RowGroup";
+import OptionList from "@/components/controls/OptionList";
 import Sheet from "@/components/ui/Sheet";
 
 type OptionSheetProps<Value> = {
@@ -29,20 +27,7 @@ export default function OptionSheet<Value>({
 
     return (
         <Sheet title={title} onClose={onClose}>
-            <RowGroup>
-                {options.map((option) => (
-                    <PressableRow
-                        key={String(option.value)}
-                        role="radio"
-                        aria-checked={option.value === value}
-                        label={option.label}
-                        description={option.description}
-                        onPress={() => handleSelect(option.value)}
-                    >
-                        {option.value === value && <Icon name="checkmark" color="accent" />}
-                    </PressableRow>
-                ))}
-            </RowGroup>
+            <OptionList options={options} value={value} onSelect={handleSelect} />
         </Sheet>
     );
 }
