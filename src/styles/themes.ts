@@ -84,6 +84,8 @@ export const THEMES: Record<ThemeId, Record<ColorScheme, ThemeColors>> = {
             border: "#e1d3b4",
             foreground: "#33271a",
             muted: "#6b5b45",
+            error: "#b5322b",
+            star: "#b56c00",
         },
         dark: {
             ...DARK,
