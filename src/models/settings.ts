@@ -56,8 +56,8 @@ export const settingsSchema = z.object({
     keyboardOnStart: z.boolean().catch(false),
     bubble: z.boolean().catch(false),
     tabOrder: z
-        .array(z.enum(HOME_TABS))
-        .transform((tabs) => [...new Set([...tabs, ...HOME_TABS])])
+        .array(z.enum(HOME_TABS).nullable().catch(null))
+        .transform((tabs) => [...new Set([...tabs.filter((tab) => tab !== null), ...HOME_TABS])])
         .catch([...HOME_TABS]),
     wodHome: z.boolean().catch(true),
     wodNotify: z.boolean().catch(false),
