@@ -14,6 +14,9 @@ const MAX_ANSWER_RANK = 6000;
 const ROOT_LENGTHS = { en: 4, sk: 3 };
 const ENDINGS = { en: /(?<=...)(ly|ing|tion|ment|ness|ful|ous)$/, sk: /(?<=..)((ova|[aiue])t( s[ai])?|n[yeo]|ost)$/ };
 
+/** The thesaurus opposes these to another member of the same set, which a learner would not call the opposite. */
+const WORDS_WITHOUT_OPPOSITE = ["androgynous", "boil", "gaseous", "homosexual", "hungry", "lie", "oblique"];
+
 function listMainTranslations(word: CompiledWord): string[] {
     return getMainSense(word).translations.map((notation) => parseTranslation(notation).text);
 }
@@ -43,17 +46,20 @@ const isClearSynonym: RelationTest = (word, other) => {
     return hasCommonTranslation && !isVariant && !hasCommonRoot(word, other);
 };
 
-/** A negating prefix, as in "unfair", would give the answer away. */
+/** The English words must be opposites as well. A negating prefix, as in "unfair", would give the answer away. */
 const isClearAntonym: RelationTest = (word, other, context) => {
+    const englishPair = [word, other].map((item) =>
+        item.lang === "en" ? item.headword : listMainTranslations(item)[0],
+    );
+    const englishWord = context.findWord("en", englishPair[0]);
     const isPrefixed = word.headword.endsWith(other.headword) || other.headword.endsWith(word.headword);
-    if (isPrefixed || !getMainSense(other).antonyms.includes(word.headword)) {
+    if (!englishWord || isPrefixed || englishPair.some((headword) => WORDS_WITHOUT_OPPOSITE.includes(headword))) {
         return false;
     }
-    if (word.lang === "en") {
-        return true;
-    }
-    const englishWord = context.findWord("en", listMainTranslations(word)[0]);
-    return englishWord !== undefined && getMainSense(englishWord).antonyms.includes(listMainTranslations(other)[0]);
+    return (
+        getMainSense(other).antonyms.includes(word.headword) &&
+        getMainSense(englishWord).antonyms.includes(englishPair[1])
+    );
 };
 
 const RELATIONS = [

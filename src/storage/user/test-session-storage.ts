@@ -3,6 +3,8 @@ import type { Database } from "@/storage/database";
 import { runInTransaction } from "@/storage/transaction";
 import { recordStudyDay } from "@/storage/user/study-day-storage";
 
+export type TestResult = Omit<TestSession, "kind" | "types">;
+
 /**
  * Writes `session`, replacing one with the same `kind` and `startedAt`, and records the study day of `finishedAt`.
  * The caller holds the transaction.
@@ -20,4 +22,21 @@ export async function writeTestSession(user: Database, session: TestSession, fin
 /** Runs `writeTestSession` in a transaction of its own. */
 export function saveTestSession(user: Database, session: TestSession, finishedAt: Date): Promise<void> {
     return runInTransaction(user, () => writeTestSession(user, session, finishedAt));
+}
+
+/** Deletes the session with `kind` and `startedAt`, if there is one. The caller holds the transaction. */
+export async function deleteTestSession(
+    user: Database,
+    { kind, startedAt }: Pick<TestSession, "kind" | "startedAt">,
+): Promise<void> {
+    await user.runAsync("DELETE FROM test_sessions WHERE started_at = ? AND kind = ?", [startedAt, kind]);
+}
+
+/** Lists the latest `limit` multiple-choice tests, newest first. */
+export function listRecentTests(user: Database, limit: number): Promise<TestResult[]> {
+    return user.getAllAsync(
+        `SELECT source, total, correct, started_at AS startedAt FROM test_sessions
+         WHERE kind = 'mcq' ORDER BY started_at DESC LIMIT ?`,
+        [limit],
+    );
 }

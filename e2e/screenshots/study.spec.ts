@@ -1,0 +1,75 @@
+import { defineScenario } from "../support/screenshot-scenario";
+import { advanceDays, dragFlashCard } from "../support/study";
+
+defineScenario("multiple-choice test", async ({ page, strings, openApp, captureScreenshot }) => {
+    const { common, learn } = strings;
+    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
+    await openApp();
+    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await page.getByText(strings.stats.empty.title).waitFor();
+    await captureScreenshot("stats-empty");
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await captureScreenshot("learn-new");
+
+    await page.getByRole("button", { name: learn.activities.test.invitation }).click();
+    await page.getByRole("radio", { name: learn.sources.options.history }).click();
+    await clickButton(learn.test.start);
+    await captureScreenshot("test-too-few-words");
+    await clickButton(learn.tooFewWords.changeSource);
+    await page.getByRole("radio", { name: learn.sources.options.important }).click();
+    await captureScreenshot("test-setup");
+
+    await page.getByRole("radio", { name: "5", exact: true }).click();
+    await clickButton(learn.test.start);
+    await page.getByTestId("question-prompt").waitFor();
+    await captureScreenshot("test-question");
+    for (const type of ["meaning", "synonym", "antonym", "grammar"]) {
+        await page.getByTestId("answer-option").first().click();
+        await captureScreenshot(`test-answer-${type}`);
+        await clickButton(common.actions.next);
+    }
+    await page.getByTestId("answer-option").first().click();
+    await clickButton(learn.question.finish);
+    await captureScreenshot("test-result");
+    await clickButton(common.actions.done);
+
+    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await page.getByText(learn.sources.options.important).scrollIntoViewIfNeeded();
+    await captureScreenshot("stats-recent-tests");
+});
+
+defineScenario("flash cards and stats", async ({ page, strings, openApp, captureScreenshot }) => {
+    const { common, learn } = strings;
+    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
+    await openApp({ path: "/?sample=typical" });
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await clickButton(learn.today.new.action);
+    await captureScreenshot("flash-setup");
+
+    await page.getByRole("radio", { name: "5", exact: true }).click();
+    await clickButton(learn.flashCards.start);
+    await page.getByTestId("flash-card").waitFor();
+    await captureScreenshot("flash-front");
+    await page.getByTestId("flash-card").click();
+    await captureScreenshot("flash-back");
+    await dragFlashCard(page, 140);
+    await captureScreenshot("flash-swipe");
+    await page.mouse.up();
+    for (const rating of ["unknown", "known", "unknown", "known"] as const) {
+        await clickButton(learn.flashCards.showAnswer);
+        await clickButton(learn.flashCards[rating]);
+    }
+    await captureScreenshot("flash-summary");
+    await clickButton(common.actions.done);
+    await captureScreenshot("learn-done");
+
+    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await page.getByText(strings.stats.takeTest).waitFor();
+    await captureScreenshot("stats");
+    await page.getByText(strings.stats.takeTest).scrollIntoViewIfNeeded();
+    await captureScreenshot("stats-charts");
+
+    await advanceDays(page, 1);
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await captureScreenshot("learn-due");
+});

@@ -1,0 +1,24 @@
+import type { Page } from "@playwright/test";
+
+import type { FakeServices } from "../../dev/fakes/create-fake-services";
+
+declare const fakeServices: FakeServices;
+
+const DAY_MS = 86_400_000;
+
+/** Presses the flash card and moves the pointer by `distance` pixels to the right, without releasing it. */
+export async function dragFlashCard(page: Page, distance: number) {
+    const card = page.getByTestId("flash-card");
+    await card.hover();
+    const box = (await card.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 12 });
+}
+
+/** Moves the clock forward, and brings the app to the foreground so that it notices the new day. */
+export function advanceDays(page: Page, dayCount: number) {
+    return page.evaluate((durationMs) => {
+        fakeServices.clock.advanceTime(durationMs);
+        document.dispatchEvent(new Event("visibilitychange"));
+    }, dayCount * DAY_MS);
+}

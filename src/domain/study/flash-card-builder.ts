@@ -1,0 +1,41 @@
+import { findWordRange } from "@/domain/text/word-range";
+import type { FlashCard } from "@/models/flash-card";
+import type { Language } from "@/models/language";
+import type { Entry, Sense, WordDetail } from "@/models/word-detail";
+
+const MAX_ENTRY_COUNT = 2;
+const MAX_MEANING_COUNT = 3;
+
+/** A later sense with a usage label is too marginal for a card. */
+function listMainSenses({ senses }: Entry): Sense[] {
+    return senses.filter((sense, index) => index === 0 || sense.labels.length === 0);
+}
+
+function listMainMeanings(entry: Entry): string[] {
+    const meanings = listMainSenses(entry).flatMap((sense) => sense.translations.map(({ text }) => text));
+    return [...new Set(meanings)].slice(0, MAX_MEANING_COUNT);
+}
+
+function selectExample({ headword, entries }: WordDetail, savedSentence: string | null): FlashCard["example"] {
+    if (savedSentence !== null) {
+        const headwordRange = findWordRange(savedSentence, [headword, ...entries.flatMap((entry) => entry.forms)]);
+        return { text: savedSentence, translation: null, headwordRange, isSaved: true };
+    }
+    const examples = entries.flatMap(listMainSenses).flatMap((sense) => sense.examples);
+    const example = examples.find(({ translation }) => translation !== null) ?? examples[0];
+    return example ? { ...example, isSaved: false } : null;
+}
+
+/** Condenses `word` to what fits on a card. `savedSentence` takes precedence over the dictionary's examples. */
+export function buildFlashCard(word: WordDetail, savedSentence: string | null, frontLang: Language): FlashCard {
+    return {
+        lang: word.lang,
+        headword: word.headword,
+        frontLang,
+        ipa: word.ipa,
+        entries: word.entries
+            .slice(0, MAX_ENTRY_COUNT)
+            .map((entry) => ({ pos: entry.pos, meanings: listMainMeanings(entry) })),
+        example: selectExample(word, savedSentence),
+    };
+}
