@@ -19,3 +19,6 @@ export type PuzzleKey = { gridSize: number; seed: number };
 export type Puzzle = { board: Board; words: BoardWord[] };
 
 export type GameScore = { gridSize: number; score: number; durationSec: number; playedAt: string };
+
+/** `foundTexts` are newest first. */
+export type FinishedGame = Pick<GameScore, "durationSec" | "playedAt"> & { foundTexts: string[] };

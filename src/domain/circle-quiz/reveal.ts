@@ -1,6 +1,6 @@
 export const MAX_STAR_COUNT = 3;
-export const STEP_DURATION_SEC = 3;
 
+const STEP_DURATION_SEC = 3;
 const FINAL_STEP = 10;
 const FIRST_TWO_STAR_STEP = 3;
 const FIRST_ONE_STAR_STEP = 6;

@@ -1,7 +1,7 @@
 import { sum } from "@/utils/collections";
 
 export const MIN_WORD_LENGTH = 3;
-export const BONUS_DURATION_SEC = 120;
+const BONUS_DURATION_SEC = 120;
 
 const UNSCORED_LETTER_COUNT = 2;
 const POINTS_PER_LETTER = 10;

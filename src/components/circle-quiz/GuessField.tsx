@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/controls/Button";
+import TextField from "@/components/controls/TextField";
+import type { CircleRun } from "@/hooks/games/use-circle-run";
+
+const MAX_GUESS_LENGTH = 30;
+
+type GuessFieldProps = { run: CircleRun; letterCount: number };
+
+/** The input for guesses. It keeps the keyboard open after a wrong one. */
+export default function GuessField({ run, letterCount }: GuessFieldProps): ReactNode {
+    const { t } = useTranslation("games");
+
+    return (
+        <TextField
+            label={t("circle.guessLabel", { count: letterCount })}
+            error={run.wrongGuess === null ? undefined : t("circle.wrongGuess", { guess: run.wrongGuess })}
+            value={run.guess}
+            onChangeText={run.setGuess}
+            onSubmitEditing={run.submitGuess}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            submitBehavior="submit"
+            maxLength={MAX_GUESS_LENGTH}
+            accessory={
+                <Button label={t("circle.check")} isDisabled={run.guess.trim() === ""} onPress={run.submitGuess} />
+            }
+        />
+    );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { PathColor } from "@/components/word-grid/board-style";
+import BoardBackground from "@/components/word-grid/BoardBackground";
+import BoardCell from "@/components/word-grid/BoardCell";
+import type { Board, CellPath } from "@/models/word-grid";
+
+type BoardViewProps = {
+    board: Board;
+    width: number;
+    path: CellPath;
+    pathColor: PathColor;
+    onCellPress?: (cellIndex: number) => void;
+};
+
+/** A square board of letters with `path` highlighted. */
+export default function BoardView({ board, width, path, pathColor, onCellPress }: BoardViewProps): ReactNode {
+    return (
+        <View className="self-center" style={{ width, height: width }}>
+            <BoardBackground gridSize={board.gridSize} tileColor="card" path={path} pathColor={pathColor} />
+            {board.letters.map((_, cellIndex) => (
+                <BoardCell
+                    key={cellIndex}
+                    board={board}
+                    cellIndex={cellIndex}
+                    width={width / board.gridSize}
+                    color={path.includes(cellIndex) ? pathColor : null}
+                    onPress={onCellPress}
+                />
+            ))}
+        </View>
+    );
+}

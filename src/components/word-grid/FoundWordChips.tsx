@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import Chip from "@/components/controls/Chip";
+import AppText from "@/components/ui/AppText";
+import SectionLabel from "@/components/ui/SectionLabel";
+import { listFoundWords } from "@/domain/word-grid/word-lists";
+import { useOpenWord } from "@/hooks/dictionary/use-open-word";
+import { useEnglishSummaries } from "@/hooks/games/use-english-summaries";
+import type { BoardWord } from "@/models/word-grid";
+
+type FoundWordChipsProps = { words: BoardWord[]; foundTexts: string[] };
+
+/** The words found so far with their first meanings. Each opens its entry. */
+export default function FoundWordChips({ words, foundTexts }: FoundWordChipsProps): ReactNode {
+    const { t } = useTranslation("games");
+    const openWord = useOpenWord();
+    const { data: foundWords = [] } = useEnglishSummaries(listFoundWords(words, foundTexts));
+
+    return (
+        <View className="min-h-20 flex-1 pt-2">
+            <SectionLabel>{t("grid.found", { wordCount: foundTexts.length })}</SectionLabel>
+            <ScrollView className="flex-1" contentContainerClassName="flex-row flex-wrap gap-x-2">
+                {foundTexts.length === 0 && (
+                    <AppText variant="detail" color="muted" className="flex-1 pt-2">
+                        {t("grid.noneFound", { count: words.length })}
+                    </AppText>
+                )}
+                {foundWords.map((word) => (
+                    <Chip
+                        key={word.text}
+                        role="link"
+                        label={`${word.text} · ${word.meanings[0]}`}
+                        onPress={() => openWord(word)}
+                    />
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
