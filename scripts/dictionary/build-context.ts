@@ -19,7 +19,7 @@ import type { Sources } from "./sources/sources";
 export type BuildContext = {
     dataDirectory: string;
     lexicon: Lexicon;
-    /** English words by frequency, then Slovak words by frequency; ids ascend in this order. */
+    /** English words by frequency, then Slovak words by frequency. */
     words: CompiledWord[];
     phrases: CompiledPhrase[];
     inflectors: Record<Language, Inflector>;

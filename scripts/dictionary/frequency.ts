@@ -1,5 +1,5 @@
 import { normalizeText } from "@/domain/text/search-key";
-import { compareText } from "@/domain/text/sort-key";
+import { compareText, sortAlphabetically } from "@/domain/text/sort-key";
 import type { Level } from "@/models/level";
 import { sum } from "@/utils/collections";
 
@@ -52,13 +52,13 @@ function getBandLevel(headword: string, frequencyRank: number): Level | null {
     return LEVEL_BANDS.find(({ maxRank }) => frequencyRank <= maxRank)?.level ?? "C2";
 }
 
-/** Orders the words of one language by frequency, and numbers them from `firstId`. */
+/** Orders the words of one language by frequency. Ids from `firstId` are alphabetical, which compresses far better. */
 export function rankWords(words: WeightedWord[], firstId: number, importantLevels: Map<string, Level>): CompiledWord[] {
-    return [...words]
+    return sortAlphabetically(words)
+        .map((word, index) => ({ ...word, id: firstId + index }))
         .sort((left, right) => right.frequency - left.frequency || compareText(left.headword, right.headword))
         .map((word, index) => ({
             ...word,
-            id: firstId + index,
             frequencyRank: index + 1,
             level: importantLevels.get(word.headword) ?? getBandLevel(word.headword, index + 1),
             isImportant: importantLevels.has(word.headword),

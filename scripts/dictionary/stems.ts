@@ -1,3 +1,4 @@
+import { getCommonPrefix } from "@/domain/lookup/edit-distance";
 import { MAX_ENDING_LENGTH } from "@/domain/lookup/indexed-form";
 import type { MatchedForm } from "@/models/lookup";
 
@@ -5,14 +6,6 @@ export type StemGroup = { stem: string; forms: MatchedForm[] };
 
 /** Every query tries each of its prefixes as a stem, so a short stem that many words share slows all of them. */
 const MIN_SHARED_STEM_LENGTH = 3;
-
-function getCommonPrefix(left: string, right: string): string {
-    let length = 0;
-    while (length < left.length && left[length] === right[length]) {
-        length++;
-    }
-    return left.slice(0, length);
-}
 
 function canJoinGroup(group: StemGroup, form: MatchedForm): boolean {
     const stemLength = getCommonPrefix(group.stem, form.text).length;

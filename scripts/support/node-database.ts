@@ -41,6 +41,8 @@ function openDatabaseCopy(filePath: string): Database {
         const connection = new Connection(copyPath, { readOnly: true });
         // After the first read in exclusive mode SQLite uses only its open descriptor, so the copy can be unlinked.
         connection.exec("PRAGMA locking_mode = EXCLUSIVE; SELECT count(*) FROM sqlite_schema");
+        // The driver reads each page through JavaScript, far slower than native SQLite, so cache the whole file.
+        connection.exec("PRAGMA cache_size = -65536");
         return adaptConnection(connection);
     } finally {
         fs.rmSync(directory, { recursive: true, force: true });

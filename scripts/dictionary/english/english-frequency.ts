@@ -21,6 +21,8 @@ const HEADWORD_SHARES: Partial<Record<PartOfSpeech, number>> = { noun: 0.75, ver
 // WordNet's tagged corpus has no counts for function words.
 const FUNCTION_WORD_POS: PartOfSpeech[] = ["pron", "det", "prep", "conj", "num", "particle", "interj"];
 const FUNCTION_WORD_TAG_COUNT = 300;
+// The corpus tags every name as "person", "group" or "location".
+const MAX_NOUN_TAG_COUNT = 500;
 const PROPER_NOUN_FACTOR = 0.1;
 const TAGGED_TOKEN_COUNT = 700_000;
 
@@ -34,7 +36,8 @@ function listSpellingWeights(word: UnrankedWord, { wordNet }: Sources, modalVerb
     return word.entries.flatMap(({ pos, paradigms }, index) => {
         const isFunctionWord = index === 0 && (FUNCTION_WORD_POS.includes(pos) || modalVerbs.has(headword));
         const tagCount =
-            wordNet.getTagCount(headword, pos) + (isFunctionWord ? FUNCTION_WORD_TAG_COUNT : 1 / (index + 1));
+            Math.min(wordNet.getTagCount(headword, pos), pos === "noun" ? MAX_NOUN_TAG_COUNT : Infinity) +
+            (isFunctionWord ? FUNCTION_WORD_TAG_COUNT : 1 / (index + 1));
         return [
             { text: headword, share: HEADWORD_SHARES[pos] ?? 1 },
             ...paradigms.flat().map(({ text, kind }) => ({ text, share: FORM_SHARES[kind] ?? OTHER_FORM_SHARE })),

@@ -20,8 +20,9 @@ const KINDS_BY_POS: Partial<Record<PartOfSpeech, RegularKind[]>> = {
 };
 const POS_INDEPENDENT_KINDS = ["contraction", "form", "comparative", "superlative"];
 
-/** A rarer plural, relative to its singular, is recognized but not displayed: "informations", "advices". */
+/** A form that is rarer than this, relative to its lemma, is recognized but not displayed: "advices", "deadest". */
 const MIN_DISPLAYED_PLURAL_RATIO = 0.02;
+const MIN_DISPLAYED_COMPARISON_RATIO = 0.002;
 
 function listTableForms({ englishForms, irregularVerbs }: FormTables): (Form & { lemma: string })[] {
     const verbRows = irregularVerbs.flatMap((row) =>
@@ -34,9 +35,12 @@ function listTableForms({ englishForms, irregularVerbs }: FormTables): (Form & {
 
 function deriveForms(lemma: string, kind: RegularKind, sources: FormSources): Form[] {
     const getFrequency = (text: string): number => sources.englishFrequencies.get(text.toLowerCase()) ?? 0;
+    const getRatio = (formKind: RegularKind): number =>
+        Math.max(...listRegularSpellings(lemma, formKind).map(getFrequency)) / (getFrequency(lemma) || 1);
     const isComparison = kind === "comparative" || kind === "superlative";
-    // Agent nouns also end in -er, so only an attested superlative shows that a word is compared by suffix.
-    if (isComparison && !listRegularSpellings(lemma, "superlative").some(getFrequency)) {
+    // Agent nouns also end in -er, so only both degrees together show that a word is compared by suffix.
+    const comparisonRatio = isComparison ? Math.min(getRatio("comparative"), getRatio("superlative")) : 1;
+    if (comparisonRatio < MIN_DISPLAYED_COMPARISON_RATIO / 10) {
         return [];
     }
     const exceptions = kind === "plural" ? (sources.exceptionalForms.noun.get(lemma) ?? []) : [];
@@ -47,7 +51,10 @@ function deriveForms(lemma: string, kind: RegularKind, sources: FormSources): Fo
     const alternatives = others.filter(
         (text) => lemma.endsWith("l") || exceptions.includes(text) || getFrequency(text) > getFrequency(commonest) / 10,
     );
-    const isDisplayed = kind !== "plural" || getFrequency(commonest) > getFrequency(lemma) * MIN_DISPLAYED_PLURAL_RATIO;
+    const isDisplayed =
+        kind === "plural"
+            ? getFrequency(commonest) > getFrequency(lemma) * MIN_DISPLAYED_PLURAL_RATIO
+            : comparisonRatio > MIN_DISPLAYED_COMPARISON_RATIO;
     return [commonest, ...alternatives].map((text) => ({
         text,
         kind,

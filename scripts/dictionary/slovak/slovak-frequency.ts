@@ -1,3 +1,4 @@
+import type { PartOfSpeech } from "@/models/part-of-speech";
 import { sum } from "@/utils/collections";
 
 import { listSpellings, type UnrankedWord, type WeightedWord } from "../compiled-word";
@@ -6,8 +7,18 @@ import type { ReversedSense } from "./reversal";
 
 /** The prior of a word that only the Slovak side has. */
 const DEFAULT_PRIOR = 1e-6;
-const INFLECTED_HEADWORD_SHARE = 0.4;
-const FORM_SHARE = 0.1;
+const FORM_SHARE = 0.06;
+const HEADWORD_SHARES: Partial<Record<PartOfSpeech, number>> = {
+    noun: 0.4,
+    verb: 0.3,
+    adj: 0.3,
+    pron: 1,
+    interj: 1,
+    phrase: 1,
+    adv: 3,
+};
+/** English has no equivalent of many particles and conjunctions, so their priors are far too low. */
+const FUNCTION_WORD_FACTOR = 100;
 const CORPUS_WEIGHT = 0.7;
 
 /** Only `tokens` matter: the spellings that have a frequency or are a headword. */
@@ -22,7 +33,7 @@ function createWeightLister(tokens: string[]): (word: UnrankedWord, prior: numbe
             ...verbForms.filter((form) => negatableForms.has(form)).map((form) => `ne${form}`),
         ];
         return [
-            { text: headword, weight: prior * (entries[0].paradigms.length > 0 ? INFLECTED_HEADWORD_SHARE : 1) },
+            { text: headword, weight: prior * (HEADWORD_SHARES[entries[0].pos] ?? FUNCTION_WORD_FACTOR) },
             ...texts.map((text) => ({ text, weight: prior * FORM_SHARE })),
         ];
     };

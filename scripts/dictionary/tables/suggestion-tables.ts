@@ -5,6 +5,7 @@ import { LANGUAGES } from "@/models/language";
 import { groupBy } from "@/utils/collections";
 
 import type { CompiledWord } from "../compiled-word";
+import { removeReflexivePronoun } from "../slovak/phrase-structure";
 import { insertRows, type TableWriter } from "./table-writer";
 
 // `word_ids` is a JSON array, commonest word first.
@@ -31,20 +32,21 @@ function listShortPrefixes({ headword }: CompiledWord): string[] {
     return Array.from({ length: SHORT_PREFIX_LENGTH }, (_, index) => searchKey.slice(0, index + 1));
 }
 
+/** To save space, a rare word has fewer keys: it is found only by its headword and with the right first letter. */
 function listTypoKeys(word: CompiledWord): string[] {
     const searchKey = toSearchKey(word.headword);
     if (word.isVulgar || searchKey.split(" ").length > 2) {
         return [];
     }
-    if (word.lang === "sk") {
-        return / (?!s[ai]$)/.test(searchKey) ? [] : listDeletionKeys(searchKey);
+    const phoneticKeys = word.lang === "en" ? [toPhoneticKey(searchKey)] : [];
+    if (removeReflexivePronoun(word.headword).includes(" ")) {
+        return phoneticKeys;
     }
-    if (word.headword.includes(" ")) {
-        return [toPhoneticKey(searchKey)];
-    }
-    // To save space, a rarer word is not indexed by its forms or its outline.
     if (word.frequencyRank > MAX_COMMON_WORD_RANK) {
-        return [...listDeletionKeys(searchKey), toPhoneticKey(searchKey)];
+        return [...listDeletionKeys(searchKey).filter((key) => key[0] === searchKey[0]), ...phoneticKeys];
+    }
+    if (word.lang === "sk") {
+        return listDeletionKeys(searchKey);
     }
     const spellings = [searchKey, ...word.entries.flatMap((entry) => entry.displayForms.map(toSearchKey))];
     return spellings.flatMap((spelling) => [

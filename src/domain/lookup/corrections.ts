@@ -1,6 +1,6 @@
 import { doubleMetaphone } from "double-metaphone";
 
-import { getSpellingDistance } from "@/domain/lookup/edit-distance";
+import { getCommonPrefix, getSpellingDistance } from "@/domain/lookup/edit-distance";
 
 /** Words up to this frequency rank are searched more thoroughly for corrections. */
 export const MAX_COMMON_WORD_RANK = 10_000;
@@ -17,6 +17,8 @@ const RANK_OFFSET = 100;
 const PHONETIC_FACTOR = 0.75;
 const INFLECTION_COST = 0.15;
 const REGULARIZATION_COST = 0.5;
+const SUFFIX_LETTER_COST = 0.25;
+const MIN_STEM_LENGTH = 4;
 const ENGLISH_SUFFIX = /(ed|ing|s)$/;
 
 /** A word that shares a typo key with the query. `spellings` are the search keys of its headword and its forms. */
@@ -52,10 +54,27 @@ export function listOutlineKeys(searchKey: string): string[] {
 
 /** Lists the keys under which the corrections of `searchKey` may be indexed. */
 export function listTypoQueryKeys(searchKey: string): string[] {
-    const stem = searchKey.replace(ENGLISH_SUFFIX, "");
+    const stems = [searchKey.replace(ENGLISH_SUFFIX, ""), searchKey.slice(0, MIN_STEM_LENGTH)];
     return [
-        ...new Set([...listDeletionKeys(searchKey), stem, toPhoneticKey(searchKey), ...listOutlineKeys(searchKey)]),
+        ...new Set([...listDeletionKeys(searchKey), ...stems, toPhoneticKey(searchKey), ...listOutlineKeys(searchKey)]),
     ];
+}
+
+/** Tests whether `searchKey` is `headword` with a regular ending that it does not take: "breaked", "childs". */
+export function isRegularizedForm(searchKey: string, headword: string): boolean {
+    return ENGLISH_SUFFIX.test(searchKey) && searchKey.replace(ENGLISH_SUFFIX, "") === headword.replace(/e$/, "");
+}
+
+/** A wrong suffix on the right stem is one error, however many letters it changes. */
+function measureSuffixDistance(searchKey: string, headword: string): number {
+    if (isRegularizedForm(searchKey, headword)) {
+        return REGULARIZATION_COST;
+    }
+    const stemLength = getCommonPrefix(searchKey, headword).length;
+    const letterCount = searchKey.length + headword.length - 2 * stemLength;
+    return stemLength >= (stemLength === headword.length ? MIN_STEM_LENGTH : MIN_STEM_LENGTH + 1)
+        ? 1 + letterCount * SUFFIX_LETTER_COST
+        : Infinity;
 }
 
 function measureDistance(searchKey: string, { spellings, isPhoneticMatch }: CorrectionCandidate): number {
@@ -67,14 +86,7 @@ function measureDistance(searchKey: string, { spellings, isPhoneticMatch }: Corr
     const formDistances = forms
         .filter((form) => searchKey.slice(-2).includes(form.slice(-1)))
         .map((form) => measureSpelling(form) + INFLECTION_COST);
-    // A regular ending on a word that does not take it: "breaked", "childs".
-    const isRegularized =
-        ENGLISH_SUFFIX.test(searchKey) && searchKey.replace(ENGLISH_SUFFIX, "") === headword.replace(/e$/, "");
-    const distance = Math.min(
-        measureSpelling(headword),
-        ...formDistances,
-        isRegularized ? REGULARIZATION_COST : Infinity,
-    );
+    const distance = Math.min(measureSpelling(headword), measureSuffixDistance(searchKey, headword), ...formDistances);
     return isPhoneticMatch ? distance * PHONETIC_FACTOR : distance;
 }
 

@@ -56,3 +56,12 @@ export function getSpellingDistance(typed: string, expected: string): number {
     }
     return lastRow[expected.length];
 }
+
+/** Returns the longest prefix of both `left` and `right`. */
+export function getCommonPrefix(left: string, right: string): string {
+    let length = 0;
+    while (length < left.length && left[length] === right[length]) {
+        length++;
+    }
+    return left.slice(0, length);
+}

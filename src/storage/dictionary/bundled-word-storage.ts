@@ -53,7 +53,7 @@ const SELECT_SENSES = `
     WHERE word_id = ? ORDER BY sense_index`;
 const SELECT_PHRASES = `
     SELECT ${WORD_COLUMNS} FROM related_phrases JOIN words ON words.id = phrase_id
-    WHERE word_id = ? ORDER BY phrase_id`;
+    WHERE word_id = ? ORDER BY frequency_rank`;
 
 function toExample({ text, translation, headword_start: start, headword_end: end }: ExampleRow): Example {
     return { text, translation, headwordRange: start === null || end === null ? null : { start, end } };

@@ -1,5 +1,6 @@
 import {
     isCorrectable,
+    isRegularizedForm,
     listDeletionKeys,
     listTypoQueryKeys,
     MAX_COMMON_WORD_RANK,
@@ -9,7 +10,7 @@ import {
 import type { WordRecord } from "@/domain/lookup/word-record";
 import type { Database } from "@/storage/database";
 import { parseList } from "@/storage/dictionary/list-column";
-import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
+import { findWordRecords, toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
 import { runPreparedQuery } from "@/storage/prepared-query";
 
 type CandidateRow = {
@@ -57,11 +58,22 @@ export async function findCorrections(dictionary: Database, searchKey: string, l
         isPhoneticMatch: row.is_phonetic_match === 1,
         spellings: [...new Set([row.search_key, ...parseList(row.forms ?? "")])],
     }));
-    const wordIds = rankCorrections(searchKey, candidates).map(({ wordId }) => wordId);
-    const rows = await runPreparedQuery<WordRow>(dictionary, SELECT_WORDS_BY_ID, [
-        JSON.stringify(wordIds.slice(0, limit)),
+    const corrections = rankCorrections(searchKey, candidates).slice(0, limit);
+    // "breaked" also stands for "broke" or "broken", which may have entries of their own.
+    const irregularForms = corrections
+        .filter(({ spellings }) => searchKey.endsWith("ed") && isRegularizedForm(searchKey, spellings[0]))
+        .flatMap(({ spellings }) => spellings.slice(1).filter((form) => !/(s|ing)$/.test(form)));
+    const [rows, formWords] = await Promise.all([
+        runPreparedQuery<WordRow>(dictionary, SELECT_WORDS_BY_ID, [
+            JSON.stringify(corrections.map(({ wordId }) => wordId)),
+        ]),
+        findWordRecords(
+            dictionary,
+            irregularForms.map((headword) => ({ lang: "en", headword })),
+        ),
     ]);
-    return rows.map(toWordRecord);
+    const words = rows.map(toWordRecord);
+    return [...words.slice(0, 1), ...formWords, ...words.slice(1)].slice(0, limit);
 }
 
 /** Finds the common headwords with the same first letter that are about one edit from `searchKey`, best first. */

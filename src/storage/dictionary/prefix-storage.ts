@@ -8,7 +8,6 @@ import { runPreparedQuery } from "@/storage/prepared-query";
 export const SHORT_PREFIX_LENGTH = 3;
 export const SHORT_PREFIX_WORD_COUNT = 20;
 
-// Within a language, ids ascend with the frequency rank.
 const SELECT_BY_SHORT_PREFIX = `
     SELECT ${WORD_COLUMNS} FROM short_prefixes
     CROSS JOIN json_each(word_ids) AS word_id ON word_id.key < ?2
@@ -18,7 +17,8 @@ const SELECT_BY_SHORT_PREFIX = `
 const SELECT_BY_RANGE = `
     SELECT ${WORD_COLUMNS} FROM json_each('["en", "sk"]') AS language
     CROSS JOIN words ON words.id IN (
-        SELECT id FROM words WHERE lang = language.value AND search_key >= ?1 AND search_key < ?3 ORDER BY id LIMIT ?2
+        SELECT id FROM words WHERE lang = language.value AND search_key >= ?1 AND search_key < ?3
+        ORDER BY frequency_rank LIMIT ?2
     )`;
 
 /** Finds the `limit` commonest words of each language whose search key starts with `prefix`. */

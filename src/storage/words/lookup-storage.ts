@@ -16,6 +16,7 @@ import { uniqueBy } from "@/utils/collections";
 
 /** No form of any headword is longer, so a longer query has no results. */
 const MAX_QUERY_LENGTH = 200;
+const SUFFICIENT_MATCH_COUNT = 5;
 const LEADING_MARKER = /^\s*(to|a|an|the)\s+(?=\S)/i;
 
 async function matchWholeQuery(dictionary: Database, query: string): Promise<WordMatch[]> {
@@ -45,7 +46,7 @@ async function findMatches({ dictionary, user }: Databases, query: string, limit
 
 /**
  * A misspelling can match by accident, as "beautifull" is a prefix of "beautifully". So a query that is no known word
- * gets the nearest corrections in the rows that its other matches leave free.
+ * and has few matches gets its nearest corrections after them.
  */
 async function appendCorrections(
     dictionary: Database,
@@ -54,7 +55,7 @@ async function appendCorrections(
     limit: number,
 ): Promise<WordMatch[]> {
     const isKnownWord = matches.some(({ matchType }) => matchType === "exact" || matchType === "inflection");
-    if (isKnownWord || matches.length >= limit) {
+    if (isKnownWord || matches.length >= Math.min(limit, SUFFICIENT_MATCH_COUNT)) {
         return matches;
     }
     const words =
