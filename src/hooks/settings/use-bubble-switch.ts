@@ -20,10 +20,13 @@ export function useBubbleSwitch(): BubbleSwitch {
     async function enableBubble(): Promise<void> {
         const isPermitted = await bubble.requestPermission();
         await permissionQuery.refetch();
-        if (isPermitted) {
-            // In this order, because `BubbleSync` treats a setting without a bubble as a dismissal.
-            await bubble.enable();
-            await updateSettings({ bubble: true });
+        if (!isPermitted) {
+            return;
+        }
+        // The bubble comes first, because `BubbleSync` treats a setting without a bubble as a dismissal.
+        await bubble.enable();
+        if (!(await updateSettings({ bubble: true }))) {
+            await bubble.disable();
         }
     }
 
