@@ -31,8 +31,8 @@ export default function SwatchGrid<Value extends string>({
                     className="w-[16.66%] p-1 active:opacity-60"
                 >
                     <View
-                        className="aspect-square items-center justify-center rounded-full border border-border"
-                        style={{ backgroundColor: option.color }}
+                        className="items-center justify-center rounded-full border border-border"
+                        style={{ aspectRatio: 1, backgroundColor: option.color }}
                     >
                         {option.value === value && (
                             <Ionicons

@@ -150,7 +150,7 @@ export default {
         wordsHint: "Words marked vulgar or offensive are never shown.",
         fallback: "This list has no words to show yet, so the wallpaper uses important words for now.",
         activate: "Set as wallpaper",
-        active: "This is your wallpaper. Changes apply right away.",
+        active: "This is your current wallpaper.",
         unsupported: "This phone doesn’t support live wallpapers.",
         failed: "Couldn’t set the wallpaper. Try again.",
     },

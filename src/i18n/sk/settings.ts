@@ -152,7 +152,7 @@ export default {
         wordsHint: "Slová označené ako vulgárne alebo urážlivé sa nikdy nezobrazia.",
         fallback: "V tomto zozname zatiaľ nie je čo zobraziť, preto tapeta používa dôležité slová.",
         activate: "Nastaviť ako tapetu",
-        active: "Toto je vaša tapeta. Zmeny sa prejavia hneď.",
+        active: "Toto je vaša aktuálna tapeta.",
         unsupported: "Tento telefón nepodporuje živé tapety.",
         failed: "Tapetu sa nepodarilo nastaviť. Skúste to znova.",
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
@@ -12,7 +12,7 @@ import type { LicenseNotice } from "@/models/license-notice";
 export default function LicensesScreen(): ReactNode {
     const { t } = useTranslation("settings");
 
-    function renderNotice(notice: LicenseNotice): ReactNode {
+    function renderNotice(notice: LicenseNotice): ReactElement {
         const [name, ...otherNames] = notice.packageNames;
         return (
             <LicenseRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import SelectRow from "@/components/controls/SelectRow";
+import OptionList from "@/components/controls/OptionList";
 import SwitchRow from "@/components/controls/SwitchRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
@@ -20,19 +20,18 @@ export default function OcrSettingsScreen(): ReactNode {
     return (
         <Screen title={t("ocr.title")}>
             <ScreenScrollView>
-                <Section title={t("ocr.summary")} footnote={t("ocr.hint")}>
+                <Section title={t("ocr.detail")}>
+                    <OptionList
+                        options={OCR_DETAILS.map((value) => ({
+                            value,
+                            ...t(`ocr.details.${value}`, { returnObjects: true }),
+                        }))}
+                        value={ocrDetail}
+                        onSelect={(value) => updateSettings({ ocrDetail: value })}
+                    />
+                </Section>
+                <Section footnote={t("ocr.hint")}>
                     <RowGroup>
-                        <SelectRow
-                            icon="scan-outline"
-                            label={t("ocr.detail")}
-                            description={t(`ocr.details.${ocrDetail}.description`)}
-                            options={OCR_DETAILS.map((value) => ({
-                                value,
-                                ...t(`ocr.details.${value}`, { returnObjects: true }),
-                            }))}
-                            value={ocrDetail}
-                            onChange={(value) => updateSettings({ ocrDetail: value })}
-                        />
                         <SwitchRow
                             icon="chatbox-ellipses-outline"
                             label={t("ocr.toast")}
