@@ -1,0 +1,96 @@
+import type { Page } from "@playwright/test";
+
+import { defineScenario } from "../support/screenshot-scenario";
+
+/** A row's accessible name continues with its value. */
+function clickButton(page: Page, label: string) {
+    return page.locator(`[role=button][aria-label="${label}"], [role=button][aria-label^="${label},"]`).last().click();
+}
+
+function scrollToText(page: Page, text: string) {
+    return page
+        .getByText(text)
+        .last()
+        .evaluate((element) => element.scrollIntoView());
+}
+
+defineScenario("display settings", async ({ page, strings: { common, settings }, openApp, captureScreenshot }) => {
+    await openApp();
+    await page.getByRole("tab", { name: common.tabs.More }).click();
+    await captureScreenshot("more");
+    await clickButton(page, settings.display.title);
+    await captureScreenshot("display");
+
+    await clickButton(page, settings.display.fontSize);
+    await captureScreenshot("display-font-size");
+    await clickButton(page, common.actions.done);
+
+    await page.evaluate("fakeServices.bubble.shouldGrantPermission = false");
+    await page.getByRole("switch", { name: settings.display.bubble.label }).click();
+    await page.getByRole("alert").waitFor();
+    await scrollToText(page, settings.display.quickAccess);
+    await captureScreenshot("display-bubble-refused");
+
+    await clickButton(page, settings.tabOrder.title);
+    await captureScreenshot("tab-order");
+    await clickButton(page, common.actions.back);
+
+    await page.getByRole("radio", { name: settings.themes.sepia }).click();
+    await clickButton(page, settings.display.background);
+    await page.getByRole("radio", { name: settings.colors.cream }).click();
+    await captureScreenshot("display-background");
+    await clickButton(page, common.actions.done);
+    await clickButton(page, settings.display.fontColor);
+    await page.getByRole("radio", { name: settings.colors.pink }).click();
+    await clickButton(page, common.actions.done);
+    await scrollToText(page, settings.display.textAndColor);
+    await captureScreenshot("display-custom-colors");
+});
+
+defineScenario("other settings", async ({ page, strings: { common, settings }, openApp, captureScreenshot }) => {
+    await openApp();
+    await page.getByRole("tab", { name: common.tabs.More }).click();
+    const titles = {
+        "settings-suggestions": settings.suggestions.title,
+        "settings-ocr": settings.ocr.title,
+        "custom-words-empty": settings.customWords.title,
+    };
+    for (const [name, title] of Object.entries(titles)) {
+        await clickButton(page, title);
+        await captureScreenshot(name);
+        await clickButton(page, common.actions.back);
+    }
+
+    await clickButton(page, settings.notifications.title);
+    await page.evaluate("fakeServices.notifications.permissionResponse = 'blocked'");
+    await page.getByRole("switch", { name: settings.notifications.notify }).click();
+    await captureScreenshot("settings-notifications-denied");
+    await clickButton(page, common.actions.back);
+
+    await clickButton(page, settings.wallpaper.title);
+    await page.getByText(settings.wallpaper.previewHint).waitFor();
+    await captureScreenshot("wallpaper");
+    await clickButton(page, settings.wallpaper.sourceList);
+    await page.getByRole("radio", { name: settings.wallpaper.sourceLists.favorites }).click();
+    await clickButton(page, settings.wallpaper.activate);
+    await captureScreenshot("wallpaper-active-fallback");
+    await clickButton(page, common.actions.back);
+
+    await clickButton(page, settings.about.title);
+    await captureScreenshot("about");
+    await scrollToText(page, settings.about.dataTitle);
+    await captureScreenshot("about-credits");
+    await clickButton(page, "WordNet 3.1");
+    await captureScreenshot("about-license-text");
+    await page.keyboard.press("Escape");
+    await clickButton(page, settings.about.licenses);
+    await captureScreenshot("licenses");
+});
+
+defineScenario("custom word list", async ({ page, strings: { common, settings }, openApp, captureScreenshot }) => {
+    await openApp({ path: "/?sample=heavy" });
+    await page.getByRole("tab", { name: common.tabs.More }).click();
+    await clickButton(page, settings.customWords.title);
+    await page.getByTestId("custom-entries").waitFor();
+    await captureScreenshot("custom-words");
+});

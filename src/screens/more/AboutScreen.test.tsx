@@ -1,0 +1,40 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton } from "../../../test/support/interactions";
+import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
+
+test("states the version and that the content is model-written", async () => {
+    await renderSettingsScreen("About");
+
+    expect(screen.getByText("Version 1.0.0")).toBeOnTheScreen();
+    expect(screen.getByText(/are model-written/)).toBeOnTheScreen();
+});
+
+test("a credit opens its license text and its website", async () => {
+    const { services } = await renderSettingsScreen("About");
+
+    await pressButton("WordNet 3.1");
+    await pressButton("Open website");
+
+    expect(screen.getByText(/WordNet 3\.1 Copyright 2011 by Princeton University/)).toBeOnTheScreen();
+    expect(services.linking.openedUrls).toEqual(["https://wordnet.princeton.edu/"]);
+});
+
+test("a library's license text can be opened", async () => {
+    await renderSettingsScreen("About");
+
+    await pressButton("Open-source licenses");
+    await pressButton("@exodus/bytes");
+
+    expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
+
+test.each([true, false])("mentions online translation only if the build has it (%s)", async (hasOnlineService) => {
+    const { services } = await createTestDevice();
+    await renderApp({ ...services, online: hasOnlineService ? services.online : null });
+
+    await openSettingsScreen("About");
+
+    expect(screen.queryAllByText("Online translation")).toHaveLength(hasOnlineService ? 1 : 0);
+});
