@@ -8,7 +8,7 @@ import { type CompiledWord, isVulgarWord, type UnrankedWord, type WeightedWord }
 /** `weight` is proportional to the expected number of occurrences of a word in the spelling `text`. */
 export type SpellingWeight = { text: string; weight: number };
 
-const RARE_HOMOGRAPH_SHARE = 0.25;
+const RARE_HOMOGRAPH_SHARE = 1 / 3;
 const LEVEL_BANDS: { maxRank: number; level: Level }[] = [
     { maxRank: 600, level: "A1" },
     { maxRank: 1500, level: "A2" },

@@ -30,7 +30,7 @@ function isCitedAsInfinitive({ pos, senses }: CompiledEntry): boolean {
     );
 }
 
-/** Compiles the patterns of every multiword headword, and of multiword forms such as "nie je". */
+/** Compiles the patterns of every multiword headword, and of negated multiword forms such as "nie je". */
 export function compilePhrases(words: CompiledWord[], flagsByRoot: Map<string, string>): CompiledPhrase[] {
     const verbLemmas = mapVerbLemmas(words);
     const listPatterns = ({ lang, headword }: CompiledWord, entry: CompiledEntry): Pattern[] =>
@@ -45,8 +45,8 @@ export function compilePhrases(words: CompiledWord[], flagsByRoot: Map<string, s
                 .map((pattern) => ({ word, pattern, isNegated: false }));
         }
         return word.entries
-            .flatMap((entry) => entry.paradigms.flat())
-            .filter((form) => form.text.includes(" "))
+            .flatMap((entry) => entry.paradigms)
+            .flatMap((forms) => forms.filter((form) => form.isNegated && form.text.includes(" ")))
             .map(({ text, isNegated }) => ({ word, pattern: splitPhrase(text), isNegated }));
     });
 }

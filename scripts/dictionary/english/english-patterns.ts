@@ -42,11 +42,12 @@ function toElements({ headword, pos, isInfinitive }: EnglishPhrase, verbLemmas: 
         return tokens;
     }
     const slots = tokens.map((token) => PLACEHOLDERS.find(([placeholder]) => placeholder.test(token))?.[1]);
-    const verbIndex = isInfinitive ? Number(/^(not|never)$/.test(tokens[0])) : -1;
+    const firstIndex = Number(/^(not|never)$/.test(tokens[0]));
+    const verbIndex = isInfinitive && (pos === "verb" || verbLemmas.has(tokens[firstIndex])) ? firstIndex : -1;
     return tokens.map((token, index) => {
         const verbLemma = verbLemmas.get(token);
-        const isFiniteVerb = !isInfinitive && verbLemma !== undefined && verbLemma !== token;
-        if (isFiniteVerb || (index === verbIndex && (pos === "verb" || verbLemma !== undefined))) {
+        const isFiniteVerb = verbIndex === -1 && verbLemma !== undefined && verbLemma !== token;
+        if (isFiniteVerb || index === verbIndex) {
             return { lemma: verbLemma ?? token, pos: "verb" };
         }
         return slots[index] ?? (slots[index - 1] === "<possessive>" ? { lemma: token, pos: "noun" } : token);

@@ -66,7 +66,7 @@ export function createDataReader(dataDirectory: string): DataReader {
                 );
                 return [];
             }
-            return [{ ...result.data, file, line }];
+            return [Object.assign(result.data, { file, line })];
         });
     };
     return { issues, readRows };

@@ -13,6 +13,9 @@ export type SlovakSpelling = {
     findUnknownWords: (words: string[]) => Set<string>;
 };
 
+type SuffixGroup = NonNullable<AffInfo["SFX"]> extends Map<string, infer Group> ? Group : never;
+
+const CONDITION_LETTER = /\[.*?\]|[\p{L}.]/gu;
 const PACKAGE_DIRECTORY = path.dirname(require.resolve("dictionary-sk"));
 const PREFIX_FLAGS = [
     { flag: "N", prefix: "ne" },
@@ -29,23 +32,34 @@ function readRoots(): Map<string, string> {
     return flagsByRoot;
 }
 
-/** Groups the rules by flag and by the suffix that they remove, which leaves few conditions to test for each word. */
-function createSuffixApplier(suffixRules: AffInfo["SFX"]): SlovakSpelling["applySuffixes"] {
-    const rulesByFlag = new Map(
-        Array.from(suffixRules ?? [], ([flag, { substitutionsForRegExps }]) => {
-            const rules = substitutionsForRegExps.flatMap(({ match, substitutions }) =>
-                substitutions.map(({ remove, attach }) => ({ match, attach, remove: remove.replace("0", "") })),
-            );
-            return [flag, [...groupBy(rules, (rule) => rule.remove)]];
-        }),
+/** A flag's conditions test only the last few letters, so its results are cached by those letters. */
+function createFlagApplier({ substitutionsForRegExps }: SuffixGroup): (root: string) => string[] {
+    const rules = substitutionsForRegExps.flatMap(({ match, substitutions }) =>
+        substitutions.map((rule) => ({ ...rule, match })),
     );
+    const tailLength = Math.max(
+        ...rules.flatMap(({ match, remove }) => [remove.length, match.source.match(CONDITION_LETTER)?.length ?? 0]),
+    );
+    const endingsByTail = new Map<string, string[]>();
+    return (root) => {
+        const tail = root.slice(-tailLength);
+        const endings =
+            endingsByTail.get(tail) ??
+            rules
+                .filter(({ match, replace }) => match.test(tail) && replace.test(tail))
+                .map(({ replace, attach }) => tail.replace(replace, attach));
+        endingsByTail.set(tail, endings);
+        const head = root.slice(0, -tailLength);
+        return endings.map((ending) => head + ending);
+    };
+}
+
+function createSuffixApplier(suffixGroups: Map<string, SuffixGroup> | undefined): SlovakSpelling["applySuffixes"] {
+    const appliers = new Map(Array.from(suffixGroups ?? [], ([flag, group]) => [flag, createFlagApplier(group)]));
     return (root, flags) => {
         const forms: string[] = [];
-        for (const flag of new Set(flags)) {
-            for (const [suffix, rules] of rulesByFlag.get(flag)?.filter(([removed]) => root.endsWith(removed)) ?? []) {
-                const stem = root.slice(0, root.length - suffix.length);
-                forms.push(...rules.filter(({ match }) => match.test(root)).map(({ attach }) => stem + attach));
-            }
+        for (const flag of flags) {
+            forms.push(...(appliers.get(flag)?.(root) ?? []));
         }
         return forms;
     };

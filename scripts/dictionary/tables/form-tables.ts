@@ -74,7 +74,7 @@ function listStemGroups({ word, paradigms }: Lemma): StemGroup[] {
             const text = normalizeText(form.text);
             if (!seenTexts.has(text) && !form.text.includes(" ")) {
                 seenTexts.add(text);
-                forms.push({ ...form, text });
+                forms.push(text === form.text ? form : { ...form, text });
             }
         }
         return groupByStem(forms);

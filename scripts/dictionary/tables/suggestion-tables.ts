@@ -8,6 +8,8 @@ import type { CompiledWord } from "../compiled-word";
 import { removeReflexivePronoun } from "../slovak/phrase-structure";
 import { insertRows, type TableWriter } from "./table-writer";
 
+const MAX_DELETION_KEY_RANK = 35_000;
+
 // `word_ids` is a JSON array, commonest word first.
 const SCHEMA = `
 CREATE TABLE short_prefixes (
@@ -39,7 +41,7 @@ function listTypoKeys(word: CompiledWord): string[] {
         return [];
     }
     const phoneticKeys = word.lang === "en" ? [toPhoneticKey(searchKey)] : [];
-    if (removeReflexivePronoun(word.headword).includes(" ")) {
+    if (removeReflexivePronoun(word.headword).includes(" ") || word.frequencyRank > MAX_DELETION_KEY_RANK) {
         return phoneticKeys;
     }
     if (word.frequencyRank > MAX_COMMON_WORD_RANK) {

@@ -13,6 +13,7 @@ import type { Lexicon } from "../lexicon/lexicon";
 import { insertRows, type TableWriter } from "./table-writer";
 
 // `pos` is the first part of speech. `meanings` holds one group for each entry: its part of speech, then its meanings.
+// `sort_keys` holds only Slovak words, because an English sort key equals the search key.
 const SCHEMA = `
 CREATE TABLE words (
     id INTEGER PRIMARY KEY,
@@ -32,13 +33,11 @@ CREATE TABLE words (
     false_friend TEXT
 );
 CREATE INDEX words_by_search_key ON words (lang, search_key);
-CREATE INDEX words_by_pos_and_level ON words (lang, pos, level);
 
 CREATE TABLE sort_keys (
-    lang TEXT NOT NULL,
     sort_key TEXT NOT NULL,
     word_id INTEGER NOT NULL,
-    PRIMARY KEY (lang, sort_key, word_id)
+    PRIMARY KEY (sort_key, word_id)
 ) WITHOUT ROWID;`;
 
 /** Lists the distinct plain translations of `entry`. A vulgar sense counts only when it is the first. */
@@ -95,6 +94,6 @@ export const writeWordTables: TableWriter = (connection, { words, lexicon }) => 
     insertRows(
         connection,
         "sort_keys",
-        words.map((word) => [word.lang, toSortKey(word), word.id]),
+        words.filter(({ lang }) => lang === "sk").map((word) => [toSortKey(word), word.id]),
     );
 };

@@ -1,6 +1,6 @@
 import type { WordMatch, WordRecord } from "@/domain/lookup/word-record";
 import { normalizeText, removeDiacritics } from "@/domain/text/search-key";
-import { LANGUAGES, type Language } from "@/models/language";
+import type { Language } from "@/models/language";
 import type { MatchType } from "@/models/lookup";
 import { serializeWordKey } from "@/models/word";
 import { uniqueBy } from "@/utils/collections";
@@ -36,12 +36,13 @@ export function detectLanguage(text: string, matches: WordMatch[]): Language | n
     if (SLOVAK_LETTER.test(text)) {
         return "sk";
     }
-    const matchedLanguages = DETECTION_ORDER.flatMap((matchTypes) =>
-        LANGUAGES.filter((lang) =>
-            matches.some((match) => match.word.lang === lang && matchTypes.includes(match.matchType)),
-        ),
-    );
-    return matchedLanguages[0] ?? null;
+    for (const matchTypes of DETECTION_ORDER) {
+        const bestMatches = matches.filter((match) => matchTypes.includes(match.matchType));
+        if (bestMatches.length > 0) {
+            return bestMatches.some((match) => match.word.lang === "en") ? "en" : "sk";
+        }
+    }
+    return null;
 }
 
 /** Orders search results by match type, then the detected language `lang`, then frequency. */

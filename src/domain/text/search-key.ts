@@ -2,6 +2,7 @@
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const APOSTROPHES = /[\u2018\u2019\u02bc\u00b4`]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII = /[^ -~]/;
 const LOWERCASE_WORD = /^[a-záäčďéíĺľňóôŕšťúýž]+$/;
 const WORD = /[\p{L}\p{N}]+(?:'[\p{L}\p{N}]+)*/gu;
 
@@ -23,7 +24,7 @@ export function normalizeText(text: string): string {
 
 /** Replaces each accented letter of `text` with its base letter. */
 export function removeDiacritics(text: string): string {
-    return text.normalize("NFD").replace(COMBINING_MARKS, "");
+    return NON_ASCII.test(text) ? text.normalize("NFD").replace(COMBINING_MARKS, "") : text;
 }
 
 /** Returns the key under which `text` is indexed: normalized and without diacritics. */

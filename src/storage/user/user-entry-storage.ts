@@ -31,15 +31,15 @@ export function listUserEntries(user: Database): Promise<UserEntry[]> {
     return queryEntries(user, "SELECT * FROM user_entries ORDER BY sort_key, headword, lang, pos", []);
 }
 
-/** Finds the user entries of `wordKeys` in one query. */
+/** Finds the user entries of the distinct `wordKeys` in one query. */
 export async function findUserEntries(user: Database, wordKeys: WordKey[]): Promise<UserEntry[]> {
     if (wordKeys.length === 0) {
         return [];
     }
     return queryEntries(
         user,
-        `SELECT * FROM user_entries WHERE (lang, headword) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
-        ORDER BY lang, headword, pos`,
+        `SELECT user_entries.* FROM json_each(?) AS word_key
+        CROSS JOIN user_entries ON lang = word_key.value ->> 0 AND headword = word_key.value ->> 1`,
         [JSON.stringify(wordKeys.map(({ lang, headword }) => [lang, headword]))],
     );
 }

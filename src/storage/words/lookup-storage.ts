@@ -35,12 +35,14 @@ async function matchWholeQuery(dictionary: Database, query: string): Promise<Wor
 async function findMatches({ dictionary, user }: Databases, query: string, limit: number): Promise<WordMatch[]> {
     const text = normalizeText(query);
     const searchKey = toSearchKey(query);
-    const [wholeMatches, bundledWords, userWordKeys] = await Promise.all([
+    const [wholeMatches, userWordKeys] = await Promise.all([
         matchWholeQuery(dictionary, query),
-        findWordsByPrefix(dictionary, searchKey, limit),
         findUserWordsByPrefix(user, searchKey, limit),
     ]);
-    const userWords = await getWordRecords(dictionary, userWordKeys);
+    const [bundledWords, userWords] = await Promise.all([
+        findWordsByPrefix(dictionary, searchKey, detectLanguage(text, wholeMatches) ?? "en", limit),
+        getWordRecords(dictionary, userWordKeys),
+    ]);
     return [...wholeMatches, ...[...bundledWords, ...userWords].map((word) => matchHeadword(text, word))];
 }
 

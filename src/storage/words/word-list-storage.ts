@@ -14,6 +14,11 @@ export type WordPageRequest = {
     limit: number;
 };
 
+const BUNDLED_WORDS: Record<Language, string> = {
+    en: "(SELECT lang, headword, search_key AS sort_key FROM words)",
+    sk: "(SELECT words.lang, headword, sort_key FROM sort_keys CROSS JOIN words ON words.id = word_id)",
+};
+
 const KEYSET_CLAUSES = {
     from: "sort_key >= ?2 AND (sort_key > ?2 OR headword >= ?3) ORDER BY sort_key, headword",
     after: "sort_key >= ?2 AND (sort_key > ?2 OR headword > ?3) ORDER BY sort_key, headword",
@@ -34,8 +39,8 @@ async function listWordKeys(
     const wordKeys = mergeWordKeys(
         await Promise.all([
             dictionary.getAllAsync<WordKey>(
-                `SELECT words.lang, headword FROM sort_keys CROSS JOIN words ON words.id = word_id
-                WHERE sort_keys.lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
+                `SELECT lang, headword FROM ${BUNDLED_WORDS[lang]}
+                WHERE lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
                 parameters,
             ),
             user.getAllAsync<WordKey>(
