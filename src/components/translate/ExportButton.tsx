@@ -2,10 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import IconButton from "@/components/controls/IconButton";
-import OptionSheet from "@/components/controls/OptionSheet";
+import SettingsRow from "@/components/controls/SettingsRow";
+import RowGroup from "@/components/ui/RowGroup";
+import Sheet from "@/components/ui/Sheet";
 import type { GlossedPassage } from "@/domain/documents/document";
-import { EXPORT_FORMATS } from "@/domain/documents/document-export";
+import { EXPORT_FORMATS, type ExportFormat } from "@/domain/documents/document-export";
 import { useDocumentExport } from "@/hooks/translate/use-document-export";
+
+const FORMAT_ICONS = { txt: "document-text-outline", srt: "film-outline" } as const;
 
 type ExportButtonProps = { title: string; passages: GlossedPassage[]; isDisabled: boolean };
 
@@ -16,6 +20,11 @@ export default function ExportButton({ title, passages, isDisabled }: ExportButt
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const hasCues = Boolean(passages.at(-1)?.block.cue);
 
+    function handleExport(format: ExportFormat): void {
+        setIsSheetOpen(false);
+        exportDocument(format);
+    }
+
     return (
         <>
             <IconButton
@@ -25,15 +34,18 @@ export default function ExportButton({ title, passages, isDisabled }: ExportButt
                 onPress={() => (hasCues ? setIsSheetOpen(true) : exportDocument("txt"))}
             />
             {isSheetOpen && (
-                <OptionSheet
-                    title={t("export.title")}
-                    options={EXPORT_FORMATS.map((value) => ({
-                        value,
-                        ...t(`export.${value}`, { returnObjects: true }),
-                    }))}
-                    onSelect={(format) => exportDocument(format)}
-                    onClose={() => setIsSheetOpen(false)}
-                />
+                <Sheet title={t("export.title")} onClose={() => setIsSheetOpen(false)}>
+                    <RowGroup>
+                        {EXPORT_FORMATS.map((format) => (
+                            <SettingsRow
+                                key={format}
+                                icon={FORMAT_ICONS[format]}
+                                {...t(`export.${format}`, { returnObjects: true })}
+                                onPress={() => handleExport(format)}
+                            />
+                        ))}
+                    </RowGroup>
+                </Sheet>
             )}
         </>
     );

@@ -58,5 +58,6 @@ export function* parseSubtitles(text: string): Generator<Block> {
         bodyStart = match.index + timing.length;
         isNumberExpected = hasCueNumber;
     }
-    yield createBlock(text.slice(sourceStart).trimEnd(), timing, text.slice(bodyStart).trimEnd());
+    const lastBody = text.slice(bodyStart).trimEnd();
+    yield createBlock(text.slice(sourceStart, bodyStart + lastBody.length), timing, lastBody);
 }

@@ -1,0 +1,131 @@
+import fc from "fast-check";
+
+import { formatGloss, listGlosses } from "@/domain/glossing/gloss-format";
+import { listWordSpans } from "@/domain/glossing/word-spans";
+import type { Databases } from "@/storage/database";
+import { detectTextLanguage, glossText, glossTexts } from "@/storage/glossing/gloss-storage";
+import { saveUserEntry } from "@/storage/user/user-entry-storage";
+
+import { openTestDatabases } from "../../../test/support/test-databases";
+
+let databases: Databases;
+
+beforeEach(async () => {
+    databases = await openTestDatabases();
+});
+
+/** Returns the gloss of the word that follows the asterisk in `markedText`. */
+async function glossMarkedWord(markedText: string) {
+    const { tokens } = await glossText(databases, markedText.replace("*", ""));
+    return tokens.find((token) => token.start === markedText.indexOf("*"))!.word!;
+}
+
+test.each([
+    ["He *was here.", "be"],
+    ["It *is late.", "be"],
+    ["*left the room", "leave"],
+    ["She has *left.", "leave"],
+    ["My *left shoe", "left"],
+    ["I *saw it.", "see"],
+    ["Bring a *saw.", "saw"],
+    ["The *leaves are red.", "leaf"],
+    ["He *leaves today.", "leave"],
+    ["She could—*and did.", "and"],
+    ["A *well-known writer", "well-known"],
+    ["A *well-\nknown writer", "well-known"],
+    ["A purple-*striped shirt", "striped"],
+    ["They *gave up.", "give up"],
+    ["*Look the word up.", "look up"],
+    ["Look the *word up.", "word"],
+    ["They *gave, up to a point.", "give"],
+    ["He is getting\n*cold feet.", "get cold feet"],
+    ["I *see a dog.", "see"],
+    ["I *see.", "I see"],
+    ["Moja *poisťov-\r\nňa", "poisťovňa"],
+    ["Moja *poisťovňa".normalize("NFD"), "poisťovňa"],
+    ["Veľmi sa ho *bojím.", "báť sa"],
+    ["*Všimol som si to.", "všimnúť si"],
+    ["Kupil *nove topanky.", "nový"],
+])("glosses %j as %j", async (markedText, expectedHeadword) => {
+    expect((await glossMarkedWord(markedText)).headword).toBe(expectedHeadword);
+});
+
+test.each([
+    ["Read the *book.", "kniha"],
+    ["We will *book two seats.", "rezervovať"],
+    ["I *booked two seats.", "rezervovať"],
+    ["She *books two seats.", "rezervovať"],
+])("selects the part of speech in %j", async (markedText, expectedMeaning) => {
+    expect((await glossMarkedWord(markedText)).meanings[0]).toContain(expectedMeaning);
+});
+
+test.each([
+    ["Prosíme *nefajčiť.", /^not smoke/],
+    ["*Nebojím sa.", /^not /],
+    ["I *can’t swim.", /^zápor: /],
+])("shows the negation in %j", async (markedText, expectedMeaning) => {
+    expect(formatGloss(await glossMarkedWord(markedText)).meaning).toMatch(expectedMeaning);
+});
+
+test("lists a word and its negation separately", async () => {
+    const { tokens } = await glossText(databases, "fajčiť, nefajčiť, fajčiť");
+    expect(listGlosses(tokens).map((word) => formatGloss(word).label)).toEqual(["fajčiť", "nefajčiť (fajčiť)"]);
+});
+
+test("joins only the adjacent tokens of a phrase into one span", async () => {
+    const text = "Give up, or look it up.";
+    const { tokens } = await glossText(databases, text);
+    const spans = listWordSpans(tokens).map(({ start, end }) => text.slice(start, end));
+    expect(spans).toEqual(["Give up", "or", "look", "it", "up"]);
+    expect(tokens.map((token) => token.headIndex)).toEqual([0, 0, 2, 3, 4, 3]);
+});
+
+test("skips numbers and URLs", async () => {
+    expect((await glossText(databases, "42 https://example.com/house 1-2")).tokens).toEqual([]);
+});
+
+test.each([
+    ["Most of them had a list.", "en"],
+    ["Pod mostom bol had a plot.", "sk"],
+    ["Zajtra pojdem do skoly.", "sk"],
+    ["We met at the café in Košice.", "en"],
+])("detects the language of %j as %s", async (text, expectedLanguage) => {
+    expect(await detectTextLanguage(databases, text)).toBe(expectedLanguage);
+});
+
+test("detects the language of a long text from all its parts", async () => {
+    const text = "This is the English preface. ".repeat(100) + "Deti sa hrali v záhrade. ".repeat(1_000);
+    expect(await detectTextLanguage(databases, text)).toBe("sk");
+});
+
+test("uses the meanings of an entry that the user overrode", async () => {
+    const entry = { lang: "en", headword: "book", pos: "noun", updatedAt: "2026-01-01T00:00:00.000Z" } as const;
+    const lists = { meanings: ["bichľa"], synonyms: [], antonyms: [], examples: [] };
+    await saveUserEntry(databases.user, { ...entry, ...lists }, null);
+    expect((await glossMarkedWord("Read the *books.")).meanings).toEqual(["bichľa"]);
+});
+
+test("returns ordered, disjoint token ranges for any text", async () => {
+    const unit = fc.constantFrom(
+        "look",
+        "it",
+        "up",
+        "sa",
+        "bojím",
+        " ",
+        "-",
+        "\n",
+        "'",
+        ".",
+        "7",
+        "😀",
+        "\u0301",
+        "\u00ad",
+    );
+    const property = fc.asyncProperty(fc.string({ unit, maxLength: 30 }), async (text) => {
+        const [tokens] = await glossTexts(databases, [text], "en");
+        const offsets = [0, ...tokens.flatMap(({ start, end }) => [start, end]), text.length];
+        expect(offsets).toEqual([...offsets].sort((left, right) => left - right));
+    });
+    await fc.assert(property, { seed: 1 });
+});
