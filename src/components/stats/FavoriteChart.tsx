@@ -36,11 +36,11 @@ export default function FavoriteChart({ weeks }: FavoriteChartProps): ReactNode 
                             value,
                             topLabelComponent: () => <AxisLabel className="mb-0.5">{value}</AxisLabel>,
                         }))}
-                        width={width}
+                        width={width - BAR_SPACING}
                         height={CHART_HEIGHT}
                         barWidth={width / weeks.length - BAR_SPACING}
                         spacing={BAR_SPACING}
-                        initialSpacing={BAR_SPACING / 2}
+                        initialSpacing={0}
                         endSpacing={0}
                         maxValue={Math.max(1, ...counts) * HEADROOM_FACTOR}
                         noOfSections={1}
@@ -50,7 +50,7 @@ export default function FavoriteChart({ weeks }: FavoriteChartProps): ReactNode 
                         xAxisColor={colors.border}
                         xAxisLabelsHeight={0}
                         yAxisThickness={0}
-                        yAxisLabelWidth={0}
+                        yAxisLabelWidth={BAR_SPACING / 2}
                     />
                     <View className="flex-row">
                         {weeks.map(({ start }) => (

@@ -41,6 +41,7 @@ export default function LookupChart({ days }: LookupChartProps): ReactNode {
                         endSpacing={0}
                         maxValue={getAxisMaximum(Math.max(...counts), SECTION_COUNT)}
                         noOfSections={SECTION_COUNT}
+                        showFractionalValues={false}
                         color={colors.accent}
                         startFillColor={colors.accent}
                         endFillColor={colors.accent}

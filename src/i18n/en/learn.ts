@@ -108,7 +108,7 @@ export default {
         undo: "Undo the last rating",
         savedSentence: "Where you met it",
         knownCount: "You knew {{knownCount}} of {{totalCount}}",
-        unknownFootnote: "These come back for review tomorrow.",
-        knownFootnote: "These come back in a few days or later.",
+        unknownFootnote: "These come back for review soon.",
+        knownFootnote: "These come back less and less often.",
     },
 };

@@ -118,7 +118,7 @@ export default {
         undo: "Vrátiť posledné hodnotenie",
         savedSentence: "Z vášho čítania",
         knownCount: "Vedeli ste {{knownCount}} z {{totalCount}}",
-        unknownFootnote: "Tieto slová si zopakujete zajtra.",
-        knownFootnote: "Tieto slová sa vrátia o niekoľko dní alebo neskôr.",
+        unknownFootnote: "Tieto slová si čoskoro zopakujete.",
+        knownFootnote: "Tieto slová sa budú vracať čoraz zriedkavejšie.",
     },
 } satisfies TranslationOf<typeof en>;

@@ -1,0 +1,121 @@
+import { fireEventAsync, screen, within } from "@testing-library/react-native";
+
+import { listRecentTests } from "@/storage/user/test-session-storage";
+
+import { pressButton, pressControl } from "../support/interactions";
+import { createTestDevice, renderApp } from "../support/render-app";
+import { addEnglishFavorites, TRANSLATIONS } from "../support/study-words";
+
+async function openTestSetup(favorites: string[]) {
+    const device = await createTestDevice();
+    await addEnglishFavorites(device.databases, favorites);
+    await renderApp(device.services);
+    await fireEventAsync.press(screen.getByLabelText("Learn"));
+    await pressButton(/^Test,/);
+    return device;
+}
+
+async function startFavoritesTest() {
+    const device = await openTestSetup(Object.keys(TRANSLATIONS));
+    await pressControl("radio", "Favorites, 10 words");
+    for (const type of ["Synonyms", "Antonyms", "Grammar"]) {
+        await pressControl("checkbox", type);
+    }
+    await pressControl("radio", "5");
+    await pressButton("Start test");
+    await screen.findByText("1 of 5");
+    return device;
+}
+
+async function answerQuestion(isCorrect: boolean) {
+    const headword: string = screen.getByTestId("prompt-word").props.children;
+    const rightAnswer = TRANSLATIONS[headword];
+    const options = screen.getAllByTestId("answer-option").map((option) => option.props.accessibilityLabel);
+    const answer = isCorrect ? rightAnswer : options.find((option) => option !== rightAnswer);
+    await pressButton(answer);
+    return { headword, answer, rightAnswer };
+}
+
+async function answerWithOneMistake() {
+    const mistake = await answerQuestion(false);
+    for (let index = 1; index < 5; index++) {
+        await pressButton("Next");
+        await answerQuestion(true);
+    }
+    return mistake;
+}
+
+describe("the multiple-choice test", () => {
+    test("asks for more words when the history is empty", async () => {
+        await openTestSetup([]);
+        await pressControl("radio", /^History/);
+        await pressButton("Start test");
+
+        expect(await screen.findByText("Add more words")).toBeOnTheScreen();
+    });
+
+    test("cannot start without a question type", async () => {
+        await openTestSetup([]);
+        for (const type of ["Meaning", "Synonyms", "Antonyms", "Grammar"]) {
+            await pressControl("checkbox", type);
+        }
+
+        expect(screen.getByText("Choose at least one question type.")).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Start test" })).toBeDisabled();
+    });
+
+    test("scores 4 right answers of 5 from 10 favorites as 80 and lists the wrong one", async () => {
+        await startFavoritesTest();
+        const { headword, answer, rightAnswer } = await answerWithOneMistake();
+        await pressButton("See result");
+
+        expect(await screen.findByText("80")).toBeOnTheScreen();
+        const mistake = within(screen.getByRole("link"));
+        for (const text of [headword, answer, rightAnswer]) {
+            expect(mistake.getByText(text)).toBeOnTheScreen();
+        }
+    });
+
+    test("marks a wrong answer and the right one at once", async () => {
+        const { services } = await startFavoritesTest();
+        const { answer, rightAnswer } = await answerQuestion(false);
+
+        expect(screen.getByLabelText(`${answer}, wrong answer`)).toBeDisabled();
+        expect(screen.getByLabelText(`${rightAnswer}, right answer`)).toBeDisabled();
+        expect(services.haptics.playedEffects).toEqual(["error"]);
+    });
+
+    test("repeats only the wrong question and keeps the saved score", async () => {
+        const { databases } = await startFavoritesTest();
+        const mistake = await answerWithOneMistake();
+        await pressButton("See result");
+        await pressButton("Practice these again");
+        await screen.findByText("1 of 1");
+        const { headword } = await answerQuestion(true);
+        await pressButton("See result");
+        await pressButton("Done");
+
+        expect(headword).toBe(mistake.headword);
+        expect(await screen.findByText("Last score 80")).toBeOnTheScreen();
+        expect(await listRecentTests(databases.user, 5)).toHaveLength(1);
+    });
+
+    test("keeps the answers when saving fails", async () => {
+        const { databases } = await startFavoritesTest();
+        await answerWithOneMistake();
+        jest.spyOn(databases.user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+        await pressButton("See result");
+        await screen.findByText(/^Couldn’t save/);
+        await pressButton("See result");
+
+        expect(await screen.findByText("4 of 5 correct")).toBeOnTheScreen();
+    });
+
+    test("asks before a run is left", async () => {
+        await startFavoritesTest();
+        await pressButton("Close");
+        await pressButton("Keep going");
+
+        expect(screen.getByText("1 of 5")).toBeOnTheScreen();
+    });
+});
