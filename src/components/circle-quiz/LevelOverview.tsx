@@ -42,10 +42,13 @@ export default function LevelOverview({ levels, onSelect }: LevelOverviewProps):
                     <Banner tone="info" title={t("howToPlay")} message={t("circle.rules")} />
                 ) : (
                     <View className="flex-row gap-3">
-                        <NumberTile value={`${completedCount}/${levels.length}`} label={t("circle.levels")} />
                         <NumberTile
-                            value={`${starCount}/${levels.length * MAX_STAR_COUNT}`}
-                            label={t("circle.stars")}
+                            value={String(completedCount)}
+                            label={t("circle.levels", { totalCount: levels.length })}
+                        />
+                        <NumberTile
+                            value={String(starCount)}
+                            label={t("circle.stars", { totalCount: levels.length * MAX_STAR_COUNT })}
                         />
                     </View>
                 )}

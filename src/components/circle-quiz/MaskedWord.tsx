@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
 
+import WordCover from "@/components/circle-quiz/WordCover";
 import AppText from "@/components/ui/AppText";
 import { getRevealRadius, listVisibleLetters } from "@/domain/circle-quiz/reveal";
 
 const GROWTH_DURATION_MS = 400;
+const MAX_LETTER_WIDTH_EM = 1.1;
 const MAX_FONT_SIZE_TO_HEIGHT = 0.55;
 const MASK_STYLE = {
     position: "absolute",
@@ -15,10 +17,10 @@ const MASK_STYLE = {
     overflow: "hidden",
 } as const;
 
-type MaskedWordProps = { word: string; step: number };
+type MaskedWordProps = { word: string; step: number; countdownSec: number };
 
 /** `word` behind a cover, visible only inside a centered circle that grows with `step`. */
-export default function MaskedWord({ word, step }: MaskedWordProps): ReactNode {
+export default function MaskedWord({ word, step, countdownSec }: MaskedWordProps): ReactNode {
     const { t } = useTranslation("games");
     const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
     const targetRadius = getRevealRadius(step, { width, height });
@@ -28,7 +30,7 @@ export default function MaskedWord({ word, step }: MaskedWordProps): ReactNode {
         height: 2 * radius.get(),
         borderRadius: radius.get(),
     }));
-    const fontSize = Math.min(width / word.length, height * MAX_FONT_SIZE_TO_HEIGHT);
+    const fontSize = Math.min(width / (word.length * MAX_LETTER_WIDTH_EM), height * MAX_FONT_SIZE_TO_HEIGHT);
     const spokenLetters = listVisibleLetters(word, step).map((letter) => letter ?? t("circle.blank"));
 
     return (
@@ -39,11 +41,7 @@ export default function MaskedWord({ word, step }: MaskedWordProps): ReactNode {
             onLayout={(event) => setSize(event.nativeEvent.layout)}
             className="flex-1 items-center justify-center overflow-hidden rounded-dialog bg-accent"
         >
-            <View className="w-full flex-row justify-around">
-                {Array.from(word, (_, index) => (
-                    <View key={index} className="h-2.5 w-2.5 rounded-full bg-on-accent opacity-60" />
-                ))}
-            </View>
+            <WordCover letterCount={word.length} width={width} height={height} countdownSec={countdownSec} />
             {fontSize > 0 && (
                 <Animated.View aria-hidden testID="circle-mask" style={[MASK_STYLE, circleStyle]}>
                     <View className="flex-row items-center bg-card" style={{ width, height }}>
@@ -55,7 +53,7 @@ export default function MaskedWord({ word, step }: MaskedWordProps): ReactNode {
                                 className="flex-1 text-center"
                                 style={{ fontSize, lineHeight: fontSize * 1.4 }}
                             >
-                                {letter}
+                                {letter.toUpperCase()}
                             </AppText>
                         ))}
                     </View>

@@ -1,9 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
-import { LETTER_SIZE, type PathColor, SELECTED_TILE_SIZE, TILE_RADIUS } from "@/components/word-grid/board-style";
+import {
+    LETTER_SIZE,
+    type PathColor,
+    SELECTED_TILE_SIZE,
+    TILE_RADIUS,
+    TILE_SIZE,
+} from "@/components/word-grid/board-style";
 import { useTheme } from "@/context/theme-context";
 import type { Board } from "@/models/word-grid";
 
@@ -13,27 +19,38 @@ type BoardCellProps = {
     width: number;
     /** Null for a cell that is not on the path. */
     color: PathColor | null;
-    onPress?: (cellIndex: number) => void;
+    isPressed: boolean;
+    /** Called by screen readers. Touches belong to the gestures of the board. */
+    onActivate?: (cellIndex: number) => void;
 };
 
 /** One letter at its position on the board. */
-export default function BoardCell({ board, cellIndex, width, color, onPress }: BoardCellProps): ReactNode {
+export default function BoardCell({
+    board,
+    cellIndex,
+    width,
+    color,
+    isPressed,
+    onActivate,
+}: BoardCellProps): ReactNode {
     const { t } = useTranslation("games");
     const { colors } = useTheme();
     const letter = board.letters[cellIndex].toUpperCase();
     const rowIndex = Math.floor(cellIndex / board.gridSize);
     const columnIndex = cellIndex % board.gridSize;
-    const tileSize = width * SELECTED_TILE_SIZE;
-    const backgroundColor = color === null ? "transparent" : colors[color];
+    const tileSize = width * (isPressed ? TILE_SIZE : SELECTED_TILE_SIZE);
+    const unselectedColor = isPressed ? colors.border : "transparent";
+    const backgroundColor = color === null ? unselectedColor : colors[color];
 
     return (
-        <Pressable
-            role="button"
+        <View
+            accessible
+            role={onActivate ? "button" : "img"}
             aria-label={t("grid.cell", { letter, row: rowIndex + 1, column: columnIndex + 1 })}
             aria-selected={color === "accent"}
-            disabled={!onPress}
-            onPress={() => onPress?.(cellIndex)}
-            className="absolute items-center justify-center active:opacity-70"
+            accessibilityActions={onActivate ? [{ name: "activate" }] : []}
+            onAccessibilityAction={() => onActivate?.(cellIndex)}
+            className="absolute items-center justify-center"
             style={{ left: columnIndex * width, top: rowIndex * width, width, height: width }}
         >
             <View
@@ -45,11 +62,11 @@ export default function BoardCell({ board, cellIndex, width, color, onPress }: B
                     variant="title"
                     color={color === null ? "foreground" : "on-accent"}
                     allowFontScaling={false}
-                    style={{ fontSize: width * LETTER_SIZE, lineHeight: tileSize }}
+                    style={{ fontSize: width * LETTER_SIZE, lineHeight: width * SELECTED_TILE_SIZE }}
                 >
                     {letter}
                 </AppText>
             </View>
-        </Pressable>
+        </View>
     );
 }

@@ -11,11 +11,19 @@ type BoardViewProps = {
     width: number;
     path: CellPath;
     pathColor: PathColor;
-    onCellPress?: (cellIndex: number) => void;
+    pressedCellIndex?: number | null;
+    onCellActivate?: (cellIndex: number) => void;
 };
 
 /** A square board of letters with `path` highlighted. */
-export default function BoardView({ board, width, path, pathColor, onCellPress }: BoardViewProps): ReactNode {
+export default function BoardView({
+    board,
+    width,
+    path,
+    pathColor,
+    pressedCellIndex,
+    onCellActivate,
+}: BoardViewProps): ReactNode {
     return (
         <View className="self-center" style={{ width, height: width }}>
             <BoardBackground gridSize={board.gridSize} tileColor="card" path={path} pathColor={pathColor} />
@@ -26,7 +34,8 @@ export default function BoardView({ board, width, path, pathColor, onCellPress }
                     cellIndex={cellIndex}
                     width={width / board.gridSize}
                     color={path.includes(cellIndex) ? pathColor : null}
-                    onPress={onCellPress}
+                    isPressed={cellIndex === pressedCellIndex}
+                    onActivate={onCellActivate}
                 />
             ))}
         </View>

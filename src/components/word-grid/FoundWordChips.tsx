@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 import Chip from "@/components/controls/Chip";
 import AppText from "@/components/ui/AppText";
 import SectionLabel from "@/components/ui/SectionLabel";
-import { listFoundWords } from "@/domain/word-grid/word-lists";
+import { listFoundWords, listMissedWords } from "@/domain/word-grid/word-lists";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import { useEnglishSummaries } from "@/hooks/games/use-english-summaries";
 import type { BoardWord } from "@/models/word-grid";
@@ -24,7 +24,7 @@ export default function FoundWordChips({ words, foundTexts }: FoundWordChipsProp
             <ScrollView className="flex-1" contentContainerClassName="flex-row flex-wrap gap-x-2">
                 {foundTexts.length === 0 && (
                     <AppText variant="detail" color="muted" className="flex-1 pt-2">
-                        {t("grid.noneFound", { count: words.length })}
+                        {t("grid.noneFound", { count: listMissedWords(words, foundTexts).length })}
                     </AppText>
                 )}
                 {foundWords.map((word) => (

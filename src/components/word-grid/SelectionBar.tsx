@@ -20,7 +20,7 @@ export default function SelectionBar({ text, isDragging, lastAttempt, onAction }
     const hasButtons = text !== "" && !isDragging;
 
     return (
-        <View className="h-14 flex-row items-center">
+        <View className="mt-1 h-14 flex-row items-center">
             {hasButtons && (
                 <IconButton icon="close" label={t("grid.clearWord")} onPress={() => onAction({ type: "clear" })} />
             )}

@@ -1,13 +1,18 @@
 export const MAX_STAR_COUNT = 3;
+export const FINAL_STEP = 10;
 
 const STEP_DURATION_SEC = 3;
-const FINAL_STEP = 10;
 const FIRST_TWO_STAR_STEP = 3;
 const FIRST_ONE_STAR_STEP = 6;
 
 /** Returns how often the circle has grown after `elapsedSec`, from 0 to 10. */
 export function getRevealStep(elapsedSec: number): number {
     return Math.min(FINAL_STEP, Math.floor(elapsedSec / STEP_DURATION_SEC));
+}
+
+/** Returns the seconds from `elapsedSec` to the next step, from 3 down to 1. */
+export function getSecondsToNextStep(elapsedSec: number): number {
+    return STEP_DURATION_SEC - (elapsedSec % STEP_DURATION_SEC);
 }
 
 /** Returns the circle's radius: 10% of the container's half-diagonal for each step. */

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useRuntime } from "@/context/runtime-context";
-import { getRevealStep, getStarCount, isCorrectGuess } from "@/domain/circle-quiz/reveal";
+import { getRevealStep, getSecondsToNextStep, getStarCount, isCorrectGuess } from "@/domain/circle-quiz/reveal";
 import { useStopwatch } from "@/hooks/games/use-stopwatch";
 import { useWriteMutation } from "@/hooks/use-write-mutation";
 import type { CircleLevel } from "@/models/circle-level";
@@ -9,6 +9,7 @@ import { type LevelCompletion, saveLevelCompletion } from "@/storage/user/quiz-p
 
 export type CircleRun = {
     step: number;
+    countdownSec: number;
     starCount: number;
     guess: string;
     /** The last submitted guess, if it was wrong. */
@@ -27,7 +28,9 @@ export function useCircleRun(level: CircleLevel, onComplete: (starCount: number)
         saveLevelCompletion(databases.user, completion, services.clock.getNow()),
     );
     // The time stops at the right guess, so retrying a failed save costs no star.
-    const step = getRevealStep(useStopwatch(save.isIdle));
+    const elapsedSec = useStopwatch(save.isIdle);
+    const step = getRevealStep(elapsedSec);
+    const countdownSec = getSecondsToNextStep(elapsedSec);
     const starCount = getStarCount(step);
 
     function submitGuess(): void {
@@ -45,5 +48,5 @@ export function useCircleRun(level: CircleLevel, onComplete: (starCount: number)
         save.mutate({ ...level, starCount, startedAt }, { onSuccess: () => onComplete(starCount) });
     }
 
-    return { step, starCount, guess, wrongGuess, setGuess, submitGuess };
+    return { step, countdownSec, starCount, guess, wrongGuess, setGuess, submitGuess };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useRef, useSyncExternalStore } from "react";
 
 import { useServices } from "@/context/runtime-context";
 import { useIsAppActive } from "@/hooks/use-is-app-active";
@@ -12,30 +12,29 @@ export function useStopwatch(isEnabled: boolean): number {
     const isFocused = useIsFocused();
     const isAppActive = useIsAppActive();
     const isRunning = isEnabled && isFocused && isAppActive;
-    const accumulatedMsRef = useRef(0);
-    const [elapsedSec, setElapsedSec] = useState(0);
+    const elapsedMsRef = useRef(0);
 
-    useEffect(() => {
-        if (!isRunning) {
-            return undefined;
-        }
-        let lastTickMs = clock.getNow().getTime();
-        const accumulateTime = (): void => {
-            const nowMs = clock.getNow().getTime();
-            // The device clock can be set back during a game.
-            accumulatedMsRef.current += Math.max(0, nowMs - lastTickMs);
-            lastTickMs = nowMs;
-        };
-        const intervalId = setInterval(() => {
-            accumulateTime();
-            setElapsedSec(Math.floor(accumulatedMsRef.current / 1000));
-        }, TICK_INTERVAL_MS);
+    const subscribeToTicks = useCallback(
+        (listener: () => void) => {
+            if (!isRunning) {
+                return () => undefined;
+            }
+            let lastTickMs = clock.getNow().getTime();
+            const handleTick = (): void => {
+                const nowMs = clock.getNow().getTime();
+                // The device clock can be set back during a game.
+                elapsedMsRef.current += Math.max(0, nowMs - lastTickMs);
+                lastTickMs = nowMs;
+                listener();
+            };
+            const intervalId = setInterval(handleTick, TICK_INTERVAL_MS);
+            return () => {
+                clearInterval(intervalId);
+                handleTick();
+            };
+        },
+        [clock, isRunning],
+    );
 
-        return () => {
-            clearInterval(intervalId);
-            accumulateTime();
-        };
-    }, [clock, isRunning]);
-
-    return elapsedSec;
+    return useSyncExternalStore(subscribeToTicks, () => Math.floor(elapsedMsRef.current / 1000));
 }

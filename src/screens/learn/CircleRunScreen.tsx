@@ -31,16 +31,16 @@ export default function CircleRunScreen({ route, navigation }: RootScreenProps<"
         >
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
                 {/* Above the keyboard the masked word shrinks to its minimum height first; then the sentence scrolls. */}
-                <View className="flex-1 gap-3 px-4 py-3">
+                <View className="flex-1 gap-2.5 px-4 py-2">
                     <ScrollView
-                        className="max-h-56 shrink grow"
+                        className="max-h-48 shrink grow"
                         contentContainerClassName="grow justify-center"
                         keyboardShouldPersistTaps="always"
                     >
                         <LevelSentence level={level} isWordShown={false} />
                     </ScrollView>
-                    <View className="h-16 max-h-44 grow-[3]">
-                        <MaskedWord word={level.word} step={run.step} />
+                    <View className="h-14 max-h-44 grow-[3]">
+                        <MaskedWord word={level.word} step={run.step} countdownSec={run.countdownSec} />
                     </View>
                     <GuessField run={run} letterCount={level.word.length} />
                 </View>

@@ -1,0 +1,115 @@
+import { expect, type Page } from "@playwright/test";
+
+import { SAMPLE_BOARD } from "../../test/support/sample-board";
+import { openApp, test } from "../support/fixtures";
+import {
+    advanceSeconds,
+    dragThroughCells,
+    dragThroughPoints,
+    dragWord,
+    seedSampleBoard,
+    tapCells,
+    typeGuess,
+} from "../support/games";
+
+const { paths } = SAMPLE_BOARD;
+
+async function openGame(page: Page, name: string) {
+    await openApp(page);
+    await page.getByRole("tab", { name: "Learn" }).click();
+    await page.getByRole("button", { name }).click();
+}
+
+async function startSampleBoard(page: Page) {
+    await openGame(page, "Word grid");
+    await seedSampleBoard(page);
+    await page.getByRole("button", { name: "Play", exact: true }).click();
+}
+
+test("a circle quiz level is played to its end and unlocks the next", async ({ page }) => {
+    await openGame(page, "Circle quiz");
+    await page.getByRole("button", { name: "Play level 1" }).click();
+    await expect(page.getByRole("textbox", { name: "Missing word" })).toBeFocused();
+
+    await test.step("a wrong guess is named", async () => {
+        await typeGuess(page, "silk");
+        await expect(page.getByText("It isn’t “silk”.")).toBeVisible();
+    });
+
+    await test.step("the circle grows until it spans the diagonal of its container", async () => {
+        const container = (await page.getByRole("img", { name: "Hidden word" }).boundingBox())!;
+        await advanceSeconds(page, 30);
+        await expect
+            .poll(async () => (await page.getByTestId("circle-mask").boundingBox())?.width)
+            .toBeCloseTo(Math.hypot(container.width, container.height), 0);
+    });
+
+    await typeGuess(page, " MILK ");
+    await expect(page.getByRole("heading", { name: "You got it" })).toBeVisible();
+    await page.getByRole("button", { name: "Close" }).click();
+    await expect(page.getByRole("button", { name: "Level 1, 1 of 3 stars" })).toBeVisible();
+    await expect(page.getByRole("button", { name: "Play level 2" })).toBeVisible();
+});
+
+test("a word grid is played to its end with drags and taps", async ({ page }) => {
+    await startSampleBoard(page);
+    const selection = page.getByTestId("selection");
+
+    await test.step("dragging back removes the last letter", async () => {
+        await dragThroughCells(page, [...paths.cat, 9, 8]);
+        await expect(selection).toHaveText("CAT");
+        await page.mouse.up();
+        await expect(selection).toContainText("+10 points");
+    });
+
+    await test.step("diagonals may cut the corners of other cells", async () => {
+        const xs = [3.5, 2.8, 2.5, 1.8, 1.5, 1.5];
+        const ys = [1.5, 1.85, 2.5, 2.15, 1.5, 0.5];
+        await dragThroughPoints(
+            page,
+            xs.map((x, index) => ({ x, y: ys[index] })),
+        );
+        await page.mouse.up();
+        await expect(selection).toContainText(/TREE.*\+20 points/);
+    });
+
+    await test.step("a word counts once", async () => {
+        await dragWord(page, paths.cat);
+        await expect(selection).toContainText("Already found");
+    });
+
+    await test.step("letters can be tapped instead", async () => {
+        await tapCells(page, paths.trees);
+        await page.getByRole("button", { name: "Submit word" }).click();
+        await expect(page.getByLabel("Score: 60")).toBeVisible();
+    });
+
+    await advanceSeconds(page, 120);
+    await page.getByLabel(/^Time: [23]:/).waitFor();
+    await page.getByRole("button", { name: "Finish" }).click();
+    await expect(page.getByRole("heading", { name: "60 points" })).toBeVisible();
+    await expect(page.getByRole("heading", { name: /^Missed/ })).toBeVisible();
+
+    await openGame(page, "Word grid");
+    await expect(page.getByLabel(/^Rank 1: score 60,/)).toBeVisible();
+});
+
+test.describe("on a touch screen", () => {
+    test.use({ hasTouch: true });
+
+    test("a fast swipe with one event a cell selects the whole word", async ({ page, context }) => {
+        await startSampleBoard(page);
+        const session = await context.newCDPSession(page);
+
+        for (const [index, cellIndex] of paths.tree.entries()) {
+            const box = (await page.getByTestId("board").getByRole("button").nth(cellIndex).boundingBox())!;
+            await session.send("Input.dispatchTouchEvent", {
+                type: index === 0 ? "touchStart" : "touchMove",
+                touchPoints: [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }],
+            });
+        }
+        await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+
+        await expect(page.getByTestId("selection")).toContainText(/TREE.*\+20 points/);
+    });
+});

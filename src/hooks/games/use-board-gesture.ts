@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
+
+import type { GameAction } from "@/domain/word-grid/game-state";
+import { getNearestCell, type Point } from "@/domain/word-grid/geometry";
+
+/** In cell units. A shorter movement is a tap. */
+const MIN_DRAG_DISTANCE = 0.3;
+const MAX_TAP_DURATION_MS = 5000;
+
+type BoardGesture = { gesture: ComposedGesture; pressedCellIndex: number | null };
+
+/** Translates drags and taps on a board of `boardWidth` into game actions. */
+export function useBoardGesture(
+    gridSize: number,
+    boardWidth: number,
+    onAction: (action: GameAction) => void,
+): BoardGesture {
+    const [pressedCellIndex, setPressedCellIndex] = useState<number | null>(null);
+    const cellWidth = boardWidth / gridSize;
+    const toCellUnits = ({ x, y }: Point): Point => ({ x: x / cellWidth, y: y / cellWidth });
+    const toCellIndex = (position: Point): number => getNearestCell(toCellUnits(position), gridSize);
+
+    const pan = Gesture.Pan()
+        .runOnJS(true)
+        .maxPointers(1)
+        .minDistance(cellWidth * MIN_DRAG_DISTANCE)
+        .onBegin((event) => onAction({ type: "pointerDown", point: toCellUnits(event) }))
+        .onStart(() => onAction({ type: "dragStart" }))
+        .onUpdate((event) => onAction({ type: "dragMove", point: toCellUnits(event) }))
+        .onEnd((_event, isReleased) => onAction({ type: isReleased ? "submit" : "clear" }));
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDuration(MAX_TAP_DURATION_MS)
+        .onBegin((event) => setPressedCellIndex(toCellIndex(event)))
+        .onStart((event) => onAction({ type: "tap", cellIndex: toCellIndex(event) }))
+        .onFinalize(() => setPressedCellIndex(null));
+
+    return { gesture: Gesture.Race(pan, tap), pressedCellIndex };
+}
