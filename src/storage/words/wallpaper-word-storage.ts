@@ -33,21 +33,18 @@ async function sampleImportantWords(dictionary: Database, now: Date): Promise<Wo
     );
 }
 
-function listMeaningKeys({ lang, meanings }: WordSummary): WordKey[] {
-    return meanings.slice(0, MAX_MEANING_COUNT).map((headword) => ({ lang: getOtherLanguage(lang), headword }));
+function listVisibleWords(word: WordSummary): WordKey[] {
+    const lang = getOtherLanguage(word.lang);
+    return [word, ...word.meanings.slice(0, MAX_MEANING_COUNT).map((headword) => ({ lang, headword }))];
 }
 
-/** Leaves out vulgar words, vulgar meanings of other words, and words without a meaning. */
+/** Leaves out a word that has no meaning, is vulgar, or would be shown with a vulgar meaning. */
 async function toWallpaperWords(databases: Databases, wordKeys: WordKey[]): Promise<WallpaperWord[]> {
     const words = await getWordSummaries(databases, wordKeys);
-    const isVulgar = await loadVulgarWordPredicate(databases.dictionary, [...words, ...words.flatMap(listMeaningKeys)]);
-    return words.flatMap((word) => {
-        const meanings = listMeaningKeys(word).filter((meaning) => !isVulgar(meaning));
-        if (isVulgar(word) || meanings.length === 0) {
-            return [];
-        }
-        return { headword: word.headword, meaning: meanings.map(({ headword }) => headword).join(", ") };
-    });
+    const isVulgar = await loadVulgarWordPredicate(databases.dictionary, words.flatMap(listVisibleWords));
+    return words
+        .filter((word) => word.meanings.length > 0 && !listVisibleWords(word).some(isVulgar))
+        .map(({ headword, meanings }) => ({ headword, meaning: meanings.slice(0, MAX_MEANING_COUNT).join(", ") }));
 }
 
 /** Lists the words that the wallpaper shows: the newest of `sourceList`, or else a sample of the important words. */
