@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { type ColorScheme, DEFAULT_SETTINGS, THEME_IDS } from "@/models/settings";
 import { type ColorToken, type Palette, TEXT_TOKENS } from "@/styles/color-tokens";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { DEFAULT_SETTINGS, HOME_TABS, type Settings } from "@/models/settings";
 import { CorruptSettingsError, readSettings, SETTINGS_KEY } from "@/storage/settings/settings-storage";
