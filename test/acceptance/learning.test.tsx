@@ -2,6 +2,7 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { listRecentTests } from "@/storage/user/test-session-storage";
 
+import { startSampleBoard, submitGridWord } from "../support/game-interactions";
 import { pressButton, pressControl } from "../support/interactions";
 import { createTestDevice, renderApp } from "../support/render-app";
 import { addEnglishFavorites, TRANSLATIONS } from "../support/study-words";
@@ -118,4 +119,18 @@ describe("the multiple-choice test", () => {
 
         expect(screen.getByText("1 of 5")).toBeOnTheScreen();
     });
+});
+
+test("finding cat and tree on a 5×5 word grid in 100 s saves 50 in the best scores", async () => {
+    const { services } = await startSampleBoard();
+    await submitGridWord("cat");
+    await submitGridWord("tree");
+    services.clock.advanceTime(100_000);
+    await screen.findByLabelText("Time: 1:40");
+    await pressButton("Finish");
+
+    expect(await screen.findByText("50 points")).toBeOnTheScreen();
+    await pressButton("Done");
+    expect(await screen.findByText("Best scores · 5×5")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Rank 1: score 50, time 1:40, Today")).toBeOnTheScreen();
 });
