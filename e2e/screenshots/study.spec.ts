@@ -30,6 +30,7 @@ defineScenario("multiple-choice test", async ({ page, strings, openApp, captureS
     }
     await page.getByTestId("answer-option").first().click();
     await clickButton(learn.question.finish);
+    await page.getByText(learn.result.maxScore).waitFor();
     await captureScreenshot("test-result");
     await clickButton(common.actions.done);
 
@@ -59,6 +60,7 @@ defineScenario("flash cards and stats", async ({ page, strings, openApp, capture
         await clickButton(learn.flashCards.showAnswer);
         await clickButton(learn.flashCards[rating]);
     }
+    await page.getByText(learn.result.maxScore).waitFor();
     await captureScreenshot("flash-summary");
     await clickButton(common.actions.done);
     await captureScreenshot("learn-done");
@@ -71,5 +73,6 @@ defineScenario("flash cards and stats", async ({ page, strings, openApp, capture
 
     await advanceDays(page, 1);
     await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await page.getByText(learn.today.startReview).waitFor();
     await captureScreenshot("learn-due");
 });

@@ -35,11 +35,11 @@ export default function CardReview({ card, onRate }: CardReviewProps): ReactNode
                     {(isRevealed || card.frontLang === card.lang) && <SpeakButton word={card} />}
                     {isRevealed && <TextButton label={t("openEntry")} onPress={() => openWord(card)} />}
                 </View>
-            </ScrollView>
-            <ScreenFooter>
                 <AppText variant="caption" color="muted" className="text-center">
                     {t("flashCards.swipeHint")}
                 </AppText>
+            </ScrollView>
+            <ScreenFooter>
                 {isRevealed ? (
                     <View className="flex-row gap-2.5">
                         <Button

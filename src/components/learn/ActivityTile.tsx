@@ -36,7 +36,7 @@ export default function ActivityTile({ activity, isStarted, progress }: Activity
             <AppText variant="button" className="mb-0.5 mt-2.5">
                 {title}
             </AppText>
-            <AppText variant="detail" color="muted">
+            <AppText variant="caption" color="muted">
                 {subtitle}
             </AppText>
         </Pressable>

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import AppText from "@/components/ui/AppText";
 
+export const AXIS_FONT_SIZE = 12;
+
 type AxisLabelProps = { children: string | number; className?: string };
 
 /** A label of a chart. It keeps its size at any font setting, because the chart does. */
@@ -12,7 +14,7 @@ export default function AxisLabel({ children, className }: AxisLabelProps): Reac
             color="muted"
             allowFontScaling={false}
             className={className}
-            style={{ fontSize: 12, lineHeight: 16 }}
+            style={{ fontSize: AXIS_FONT_SIZE, lineHeight: 16 }}
         >
             {children}
         </AppText>

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
-import AxisLabel from "@/components/stats/AxisLabel";
+import AxisLabel, { AXIS_FONT_SIZE } from "@/components/stats/AxisLabel";
 import ChartCard from "@/components/stats/ChartCard";
 import { useTheme } from "@/context/theme-context";
 import { getAxisMaximum } from "@/domain/stats/axis";
@@ -22,6 +22,7 @@ type LookupChartProps = { days: PeriodCount[] };
 export default function LookupChart({ days }: LookupChartProps): ReactNode {
     const { t } = useTranslation(["stats", "common"]);
     const { colors, typography } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const formatAxisDate = useFormatAxisDate();
     const counts = days.map(({ count }) => count);
 
@@ -56,7 +57,7 @@ export default function LookupChart({ days }: LookupChartProps): ReactNode {
                         yAxisTextStyle={{
                             color: colors.muted,
                             fontFamily: typography.caption.fontFamily,
-                            fontSize: 12,
+                            fontSize: AXIS_FONT_SIZE / fontScale,
                         }}
                     />
                     {/* The library's own date labels are as narrow as the gap between two days. */}

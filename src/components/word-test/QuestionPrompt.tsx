@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import PromptWord from "@/components/learn/PromptWord";
 import AppText from "@/components/ui/AppText";
 import SectionLabel from "@/components/ui/SectionLabel";
+import PartOfSpeechLabel from "@/components/word/PartOfSpeechLabel";
 import { formatPrompt } from "@/components/word-test/format-prompt";
 import type { Question } from "@/models/question";
 
@@ -18,7 +19,9 @@ export default function QuestionPrompt({ question }: QuestionPromptProps): React
         <>
             <SectionLabel className="text-center">{t(`test.instructions.${question.kind}`)}</SectionLabel>
             <PromptWord text={formatPrompt(question)} ipa={hint === null ? ipa : null} />
-            {hint !== null && (
+            {hint === null ? (
+                <PartOfSpeechLabel pos={question.pos} />
+            ) : (
                 <AppText color="muted" className="text-center">
                     {hint}
                 </AppText>

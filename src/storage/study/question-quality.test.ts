@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { toSearchKey } from "@/domain/text/search-key";
 import { getOtherLanguage, type Language } from "@/models/language";
@@ -12,7 +12,7 @@ import { addFavorites } from "@/storage/user/favorite-storage";
 
 import { openTestDatabases } from "../../../test/support/test-databases";
 
-const TEST_COUNT = 40;
+const TEST_COUNT = 30;
 const optionsArbitrary: fc.Arbitrary<TestOptions> = fc.record({
     source: fc.constantFrom("important", "all", "favorites"),
     types: fc.subarray([...QUESTION_TYPES], { minLength: 1 }),

@@ -10,7 +10,7 @@ import { sampleSourceWords } from "@/storage/study/test-source-storage";
 import { createSeededRandom, type Random, shuffleItems } from "@/utils/random";
 
 /** More than the three that a question needs: related words are dropped, and the most plausible of the rest win. */
-const CANDIDATE_COUNT = 10;
+const CANDIDATE_COUNT = 8;
 
 /** `listName` is null for a grammar question, whose fact brings its own distractors. */
 type LoadedQuestion = PlannedQuestion & {
