@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
 import { AppRegistry } from "react-native";
 
 import App from "@/App";
@@ -7,7 +8,8 @@ import type { Services } from "@/services/services";
 
 /** Registers everything that Android can start: both activities' roots and the background task. */
 export function startApp(services: Services): void {
+    const InstantWindowRoot = (): ReactNode => <InstantWindowApp services={services} />;
     registerRootComponent(() => <App services={services} />);
     // The name must equal COMPONENT_NAME in InstantWindowActivity.kt.
-    AppRegistry.registerComponent("InstantWindow", () => () => <InstantWindowApp services={services} />);
+    AppRegistry.registerComponent("InstantWindow", () => InstantWindowRoot);
 }

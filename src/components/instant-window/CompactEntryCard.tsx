@@ -7,7 +7,7 @@ import PartOfSpeechLabel from "@/components/word/PartOfSpeechLabel";
 import SenseItem from "@/components/word/SenseItem";
 import type { Entry } from "@/models/word-detail";
 
-const COLLAPSED_SENSE_COUNT = 3;
+const COLLAPSED_SENSE_COUNT = 2;
 
 type CompactEntryCardProps = { entry: Entry };
 

@@ -3,7 +3,7 @@ import { ScrollView } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
 
-const FIXED_LINE_COUNT = 13;
+const FIXED_LINE_COUNT = 13.5;
 const MAX_LINE_COUNT = 17;
 
 type InstantBodyProps = {
@@ -20,7 +20,11 @@ export default function InstantBody({ hasFixedHeight, children }: InstantBodyPro
         : { maxHeight: MAX_LINE_COUNT * lineHeight };
 
     return (
-        <ScrollView style={size} contentContainerClassName="gap-2.5 px-4 pb-3 pt-1" keyboardShouldPersistTaps="handled">
+        <ScrollView
+            style={[{ flexGrow: 0 }, size]}
+            contentContainerClassName="gap-2.5 px-4 pb-3 pt-1"
+            keyboardShouldPersistTaps="handled"
+        >
             {children}
         </ScrollView>
     );

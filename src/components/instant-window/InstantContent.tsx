@@ -25,7 +25,7 @@ export default function InstantContent({ initialSelection, onOpenInApp }: Instan
     function renderLookup(lookup: InstantLookup): ReactNode {
         const handlers = { onSelectLemma: search.selectLemma, onOpenInApp };
         return lookup.match ? (
-            <InstantResult {...lookup.match} sentence={lookup.context?.sentence} {...handlers} />
+            <InstantResult {...lookup.match} context={lookup.context} {...handlers} />
         ) : (
             <InstantNoMatch key={lookup.query} lookup={lookup} {...handlers} />
         );

@@ -17,8 +17,7 @@ import { serializeWordKey, toWordKey } from "@/models/word";
 import type { InstantLookup } from "@/storage/reading/instant-lookup-storage";
 
 type InstantResultProps = NonNullable<InstantLookup["match"]> & {
-    /** Saved with the favorite. */
-    sentence?: string;
+    context: InstantLookup["context"];
     onSelectLemma: (word: LookupResult) => void;
     onOpenInApp: OpenInAppHandler;
 };
@@ -28,24 +27,29 @@ export default function InstantResult({
     word,
     detail,
     alternatives,
-    sentence,
+    context,
     onSelectLemma,
     onOpenInApp,
 }: InstantResultProps): ReactNode {
     const { t } = useTranslation("reading");
     const wordKey = toWordKey(word);
-    const { isFavorite, toggleFavorite } = useFavoriteToggle(wordKey, sentence);
+    const { isFavorite, toggleFavorite } = useFavoriteToggle(wordKey, context?.sentence);
     useRecordWordView(wordKey);
+
+    // The alternatives to a phrase are its own words, which matter less than its meaning.
+    const isPhrase = word.headword.includes(" ");
+    const alternativeWords = <AlternativeWords words={alternatives} onSelect={onSelectLemma} />;
 
     return (
         <View className="shrink">
-            <InstantBody key={serializeWordKey(word)} hasFixedHeight={sentence !== undefined}>
+            <InstantBody key={serializeWordKey(word)} hasFixedHeight={context !== null}>
                 <WordHeading isCompact word={detail} form={word.form} />
-                <AlternativeWords words={alternatives} onSelect={onSelectLemma} />
+                {!isPhrase && alternativeWords}
                 {prioritizeEntry(detail.entries, word.meanings[0]).map((entry) => (
                     <CompactEntryCard key={entry.pos} entry={entry} />
                 ))}
                 {detail.falseFriend && <FalseFriendCard falseFriend={detail.falseFriend} />}
+                {isPhrase && alternativeWords}
             </InstantBody>
             <View className="flex-row gap-2.5 px-4 pb-4 pt-2">
                 <Button

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
 
 import IconButton from "@/components/controls/IconButton";
-import SentenceWord from "@/components/instant-window/SentenceWord";
+import SentenceWord, { LINE_GAP } from "@/components/instant-window/SentenceWord";
+import { useTheme } from "@/context/theme-context";
 import { listTextSegments } from "@/domain/reading/text-segments";
 import type { WordContext } from "@/storage/reading/instant-lookup-storage";
 
-const MAX_HEIGHT_RATIO = 0.185;
+const MAX_HEIGHT_RATIO = 0.16;
 
 type SentenceBarProps = { context: WordContext; onSelect: (offset: number) => void; onSearch: () => void };
 
@@ -15,7 +16,10 @@ type SentenceBarProps = { context: WordContext; onSelect: (offset: number) => vo
 export default function SentenceBar({ context, onSelect, onSearch }: SentenceBarProps): ReactNode {
     const { t } = useTranslation("reading");
     const { text, tokens, selectedToken } = context;
-    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+    const { height, fontScale } = useWindowDimensions();
+    const lineHeight = useTheme().typography.body.lineHeight * fontScale + LINE_GAP;
+    // Half a line shows that the text scrolls.
+    const maxHeight = (Math.max(1, Math.floor((height * MAX_HEIGHT_RATIO) / lineHeight)) + 0.5) * lineHeight;
     const scrollRef = useRef<ScrollView>(null);
     const [initialOffset] = useState(selectedToken.start);
     const isSelected = (index: number): boolean => tokens[index]?.headIndex === selectedToken.headIndex;

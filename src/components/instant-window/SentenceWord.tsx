@@ -5,6 +5,7 @@ import AppText from "@/components/ui/AppText";
 import { useTheme } from "@/context/theme-context";
 import type { TextSegment } from "@/domain/reading/text-segments";
 
+export const LINE_GAP = 8;
 const HALF_SPACE_EM = 0.15;
 const HIGHLIGHT_RADIUS = 6;
 
@@ -31,6 +32,7 @@ export default function SentenceWord({
 }: SentenceWordProps): ReactNode {
     const { colors, typography } = useTheme();
     const padding = typography.body.fontSize * HALF_SPACE_EM;
+    const punctuationMargin = isSelected ? 0 : -padding;
     const leftRadius = isHighlightStart ? HIGHLIGHT_RADIUS : 0;
     const rightRadius = isHighlightEnd ? HIGHLIGHT_RADIUS : 0;
 
@@ -41,9 +43,12 @@ export default function SentenceWord({
             aria-selected={isSelected}
             onPress={() => onSelect(offset)}
             onLayout={onLayout}
-            className="max-w-full flex-row flex-wrap py-1 active:opacity-50"
+            className="max-w-full flex-row flex-wrap active:opacity-50"
+            style={{ paddingVertical: LINE_GAP / 2 }}
         >
-            {prefix !== "" && <AppText style={{ marginLeft: padding, marginRight: -padding }}>{prefix}</AppText>}
+            {prefix !== "" && (
+                <AppText style={{ marginLeft: padding, marginRight: punctuationMargin }}>{prefix}</AppText>
+            )}
             <AppText
                 variant={isSelected ? "bodyStrong" : "body"}
                 color={isSelected ? "accent" : "foreground"}
@@ -58,7 +63,9 @@ export default function SentenceWord({
             >
                 {spelling}
             </AppText>
-            {suffix !== "" && <AppText style={{ marginLeft: -padding, marginRight: padding }}>{suffix}</AppText>}
+            {suffix !== "" && (
+                <AppText style={{ marginLeft: punctuationMargin, marginRight: padding }}>{suffix}</AppText>
+            )}
         </Pressable>
     );
 }

@@ -25,14 +25,20 @@ export default function WordHeading({ word, form, isCompact = false }: WordHeadi
     return (
         <View className="flex-row items-start gap-3">
             <View className="flex-1 gap-1">
-                <AppText role="heading" variant={isLarge ? "headwordLarge" : "headwordMedium"}>
-                    {word.headword}
-                </AppText>
-                <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-                    {word.ipa !== null && <AppText variant="mono" color="muted">{`/${word.ipa}/`}</AppText>}
-                    <Badge label={tCommon(`languages.${word.lang}`)} />
-                    {word.level !== null && <Badge label={word.level} />}
-                    {word.isImportant && <Badge label={t("important")} color="accent" />}
+                <View className={isCompact ? "flex-row flex-wrap items-center gap-x-2.5" : "gap-1"}>
+                    <AppText
+                        className="max-w-full"
+                        role="heading"
+                        variant={isLarge ? "headwordLarge" : "headwordMedium"}
+                    >
+                        {word.headword}
+                    </AppText>
+                    <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+                        {word.ipa !== null && <AppText variant="mono" color="muted">{`/${word.ipa}/`}</AppText>}
+                        <Badge label={tCommon(`languages.${word.lang}`)} />
+                        {!isCompact && word.level !== null && <Badge label={word.level} />}
+                        {!isCompact && word.isImportant && <Badge label={t("important")} color="accent" />}
+                    </View>
                 </View>
                 {form && (
                     <AppText

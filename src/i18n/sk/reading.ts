@@ -4,7 +4,7 @@ import type { TranslationOf } from "@/i18n/translation-of";
 export default {
     favorite: "Uložiť",
     saved: "Uložené",
-    openInApp: "Otvoriť heslo",
+    openInApp: "Otvoriť",
     openFailed: "Slovko sa nepodarilo otvoriť. Skúste to znova.",
     alternatives: "Alebo",
     moreSenses_one: "{{count}} ďalší význam",

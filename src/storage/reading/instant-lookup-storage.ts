@@ -1,6 +1,7 @@
 import type { GlossedToken } from "@/domain/glossing/glossed-token";
 import { extractSentence, getTokenSpelling } from "@/domain/reading/sentence";
 import { selectToken } from "@/domain/reading/token-selection";
+import { selectWholeWordResults } from "@/domain/reading/whole-word-results";
 import type { TextSelection } from "@/models/instant-lookup";
 import type { Language } from "@/models/language";
 import type { LookupResult } from "@/models/lookup";
@@ -13,8 +14,13 @@ import { lookupWord } from "@/storage/words/lookup-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 import { uniqueBy } from "@/utils/collections";
 
-/** The running text around the word that is looked up. */
-export type WordContext = { text: string; tokens: GlossedToken[]; selectedToken: GlossedToken; sentence: string };
+/** The running text around a word. `sentence` is null when the text is only the selected phrase. */
+export type WordContext = {
+    text: string;
+    tokens: GlossedToken[];
+    selectedToken: GlossedToken;
+    sentence: string | null;
+};
 
 export type InstantLookup = {
     /** The spelling that was looked up. */
@@ -45,7 +51,8 @@ async function resolveTarget(
     if (selectedToken === undefined || (tokens.length > 1 && (await isHeadword(databases, text)))) {
         return { query: text, context: null, gloss: null };
     }
-    const sentence = extractSentence(text, tokens, selectedToken);
+    const isSinglePhrase = tokens.every(({ headIndex }) => headIndex === selectedToken.headIndex);
+    const sentence = isSinglePhrase ? null : extractSentence(text, tokens, selectedToken);
     return {
         query: getTokenSpelling(text, selectedToken),
         context: tokens.length > 1 ? { text, tokens, selectedToken, sentence } : null,
@@ -61,7 +68,7 @@ export async function lookupSelection(
 ): Promise<InstantLookup> {
     const { query, context, gloss } = await resolveTarget(databases, selection, glossedText.tokens);
     const { lang, results } = await lookupWord(databases, query, MAX_SUGGESTION_COUNT);
-    const wholeWordResults = results.filter(({ matchType }) => matchType !== "prefix" && matchType !== "typo");
+    const wholeWordResults = selectWholeWordResults(query, results);
     const candidates = [selection.word, gloss, ...wholeWordResults].flatMap((candidate) => candidate ?? []);
     const [word, ...alternatives] = uniqueBy(candidates, serializeWordKey);
     const detail = candidates.length > 0 ? await getWordDetail(databases, word) : null;
