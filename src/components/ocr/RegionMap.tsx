@@ -1,9 +1,7 @@
 import { colord } from "colord";
-import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import IconButton from "@/components/controls/IconButton";
 import ScaledImage from "@/components/ocr/ScaledImage";
 import { useTheme } from "@/context/theme-context";
 import { toViewFrame } from "@/domain/ocr/crop-box";
@@ -13,27 +11,27 @@ import type { ImageFile } from "@/models/recognized-text";
 
 const IMAGE_PADDING = 12;
 const ZOOM_FACTOR = 2.5;
-/** Lets the last line of a zoomed image scroll clear of the zoom button. */
-const ZOOM_BUTTON_CLEARANCE = 72;
 const REGION_HIT_SLOP = 4;
 const REGION_OPACITY = 0.14;
 
-type RegionMapProps = { image: ImageFile; regions: TextRegion[]; onSelect: (region: TextRegion) => void };
+type RegionMapProps = {
+    image: ImageFile;
+    regions: TextRegion[];
+    isZoomed: boolean;
+    onSelect: (region: TextRegion) => void;
+};
 
 /** An image with a button over each region. Zooming makes small print large enough to tap. */
-export default function RegionMap({ image, regions, onSelect }: RegionMapProps): ReactNode {
-    const { t } = useTranslation("ocr");
+export default function RegionMap({ image, regions, isZoomed, onSelect }: RegionMapProps): ReactNode {
     const backgroundColor = colord(useTheme().colors.accent).alpha(REGION_OPACITY).toRgbString();
-    const [isZoomed, setIsZoomed] = useState(false);
     const { scale: fitScale, handleLayout } = useFitScale(image, IMAGE_PADDING);
     const scale = isZoomed ? fitScale * ZOOM_FACTOR : fitScale;
-    const paddingBottom = isZoomed ? ZOOM_BUTTON_CLEARANCE : IMAGE_PADDING;
 
     return (
         <View testID="text-regions" onLayout={handleLayout} className="flex-1 bg-card">
             <ScrollView contentContainerClassName="grow">
                 <ScrollView horizontal contentContainerClassName="grow items-center justify-center">
-                    <View style={{ padding: IMAGE_PADDING, paddingBottom }}>
+                    <View style={{ padding: IMAGE_PADDING }}>
                         <ScaledImage image={image} scale={scale}>
                             {regions.map((region, index) => (
                                 <Pressable
@@ -55,13 +53,6 @@ export default function RegionMap({ image, regions, onSelect }: RegionMapProps):
                     </View>
                 </ScrollView>
             </ScrollView>
-            <IconButton
-                icon={isZoomed ? "contract-outline" : "expand-outline"}
-                color="foreground"
-                label={t(isZoomed ? "result.zoomOut" : "result.zoomIn")}
-                onPress={() => setIsZoomed(!isZoomed)}
-                className="absolute bottom-3 right-4 border border-border bg-background"
-            />
         </View>
     );
 }

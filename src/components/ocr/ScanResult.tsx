@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import ChipGroup from "@/components/controls/ChipGroup";
+import IconButton from "@/components/controls/IconButton";
 import InstantSheet from "@/components/instant-window/InstantSheet";
 import RegionMap from "@/components/ocr/RegionMap";
 import StepFooter from "@/components/ocr/StepFooter";
@@ -21,6 +22,7 @@ export default function ScanResult({ image, blocks, onRetake }: ScanResultProps)
     const navigation = useRootNavigation();
     const detail = useSetting("ocrDetail");
     const updateSettings = useUpdateSettings();
+    const [isZoomed, setIsZoomed] = useState(false);
     const [selection, setSelection] = useState<TextSelection | null>(null);
 
     function handleGlossAll(): void {
@@ -29,17 +31,29 @@ export default function ScanResult({ image, blocks, onRetake }: ScanResultProps)
 
     return (
         <>
-            <View className="px-4 pb-1 pt-3">
-                <ChipGroup
-                    label={t("settings:ocr.detail")}
-                    options={OCR_DETAILS.map((value) => ({ value, label: t(`settings:ocr.details.${value}.label`) }))}
-                    value={detail}
-                    onChange={(ocrDetail) => updateSettings({ ocrDetail })}
+            <View className="flex-row items-end pb-1 pl-4 pr-1 pt-3">
+                <View className="flex-1">
+                    <ChipGroup
+                        label={t("settings:ocr.detail")}
+                        options={OCR_DETAILS.map((value) => ({
+                            value,
+                            label: t(`settings:ocr.details.${value}.label`),
+                        }))}
+                        value={detail}
+                        onChange={(ocrDetail) => updateSettings({ ocrDetail })}
+                    />
+                </View>
+                <IconButton
+                    icon={isZoomed ? "contract-outline" : "expand-outline"}
+                    color="foreground"
+                    label={t(isZoomed ? "result.zoomOut" : "result.zoomIn")}
+                    onPress={() => setIsZoomed(!isZoomed)}
                 />
             </View>
             <RegionMap
                 image={image}
                 regions={listTextRegions(blocks, detail)}
+                isZoomed={isZoomed}
                 onSelect={(region) => setSelection(toTextSelection(region))}
             />
             <StepFooter label={t("result.glossAll")} onPress={handleGlossAll} onRetake={onRetake} />

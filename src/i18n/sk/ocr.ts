@@ -52,7 +52,7 @@ export default {
         toast_one: "Rozpoznalo sa {{count}} slovo",
         toast_few: "Rozpoznali sa {{count}} slová",
         toast_other: "Rozpoznalo sa {{count}} slov",
-        glossAll: "Preložiť všetko",
+        glossAll: "Preložiť text",
         documentTitle: "Nasnímaný text",
         zoomIn: "Priblížiť",
         zoomOut: "Oddialiť",
