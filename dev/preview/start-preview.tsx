@@ -4,6 +4,7 @@ import App from "@/App";
 
 import type { FakeServices } from "../fakes/create-fake-services";
 import { createPreviewServices } from "./create-preview-services";
+import { startDevicePage } from "./device/start-device-page";
 import { insertSampleData, SAMPLE_SIZES } from "./sample-data";
 
 function connectSampleData(services: FakeServices): void {
@@ -24,5 +25,10 @@ export function startPreview(): void {
     const services = createPreviewServices();
     connectSampleData(services);
     Object.assign(globalThis, { fakeServices: services });
+    // A query parameter, because a static export has no fallback for other paths.
+    if (new URLSearchParams(location.search).get("page") === "device") {
+        startDevicePage(services);
+        return;
+    }
     registerRootComponent(() => <App services={services} />);
 }

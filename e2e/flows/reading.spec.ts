@@ -1,0 +1,106 @@
+import { expect, type Page } from "@playwright/test";
+
+import strings from "@/i18n/en/settings";
+
+import { DEVICE_PAGE_PATH, dragElement, getBoundingBox, openPanel } from "../support/device-page";
+import { openApp, test } from "../support/fixtures";
+
+function getButton(page: Page, name: string) {
+    return page.getByRole("button", { name, exact: true });
+}
+
+function selectArticleText(page: Page, text: string) {
+    const paragraph = page.getByTestId("reader-article").getByText(text);
+    return paragraph.evaluate(({ childNodes: [textNode] }, selectedText) => {
+        const start = String(textNode.textContent).indexOf(selectedText);
+        getSelection()?.setBaseAndExtent(textNode, start, textNode, start + selectedText.length);
+    }, text);
+}
+
+async function openSettings(page: Page, title: string) {
+    await openPanel(page, "Slovko");
+    await page.getByRole("tab", { name: "More" }).click();
+    await page.getByRole("button", { name: title }).click();
+}
+
+test("a selected sentence opens the Instant Window, which leads into the app", async ({ page }) => {
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+    await selectArticleText(page, "passengers would have given up");
+    await getButton(page, "Slovko").click();
+    await expect(page.getByRole("heading", { name: "give up" })).toBeVisible();
+
+    await getButton(page, "passengers").click();
+    await expect(page.getByRole("heading", { name: "passenger" })).toBeVisible();
+    await getButton(page, "Favorite").click();
+    await getButton(page, "Open in app").click();
+
+    await expect(page.getByTestId("instant-window")).toBeHidden();
+    await expect(getButton(page, "Remove from favorites")).toBeVisible();
+});
+
+test("Back returns from shared text to the calling app", async ({ page }) => {
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+    await selectArticleText(page, "book");
+    await getButton(page, "Share").click();
+    await expect(page.getByRole("heading", { name: "book" })).toBeVisible();
+
+    await page.keyboard.press("Escape");
+
+    await expect(page.getByTestId("instant-window")).toBeHidden();
+});
+
+test("the bubble looks up copied text, snaps to an edge and can be dismissed", async ({ page }) => {
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+    await openSettings(page, strings.display.title);
+    const bubbleSwitch = page.getByRole("switch", { name: strings.display.bubble.label });
+    await bubbleSwitch.click();
+    await openPanel(page, "Reader");
+    await selectArticleText(page, "book");
+    await getButton(page, "Copy").click();
+
+    const bubble = getButton(page, "Slovko bubble");
+    await bubble.click();
+    await expect(page.getByTestId("instant-window")).toContainText("kniha");
+    await page.keyboard.press("Escape");
+    await dragElement(bubble, -260, 0);
+    await expect.poll(async () => (await getBoundingBox(bubble)).x).toBe(0);
+    await dragElement(bubble, 185, 700);
+
+    await expect(bubble).toBeHidden();
+    await openPanel(page, "Slovko");
+    await expect(bubbleSwitch).not.toBeChecked();
+});
+
+test("a scheduled notification opens its entry after a restart", async ({ page }) => {
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+    await openSettings(page, strings.notifications.title);
+    await page.getByRole("switch", { checked: false }).click();
+    await expect(page.getByRole("switch", { checked: false })).toBeHidden();
+    await openPanel(page, "Fakes");
+    await getButton(page, "Restart Slovko").click();
+    await page.getByTestId("home-tabs").waitFor();
+
+    await openPanel(page, "Alerts");
+    await page.getByTestId("scheduled-notifications").getByRole("button").first().click();
+
+    await expect(getButton(page, "Edit")).toBeVisible();
+});
+
+test("a dragged crop limits recognition to the framed paragraph", async ({ page }) => {
+    await openApp(page);
+    for (const name of ["Scan text with the camera", "Allow camera", "Take photo"]) {
+        await getButton(page, name).click();
+    }
+    const frame = page.getByTestId("crop-frame");
+    await frame.hover();
+    const { height } = await getBoundingBox(frame);
+
+    await dragElement(page.getByLabel("Bottom right corner"), -10, -height * 0.7);
+    await dragElement(frame, 0, height * 0.55);
+    await getButton(page, "Read text").click();
+
+    await expect(getButton(page, "grandmother")).toBeVisible();
+    await expect(getButton(page, "children")).toBeHidden();
+    await getButton(page, "book").click();
+    await expect(page.getByTestId("instant-window")).toContainText("kniha");
+});

@@ -1,0 +1,83 @@
+import { ARTICLE_PARAGRAPHS } from "../../dev/preview/device/sample-article";
+import {
+    configureFake,
+    DEVICE_PAGE_PATH,
+    dragElement,
+    getBoundingBox,
+    openPanel,
+    sendText,
+} from "../support/device-page";
+import { defineScenario } from "../support/screenshot-scenario";
+
+const REQUESTS = {
+    sentence: "most climbers would have given up and gone home",
+    word: "book",
+    alternatives: "had",
+    negated: "„Nefajčiť!“ je na dverách.",
+    "long-text": ARTICLE_PARAGRAPHS.slice(0, 2).join("\n\n"),
+    corrections: "recieve",
+    "no-match": "qzxqzx",
+    "too-long": "word ".repeat(1100),
+    empty: null,
+};
+
+defineScenario("instant window", async ({ page, strings, openApp, captureScreenshot }) => {
+    await openApp({ path: DEVICE_PAGE_PATH });
+    const instantWindow = page.getByTestId("instant-window");
+    for (const [name, text] of Object.entries(REQUESTS)) {
+        await page.keyboard.press("Escape");
+        await instantWindow.waitFor({ state: "detached" });
+        await sendText(page, text);
+        await instantWindow.waitFor({ timeout: 90_000 });
+        await captureScreenshot(`instant-${name}`);
+    }
+    await instantWindow.getByLabel(strings.dictionary.search.label).fill("hou");
+    await instantWindow.getByTestId("suggestions").waitFor();
+    await captureScreenshot("instant-suggestions");
+
+    await page.keyboard.press("Escape");
+    await captureScreenshot("device-reader");
+    await openPanel(page, "Fakes");
+    await captureScreenshot("device-fakes");
+});
+
+defineScenario("text capture", async ({ page, strings, openApp, captureScreenshot }) => {
+    const { ocr, common, dictionary, settings } = strings;
+    const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
+    await openApp();
+    await pressButton(dictionary.search.camera);
+    await page.getByText(ocr.cameraStates.undetermined.title).waitFor();
+    await captureScreenshot("ocr-permission");
+    await configureFake(page, "camera", { permissionResponse: "blocked" });
+    await pressButton(ocr.allowCamera);
+    await captureScreenshot("ocr-blocked");
+
+    await pressButton(common.actions.back);
+    await configureFake(page, "camera", { permission: "granted" });
+    await pressButton(dictionary.search.camera);
+    await captureScreenshot("ocr-viewfinder");
+    await pressButton(ocr.viewfinder.takePhoto);
+    await dragElement(page.getByLabel(ocr.crop.corners.topLeft), 20, 45);
+    const frame = await getBoundingBox(page.getByTestId("crop-frame"));
+    await dragElement(page.getByLabel(ocr.crop.corners.bottomRight), -20, -frame.height * 0.15);
+    await captureScreenshot("ocr-crop");
+
+    await pressButton(ocr.crop.confirm);
+    await captureScreenshot("ocr-words");
+    await page.getByRole("alert").waitFor({ state: "detached" });
+    await pressButton("gave");
+    await page.getByTestId("instant-window").waitFor();
+    await captureScreenshot("ocr-sheet");
+    await page.keyboard.press("Escape");
+    await page.getByRole("radio", { name: settings.ocr.details.line.label }).click();
+    await pressButton(ocr.result.zoomIn);
+    await captureScreenshot("ocr-lines-zoomed");
+
+    await pressButton(common.actions.back);
+    await configureFake(page, "ocr", { shouldFail: true });
+    await pressButton(ocr.crop.confirm);
+    await captureScreenshot("ocr-failed");
+    await configureFake(page, "ocr", { shouldFail: false, blocks: [] });
+    await pressButton(ocr.crop.confirm);
+    await captureScreenshot("ocr-no-text");
+});
