@@ -50,7 +50,8 @@ describe("subtitles", () => {
     test("count a repeated word once in the vocabulary", async () => {
         await pressControl("tab", /^Vocabulary/);
         const vocabulary = within(screen.getByTestId("vocabulary-list"));
-        expect(vocabulary.getAllByRole("button")[0]).toHaveAccessibleName(/^witness, 2×/);
+        const [firstRow] = await vocabulary.findAllByRole("button");
+        expect(firstRow).toHaveAccessibleName(/^witness, 2×/);
     });
 
     test("add the listed vocabulary to the favorites with its sentences", async () => {
@@ -84,6 +85,11 @@ describe("subtitles", () => {
         await pressButton("Text (.txt)");
         expect(await screen.findByText("Couldn’t share. Try again.")).toBeOnTheScreen();
     });
+});
+
+test("opens UTF-16 with a byte order mark directly", async () => {
+    await startWithFile("episode.srt", Uint8Array.from(Buffer.from(`\ufeff${SAMPLE_SUBTITLES}`, "utf16le")));
+    expect(await screen.findByText("English → Slovak · UTF-16LE")).toBeOnTheScreen();
 });
 
 describe("an unreadable file", () => {
@@ -183,7 +189,7 @@ describe("online translation", () => {
 describe("pasted text", () => {
     beforeEach(async () => {
         await renderApp(device.services);
-        await pressButton("Translate");
+        await pressControl("tab", "Translate");
         await pressButton("Paste text");
     });
 

@@ -3,11 +3,15 @@ import type { LookupResult } from "@/models/lookup";
 
 export type PhraseCandidate = { result: LookupResult; tokenIndexes: number[] };
 
-/** Such a phrase is idiomatic only as a whole clause: "I see", but not "I see a dog". */
 const TWO_WORD_UTTERANCE = /^(I|you|let's) \S+$/;
 
+/** An utterance is idiomatic only as a whole clause: "I see" and "mám ťa", but not "I see a dog" or "mám ťa rád". */
+function isUtterance({ lang, headword, partsOfSpeech }: LookupResult): boolean {
+    return lang === "en" ? TWO_WORD_UTTERANCE.test(headword) : partsOfSpeech[0] === "interj";
+}
+
 function isPlausiblePhrase({ result, tokenIndexes }: PhraseCandidate, clause: Clause): boolean {
-    if (TWO_WORD_UTTERANCE.test(result.headword)) {
+    if (isUtterance(result)) {
         return tokenIndexes.length === clause.length;
     }
     // In a clause that is written with diacritics, "ma" does not stand for "má".

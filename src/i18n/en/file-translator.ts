@@ -15,9 +15,9 @@ export default {
         },
         share: {
             label: "Share a sentence",
-            description: "Tap Share, choose Slovko, then tap the word you don’t know.",
+            description: "Share it with Slovko, then tap any of its words.",
         },
-        bubble: { label: "Floating bubble", description: "Copy a word, then tap the bubble to see its meaning." },
+        bubble: { label: "Floating bubble", description: "Copy a word, then tap the bubble." },
         notification: { label: "Word of the day", description: "A new word in your notifications every day." },
         wallpaper: { label: "Live wallpaper", description: "Pick up a word each time you unlock your phone." },
     },
@@ -87,6 +87,6 @@ export default {
     export: {
         title: "Export",
         txt: { label: "Text (.txt)", description: "Each line followed by its meanings" },
-        srt: { label: "Subtitles (.srt)", description: "Plays with the video, with meanings under each line" },
+        srt: { label: "Subtitles (.srt)", description: "Shows the meanings in your video player" },
     },
 };

@@ -1,9 +1,10 @@
 import type { GlossedDocument, GlossedPassage, VocabularyItem } from "@/domain/documents/document";
+import { createGlossedPassage } from "@/domain/documents/glossed-passage";
 import { batchPassages, splitPassages } from "@/domain/documents/passages";
 import { removeTags } from "@/domain/documents/subtitle-parsing";
 import { addToVocabulary } from "@/domain/documents/vocabulary";
-import { listGlosses } from "@/domain/glossing/gloss-format";
 import { sampleText } from "@/domain/glossing/text-language";
+import type { LookupResult } from "@/models/lookup";
 import type { Databases } from "@/storage/database";
 import { detectTextLanguage, glossTexts } from "@/storage/glossing/gloss-storage";
 
@@ -16,18 +17,20 @@ const BATCH_LENGTH = 2_000;
  */
 export async function* glossDocument(databases: Databases, text: string): AsyncGenerator<GlossedDocument> {
     const lang = await detectTextLanguage(databases, removeTags(sampleText(text)));
+    const textLength = text.trimEnd().length;
     const passages: GlossedPassage[] = [];
     const vocabulary = new Map<string, VocabularyItem>();
+    const wordPool = new Map<string, LookupResult>();
     let reportedPercent = -1;
     for (const batch of batchPassages(splitPassages(text), BATCH_LENGTH)) {
         const texts = batch.map((passage) => passage.text);
         for (const [index, tokens] of (await glossTexts(databases, texts, lang)).entries()) {
-            const passage = { ...batch[index], tokens, glosses: listGlosses(tokens) };
+            const passage = createGlossedPassage(batch[index], tokens, wordPool);
             passages.push(passage);
             addToVocabulary(vocabulary, passage);
         }
-        const progressPercent = Math.floor((batch[batch.length - 1].endOffset * 100) / text.length);
-        if (progressPercent > reportedPercent && progressPercent < 99) {
+        const progressPercent = Math.floor((batch[batch.length - 1].endOffset * 100) / textLength);
+        if (progressPercent > reportedPercent && progressPercent < 100) {
             reportedPercent = progressPercent;
             yield { lang, passages: [...passages], vocabulary: [...vocabulary.values()], progressPercent };
         }

@@ -45,6 +45,7 @@ test.each([
     ["Moja *poisťovňa".normalize("NFD"), "poisťovňa"],
     ["Veľmi sa ho *bojím.", "báť sa"],
     ["*Všimol som si to.", "všimnúť si"],
+    ["*Mám ťa zobudiť?", "mať"],
     ["Kupil *nove topanky.", "nový"],
 ])("glosses %j as %j", async (markedText, expectedHeadword) => {
     expect((await glossMarkedWord(markedText)).headword).toBe(expectedHeadword);

@@ -1,0 +1,33 @@
+import type { GlossedDocument } from "@/domain/documents/document";
+import { glossDocument } from "@/storage/glossing/document-gloss-storage";
+
+import { openTestDatabases } from "../../../test/support/test-databases";
+
+async function listSnapshots(text: string) {
+    const snapshots: GlossedDocument[] = [];
+    for await (const snapshot of glossDocument(await openTestDatabases(), text)) {
+        snapshots.push(snapshot);
+    }
+    return snapshots;
+}
+
+test("yields the start of a 2 MB line before it glosses the rest", async () => {
+    const text = "".padEnd(2_097_152, "the house ");
+    const { value } = await glossDocument(await openTestDatabases(), text).next();
+    expect(value.progressPercent).toBe(0);
+    expect(value.passages[0].glosses).toMatchObject([{ headword: "the" }, { headword: "house" }]);
+});
+
+test("reports increasing progress that ends at 100", async () => {
+    const percents = (await listSnapshots("A house.\n".repeat(1_000))).map((snapshot) => snapshot.progressPercent);
+    expect(percents).toEqual([...new Set(percents)].sort((left, right) => left - right));
+    expect(percents.length).toBeGreaterThan(2);
+    expect(percents.at(-1)).toBe(100);
+});
+
+test("counts all forms of a phrase as one vocabulary item with its first sentence", async () => {
+    const [{ vocabulary }] = await listSnapshots("It rained. We gave up. Go home.\nNever give it up.");
+    expect(vocabulary.filter(({ word }) => word.headword === "give up")).toMatchObject([
+        { occurrenceCount: 2, sentence: "We gave up." },
+    ]);
+});
