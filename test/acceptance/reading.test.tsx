@@ -1,8 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+
+import InstantWindowApp from "@/InstantWindowApp";
 
 import { SAMPLE_SUBTITLES } from "../../dev/fakes/sample-subtitles";
 import { openFile } from "../support/file-translator";
-import { createTestDevice, renderApp } from "../support/render-app";
+import { pressButton, pressControl } from "../support/interactions";
+import { createTestDevice, mountRoot, renderApp } from "../support/render-app";
+import { openSettingsScreen } from "../support/settings-interactions";
 
 test("refuses a subtitle file over 2 MB without reading it", async () => {
     const { services } = await createTestDevice();
@@ -12,4 +16,36 @@ test("refuses a subtitle file over 2 MB without reading it", async () => {
 
     expect(await screen.findByText("File too large")).toBeOnTheScreen();
     expect(services.filePicker.readCount).toBe(0);
+});
+
+async function turnBubbleOn(shouldGrantPermission: boolean) {
+    const { services } = await createTestDevice();
+    services.bubble.shouldGrantPermission = shouldGrantPermission;
+    await renderApp(services);
+    await openSettingsScreen("Display");
+    await pressControl("switch", "Floating bubble");
+    return services;
+}
+
+test("shows the meaning of a copied word in the Instant Window after a tap on the bubble", async () => {
+    const services = await turnBubbleOn(true);
+    await waitFor(() => expect(services.bubble.isVisible).toBe(true));
+    screen.unmount();
+
+    services.clipboard.text = "book";
+    await services.instantWindow.sendClipboard();
+    mountRoot(services, InstantWindowApp);
+
+    expect(await screen.findByRole("heading", { name: "book" })).toBeOnTheScreen();
+    expect(screen.getByTestId("instant-window")).toHaveTextContent(/kniha/);
+});
+
+test("turns the bubble's switch back off and links to system settings when the permission is refused", async () => {
+    const services = await turnBubbleOn(false);
+
+    await pressButton("Open settings");
+
+    expect(screen.getByRole("switch", { name: "Floating bubble" })).not.toBeChecked();
+    expect(services.bubble.isVisible).toBe(false);
+    expect(services.linking.appSettingsOpenCount).toBe(1);
 });
