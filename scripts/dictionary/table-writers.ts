@@ -2,7 +2,9 @@ import { writeCollectionTables } from "./tables/collection-tables";
 import { writeEntryTables } from "./tables/entry-tables";
 import { writeFormTables } from "./tables/form-tables";
 import { writeGameTables } from "./tables/game-tables";
+import { writeLessonTables } from "./tables/lesson-tables";
 import { writePhraseTables } from "./tables/phrase-tables";
+import { writeQuoteTables } from "./tables/quote-tables";
 import { writeStudyTables } from "./tables/study-tables";
 import { writeSuggestionTables } from "./tables/suggestion-tables";
 import type { TableWriter } from "./tables/table-writer";
@@ -18,4 +20,6 @@ export const TABLE_WRITERS: { name: string; write: TableWriter }[] = [
     { name: "collections", write: writeCollectionTables },
     { name: "study lists", write: writeStudyTables },
     { name: "games", write: writeGameTables },
+    { name: "grammar lessons", write: writeLessonTables },
+    { name: "quotes", write: writeQuoteTables },
 ];
