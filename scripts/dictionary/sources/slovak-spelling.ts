@@ -2,8 +2,6 @@ import type { AffInfo } from "hunspell-reader";
 import fs from "node:fs";
 import path from "node:path";
 
-import { groupBy } from "@/utils/collections";
-
 export type SlovakSpelling = {
     /** The affix flags of each listed word; empty for a word that is listed without a paradigm. */
     flagsByRoot: Map<string, string>;

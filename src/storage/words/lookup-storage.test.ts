@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { lookupWord } from "@/storage/words/lookup-storage";
 
