@@ -1,3 +1,5 @@
+import { Buffer } from "node:buffer";
+
 import { MAX_DOCUMENT_SIZE, readDocument, validatePastedText } from "@/domain/documents/document-reading";
 
 import { createReadableFile } from "../../../dev/fakes/fake-file-picker";

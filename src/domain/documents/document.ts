@@ -4,7 +4,7 @@ import type { LookupResult } from "@/models/lookup";
 import type { WordSummary } from "@/models/word";
 
 /** `timing` is the timing line and `markup` the text with its tags, both exactly as written. */
-export type Cue = { timing: string; markup: string };
+type Cue = { timing: string; markup: string };
 
 /** A subtitle cue or a line of plain text. */
 export type Block = {

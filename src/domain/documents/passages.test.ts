@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MAX_PASSAGE_LENGTH, splitPassages } from "@/domain/documents/passages";
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatGloss, listGlosses } from "@/domain/glossing/gloss-format";
 import { listWordSpans } from "@/domain/glossing/word-spans";
