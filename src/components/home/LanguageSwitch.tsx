@@ -5,10 +5,15 @@ import { Pressable, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import { type Language, LANGUAGES } from "@/models/language";
 
-type LanguageSwitchProps = { value: Language; onChange: (lang: Language) => void };
+type LanguageSwitchProps = {
+    value: Language;
+    onChange: (lang: Language) => void;
+    /** Read by screen readers. The default names the word lists. */
+    labels?: Record<Language, string>;
+};
 
-/** The EN and SK segments that choose which word list to browse. */
-export default function LanguageSwitch({ value, onChange }: LanguageSwitchProps): ReactNode {
+/** The EN and SK segments that choose a language. */
+export default function LanguageSwitch({ value, onChange, labels }: LanguageSwitchProps): ReactNode {
     const { t } = useTranslation("dictionary");
 
     return (
@@ -17,7 +22,7 @@ export default function LanguageSwitch({ value, onChange }: LanguageSwitchProps)
                 <Pressable
                     key={lang}
                     role="radio"
-                    aria-label={t(`browse.${lang}`)}
+                    aria-label={labels?.[lang] ?? t(`browse.${lang}`)}
                     aria-checked={lang === value}
                     onPress={() => onChange(lang)}
                     className="h-12 w-12 p-1 active:opacity-60"
