@@ -35,7 +35,10 @@ module.exports = {
             preset: "jest-expo/android",
             testMatch: ["<rootDir>/**/*.test.tsx"],
             moduleNameMapper,
-            setupFilesAfterEnv: ["<rootDir>/test/support/set-up-native-mocks.ts"],
+            setupFilesAfterEnv: [
+                "<rootDir>/test/support/set-up-native-mocks.ts",
+                "<rootDir>/test/support/set-up-text-decoding.ts",
+            ],
             transformIgnorePatterns: [
                 `node_modules/(?!${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join("|")})`,
                 "node_modules/react-native-(reanimated|worklets)/plugin/",
