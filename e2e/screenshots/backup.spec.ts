@@ -1,0 +1,52 @@
+import { createSampleBackup } from "../../dev/fakes/sample-backup";
+import { pickFile } from "../support/pick-file";
+import { defineScenario } from "../support/screenshot-scenario";
+
+const BACKUP_JSON = JSON.stringify({ ...createSampleBackup(12), settings: {} });
+const UNSUPPORTED_JSON = JSON.stringify({ version: 2, favorites: [] });
+
+defineScenario("backup", async ({ page, strings: { backup, common, settings }, openApp, captureScreenshot }) => {
+    const clickButton = (name: string) => page.getByRole("button", { name }).last().click();
+
+    async function selectProvider(name: string, expectedMessage: string) {
+        await clickButton(backup.automatic.provider);
+        await page.getByRole("radio", { name }).click();
+        await page.getByText(expectedMessage).scrollIntoViewIfNeeded();
+    }
+
+    await openApp({ path: "/?sample=typical" });
+    await page.getByRole("tab", { name: common.tabs.More }).click();
+    await clickButton(settings.backup.title);
+    await captureScreenshot("backup-off");
+    await selectProvider(backup.automatic.providers.directory, backup.status.messages.succeeded);
+    await captureScreenshot("backup");
+
+    await clickButton(backup.restore.fromDirectory);
+    await captureScreenshot("backup-files");
+    await clickButton(common.days.today);
+    await page.getByText(backup.restore.previewTitle).waitFor();
+    await captureScreenshot("backup-preview");
+    await clickButton(common.actions.cancel);
+
+    await pickFile(page, backup.restore.fromFile, "backup.json", BACKUP_JSON);
+    await page.getByRole("switch", { name: backup.restore.includeSettings }).click();
+    await captureScreenshot("backup-preview-full");
+    await clickButton(backup.restore.confirm);
+    await page.getByText(backup.restore.reportTitle).waitFor();
+    await captureScreenshot("backup-report");
+    await clickButton(common.actions.done);
+
+    await pickFile(page, backup.restore.fromFile, "backup.json", UNSUPPORTED_JSON);
+    await captureScreenshot("backup-rejected");
+    await clickButton(common.actions.ok);
+    await clickButton(backup.deletion.label);
+    await captureScreenshot("backup-delete");
+    await clickButton(common.actions.cancel);
+
+    await page.evaluate(`fakeServices.cloudBackup.storedJson = ${JSON.stringify(UNSUPPORTED_JSON)}`);
+    await selectProvider(backup.automatic.providers.drive, backup.status.messages.conflict);
+    await captureScreenshot("backup-conflict");
+    await page.evaluate("fakeServices.backupDirectory.shouldFail = true");
+    await selectProvider(backup.automatic.providers.directory, backup.status.messages.directoryFailed);
+    await captureScreenshot("backup-failed");
+});
