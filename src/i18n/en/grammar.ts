@@ -1,1 +1,20 @@
-export default {};
+export default {
+    title: "Grammar",
+    levels: { A1: "Beginner", A2: "Elementary", B1: "Intermediate", B2: "Upper intermediate" },
+    levelProgress: "{{completedCount}} of {{totalCount}} done",
+    upNext: "Up next",
+    openLesson: "Open lesson",
+    allCompleted: "You have finished every lesson. Repeat any quiz to raise your score.",
+    bestScore: "best score {{score}}",
+    notCompleted: "not finished yet",
+    readIn: { en: "Read in English", sk: "Read in Slovak" },
+    startQuiz: "Start quiz",
+    instruction: "Fill in the gap",
+    gap: "blank",
+    explanation: "Why",
+    wrong: "Wrong",
+    right: "Right",
+    retryQuiz: "Repeat the quiz",
+    nextLesson: "Next lesson",
+    allLessons: "All lessons",
+};

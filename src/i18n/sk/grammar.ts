@@ -1,4 +1,23 @@
 import type en from "@/i18n/en/grammar";
 import type { TranslationOf } from "@/i18n/translation-of";
 
-export default {} satisfies TranslationOf<typeof en>;
+export default {
+    title: "Gramatika",
+    levels: { A1: "Začiatočník", A2: "Mierne pokročilý", B1: "Stredne pokročilý", B2: "Pokročilý" },
+    levelProgress: "Hotové: {{completedCount}} / {{totalCount}}",
+    upNext: "Nasleduje",
+    openLesson: "Otvoriť lekciu",
+    allCompleted: "Dokončili ste všetky lekcie. Skóre si zlepšíte zopakovaním kvízu.",
+    bestScore: "najlepšie skóre {{score}}",
+    notCompleted: "zatiaľ nedokončená",
+    readIn: { en: "Čítať po anglicky", sk: "Čítať po slovensky" },
+    startQuiz: "Spustiť kvíz",
+    instruction: "Doplňte vetu",
+    gap: "vynechané miesto",
+    explanation: "Prečo",
+    wrong: "Nesprávne",
+    right: "Správne",
+    retryQuiz: "Zopakovať kvíz",
+    nextLesson: "Ďalšia lekcia",
+    allLessons: "Všetky lekcie",
+} satisfies TranslationOf<typeof en>;

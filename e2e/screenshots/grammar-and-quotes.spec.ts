@@ -1,0 +1,59 @@
+import { defineScenario, type Scenario } from "../support/screenshot-scenario";
+
+async function captureQuotes({ page, strings: { common, quotes }, captureScreenshot }: Scenario) {
+    const getButton = (name: string) => page.getByRole("button", { name }).first();
+    await getButton(quotes.quoteOfDay).scrollIntoViewIfNeeded();
+    await captureScreenshot("quote-home");
+    await getButton(quotes.quoteOfDay).click();
+    await captureScreenshot("quote-list");
+    await page.getByRole("radio", { name: quotes.filters.user }).click();
+    await captureScreenshot("quote-empty");
+    await getButton(quotes.add).click();
+    await getButton(common.actions.save).click();
+    await captureScreenshot("quote-editor-error");
+    await page.getByRole("textbox", { name: quotes.fields.text }).fill("One more page, then one more.");
+    await getButton(common.actions.save).click();
+    await getButton(quotes.edit).waitFor();
+    await captureScreenshot("quote-own");
+    await getButton(quotes.edit).click();
+    await getButton(quotes.delete).click();
+    await captureScreenshot("quote-delete");
+    await page.getByRole("button", { name: quotes.deleteConfirmation.confirmLabel, exact: true }).click();
+    await getButton(common.actions.back).click();
+}
+
+async function captureGrammar({ page, strings: { common, grammar, learn }, captureScreenshot }: Scenario) {
+    const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await clickButton(learn.activities.grammar.invitation);
+    await clickButton(grammar.openLesson);
+    await page.getByRole("table").waitFor();
+    await captureScreenshot("grammar-lesson");
+    await clickButton(grammar.startQuiz);
+    await captureScreenshot("grammar-question");
+    for (const buttonName of Array(5).fill(common.actions.next)) {
+        await page.getByTestId("answer-option").first().click();
+        await clickButton(buttonName);
+    }
+    await page.getByTestId("answer-option").first().click();
+    await captureScreenshot("grammar-answer");
+    await clickButton(learn.question.finish);
+    await page.getByText(learn.result.maxScore).waitFor();
+    await captureScreenshot("grammar-result");
+    await clickButton(common.actions.close);
+    await clickButton(common.actions.back);
+    await captureScreenshot("grammar-list");
+
+    // This lesson has the longest words in a three-column table.
+    await page.getByText("although, despite, however").click();
+    await page.getByRole("table").scrollIntoViewIfNeeded();
+    await captureScreenshot("grammar-table");
+    await page.getByRole("img", { name: grammar.right, exact: true }).last().scrollIntoViewIfNeeded();
+    await captureScreenshot("grammar-mistakes");
+}
+
+defineScenario("quotes and grammar", async (scenario) => {
+    await scenario.openApp();
+    await captureQuotes(scenario);
+    await captureGrammar(scenario);
+});
