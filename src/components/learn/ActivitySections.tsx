@@ -1,67 +1,46 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import ActivityTile from "@/components/learn/ActivityTile";
+import ActivityTile, { type Activity } from "@/components/learn/ActivityTile";
 import Section from "@/components/ui/Section";
 import type { LearnOverview } from "@/storage/study/learn-overview-storage";
 
 const LESSON_COUNT = 30;
+const SECTIONS = [
+    { name: "practice", activities: ["flashCards", "test", "grammar", "quotes"] },
+    { name: "play", activities: ["circleQuiz", "wordGrid"] },
+] as const;
 
 type ActivitySectionsProps = { overview: LearnOverview };
+
+function describeProgress(overview: LearnOverview, t: TFunction<"learn">): Record<Activity, string | null> {
+    const { knownWordCount, lastTestScore, ownQuoteCount, starCount, bestGridScore } = overview;
+    const { completedLessonCount: completedCount, highestCompletedLevel: level } = overview;
+    return {
+        flashCards: knownWordCount > 0 ? t("activities.flashCards.progress", { count: knownWordCount }) : null,
+        test: lastTestScore !== null ? t("activities.test.progress", { score: lastTestScore }) : null,
+        grammar:
+            completedCount > 0 ? t("activities.grammar.progress", { completedCount, totalCount: LESSON_COUNT }) : null,
+        quotes: ownQuoteCount > 0 ? t("activities.quotes.progress", { count: ownQuoteCount }) : null,
+        circleQuiz: level > 0 ? t("activities.circleQuiz.progress", { level, count: starCount }) : null,
+        wordGrid: bestGridScore > 0 ? t("activities.wordGrid.progress", { score: bestGridScore }) : null,
+    };
+}
 
 /** A tile with its progress for each learning activity. */
 export default function ActivitySections({ overview }: ActivitySectionsProps): ReactNode {
     const { t } = useTranslation("learn");
-    const { knownWordCount, lastTestScore, completedLessonCount, ownQuoteCount } = overview;
-    const { highestCompletedLevel, starCount, bestGridScore } = overview;
+    const progress = describeProgress(overview, t);
 
-    return (
-        <>
-            <Section title={t("sections.practice")}>
-                <View className="flex-row flex-wrap gap-2.5">
-                    <ActivityTile
-                        activity="flashCards"
-                        isStarted={knownWordCount > 0}
-                        progress={t("activities.flashCards.progress", { count: knownWordCount })}
-                    />
-                    <ActivityTile
-                        activity="test"
-                        isStarted={lastTestScore !== null}
-                        progress={t("activities.test.progress", { score: lastTestScore })}
-                    />
-                    <ActivityTile
-                        activity="grammar"
-                        isStarted={completedLessonCount > 0}
-                        progress={t("activities.grammar.progress", {
-                            completedCount: completedLessonCount,
-                            totalCount: LESSON_COUNT,
-                        })}
-                    />
-                    <ActivityTile
-                        activity="quotes"
-                        isStarted={ownQuoteCount > 0}
-                        progress={t("activities.quotes.progress", { count: ownQuoteCount })}
-                    />
-                </View>
-            </Section>
-            <Section title={t("sections.play")}>
-                <View className="flex-row gap-2.5">
-                    <ActivityTile
-                        activity="circleQuiz"
-                        isStarted={highestCompletedLevel > 0}
-                        progress={t("activities.circleQuiz.progress", {
-                            level: highestCompletedLevel,
-                            count: starCount,
-                        })}
-                    />
-                    <ActivityTile
-                        activity="wordGrid"
-                        isStarted={bestGridScore > 0}
-                        progress={t("activities.wordGrid.progress", { score: bestGridScore })}
-                    />
-                </View>
-            </Section>
-        </>
-    );
+    return SECTIONS.map(({ name, activities }) => (
+        <Section key={name} title={t(`sections.${name}`)}>
+            <View className="flex-row flex-wrap gap-2.5">
+                {activities.map((activity) => (
+                    <ActivityTile key={activity} activity={activity} progress={progress[activity]} />
+                ))}
+            </View>
+        </Section>
+    ));
 }

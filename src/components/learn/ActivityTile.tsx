@@ -15,15 +15,17 @@ const ACTIVITIES = {
     wordGrid: { icon: "grid", color: "error", route: "WordGridSetup" },
 } as const;
 
-type ActivityTileProps = { activity: keyof typeof ACTIVITIES; isStarted: boolean; progress: string };
+export type Activity = keyof typeof ACTIVITIES;
 
-/** Opens a learning activity. It shows an invitation instead of `progress` until the activity is started. */
-export default function ActivityTile({ activity, isStarted, progress }: ActivityTileProps): ReactNode {
+type ActivityTileProps = { activity: Activity; progress: string | null };
+
+/** Opens a learning activity. It shows an invitation while there is no `progress`. */
+export default function ActivityTile({ activity, progress }: ActivityTileProps): ReactNode {
     const { t } = useTranslation("learn");
     const navigation = useRootNavigation();
     const { icon, color, route } = ACTIVITIES[activity];
     const title = t(`activities.${activity}.title`);
-    const subtitle = isStarted ? progress : t(`activities.${activity}.invitation`);
+    const subtitle = progress ?? t(`activities.${activity}.invitation`);
 
     return (
         <Pressable

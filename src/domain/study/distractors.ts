@@ -1,9 +1,7 @@
 import { getSpellingDistance } from "@/domain/lookup/edit-distance";
-import type { StudyWord } from "@/domain/study/study-word";
+import { areWordsRelated, type StudyWord } from "@/domain/study/study-word";
 import { hasSpellingOverlap } from "@/domain/text/spelling-overlap";
-import { getOtherLanguage } from "@/models/language";
 import type { GlossedText } from "@/models/question";
-import { serializeWordKey } from "@/models/word";
 
 /** Orders `candidates` so that those shaped most like `answer` come first. Drops any that repeat it or `prompt`. */
 export function rankDistractors(candidates: GlossedText[], prompt: string, answer: string): GlossedText[] {
@@ -17,12 +15,8 @@ export function rankDistractors(candidates: GlossedText[], prompt: string, answe
         .map(({ candidate }) => candidate);
 }
 
-/** Lists the false friend of `word` as a wrong translation, unless some sense makes it a right one. */
-export function listFalseFriendDistractors({ lang, falseFriend, relatedKeys }: StudyWord): GlossedText[] {
-    if (falseFriend === null) {
-        return [];
-    }
-    const text = lang === "en" ? falseFriend.slovakWord : falseFriend.englishWord;
-    const isRelated = relatedKeys.has(serializeWordKey({ lang: getOtherLanguage(lang), headword: text }));
-    return isRelated ? [] : [{ text, gloss: null }];
+/** Lists `falseFriend` as a wrong translation of `word`, provided that it has its part of speech and is unrelated. */
+export function listFalseFriendDistractors(word: StudyWord, falseFriend: StudyWord | undefined): GlossedText[] {
+    const isUsable = falseFriend?.pos === word.pos && !areWordsRelated(word, falseFriend);
+    return isUsable ? [{ text: falseFriend.headword, gloss: null }] : [];
 }

@@ -10,7 +10,9 @@ import { type Random, shuffleItems } from "@/utils/random";
 export type QuestionWords = {
     subject: StudyWord;
     /** The entry of the synonym or antonym that is asked for. */
-    answerWord: StudyWord | undefined;
+    answerWord?: StudyWord;
+    /** The entry of the other word in the false-friend pair of `subject`. */
+    falseFriendWord?: StudyWord;
     /** Words of the same language, part of speech and difficulty, from which the distractors are chosen. */
     candidates: StudyWord[];
 };
@@ -21,7 +23,8 @@ function glossHeadword({ headword, meanings }: StudyWord, pos: PartOfSpeech): Gl
     return { text: headword, gloss: meanings[pos]?.[0] ?? null };
 }
 
-function draftMeaningQuestion({ subject, candidates }: QuestionWords, isReversed: boolean): QuestionDraft | null {
+function draftMeaningQuestion(words: QuestionWords, isReversed: boolean): QuestionDraft | null {
+    const { subject, falseFriendWord, candidates } = words;
     const listOptions = (word: StudyWord): { text: string; gloss: string }[] => {
         const translation = selectTranslation(word);
         if (translation === undefined) {
@@ -37,7 +40,7 @@ function draftMeaningQuestion({ subject, candidates }: QuestionWords, isReversed
         prompt: { text: answer.gloss, gloss: null },
         answer: { text: answer.text, gloss: null },
         distractors: [
-            ...(isReversed ? [] : listFalseFriendDistractors(subject)),
+            ...(isReversed ? [] : listFalseFriendDistractors(subject, falseFriendWord)),
             ...rankDistractors(candidates.flatMap(listOptions), answer.gloss, answer.text),
         ],
     };

@@ -85,6 +85,21 @@ test("grammar questions ask for irregular forms, plurals, comparison and preposi
     ]);
 });
 
+test.each([
+    ["actual", "aktuálny", true],
+    ["affect", "afekt", false],
+])(
+    "%s notes its false friend %s, which is an option only with the same part of speech",
+    async (headword, slovakWord, isOption) => {
+        await addEnglishFavorites(databases, ["house", "dog", "cat", headword]);
+
+        const question = (await createQuestions()).find(({ prompt }) => prompt.text === headword);
+
+        expect(question?.falseFriend).toMatchObject({ slovakWord });
+        expect(question?.options.some(({ text }) => text === slovakWord)).toBe(isOption);
+    },
+);
+
 test("the mixed direction asks in both languages", async () => {
     const questions = await createQuestions({ source: "important", direction: "mixed" });
 

@@ -1,4 +1,4 @@
-import { buildQuestion } from "@/domain/study/question-builder";
+import { buildQuestion, type QuestionWords } from "@/domain/study/question-builder";
 import type { StudyWord } from "@/domain/study/study-word";
 import { type PlannedQuestion, planQuestions } from "@/domain/study/test-plan";
 import { MIN_TEST_WORD_COUNT, type Question, type TestOptions } from "@/models/question";
@@ -13,30 +13,47 @@ import { createSeededRandom, type Random, shuffleItems } from "@/utils/random";
 const CANDIDATE_COUNT = 8;
 
 /** `listName` is null for a grammar question, whose fact brings its own distractors. */
-type LoadedQuestion = PlannedQuestion & {
-    subject: StudyWord;
-    answerWord: StudyWord | undefined;
-    listName: string | null;
-};
+type LoadedQuestion = PlannedQuestion & Omit<QuestionWords, "candidates"> & { listName: string | null };
 
 function getAnswerKey({ word, fact }: PlannedQuestion): WordKey | null {
     return fact?.distractors.length === 0 ? { lang: word.lang, headword: fact.answer } : null;
 }
 
+function getFalseFriendKey({ lang, falseFriend }: StudyWord): WordKey | null {
+    if (falseFriend === null) {
+        return null;
+    }
+    return lang === "en"
+        ? { lang: "sk", headword: falseFriend.slovakWord }
+        : { lang: "en", headword: falseFriend.englishWord };
+}
+
 async function loadSubjects(databases: Databases, plan: PlannedQuestion[]): Promise<LoadedQuestion[]> {
-    const answerKeys = plan.flatMap((question) => getAnswerKey(question) ?? []);
-    const words = await findStudyWords(databases, [...plan.map(({ word }) => word), ...answerKeys]);
+    const subjects = await findStudyWords(
+        databases,
+        plan.map(({ word }) => word),
+    );
+    const linkedKeys = [...plan.map(getAnswerKey), ...Array.from(subjects.values(), getFalseFriendKey)];
+    const linkedWords = await findStudyWords(
+        databases,
+        linkedKeys.filter((key) => key !== null),
+    );
+    const findLinkedWord = (key: WordKey | null): StudyWord | undefined =>
+        key === null ? undefined : linkedWords.get(serializeWordKey(key));
+
     return plan.flatMap((question) => {
         const { word, fact } = question;
-        const subject = words.get(serializeWordKey(word));
+        const subject = subjects.get(serializeWordKey(word));
         if (!subject) {
             return [];
         }
-        const answerKey = getAnswerKey(question);
-        const answerWord = answerKey ? words.get(serializeWordKey(answerKey)) : undefined;
+        const answerWord = findLinkedWord(getAnswerKey(question));
+        const falseFriendWord = findLinkedWord(getFalseFriendKey(subject));
         const band = getDifficultyBand(answerWord ?? subject);
-        const listName = getDistractorListName({ lang: word.lang, pos: fact?.pos ?? subject.pos }, band);
-        return { ...question, subject, answerWord, listName: fact && !answerKey ? null : listName };
+        const listName = fact?.distractors.length
+            ? null
+            : getDistractorListName({ lang: word.lang, pos: fact?.pos ?? subject.pos }, band);
+        return { ...question, subject, answerWord, falseFriendWord, listName };
     });
 }
 
