@@ -6,7 +6,7 @@ export type Linking = {
     openUrl(url: string): Promise<void>;
     /** Opens the app's page in system settings, where a blocked permission can be granted. */
     openAppSettings(): Promise<void>;
-    /** Resolves to the deep link that launched the main activity, if any. */
+    /** Resolves to the deep link that arrived before `subscribeToUrls` was called, if any. Each link is reported once. */
     getInitialUrl(): Promise<string | null>;
     subscribeToUrls(listener: (url: string) => void): Unsubscribe;
 };
@@ -19,9 +19,17 @@ export function createLinking(): Linking {
             await linking.openURL(url);
         },
         openAppSettings: () => linking.openSettings(),
-        getInitialUrl: () => linking.getInitialURL(),
+        async getInitialUrl() {
+            // getInitialURL reads the activity's first intent, which is stale when Android restores a task from Recents.
+            const url = linking.getLinkingURL();
+            linking.clearInitialURL();
+            return url;
+        },
         subscribeToUrls(listener) {
-            const subscription = linking.addEventListener("url", ({ url }) => listener(url));
+            const subscription = linking.addEventListener("url", ({ url }) => {
+                linking.clearInitialURL();
+                listener(url);
+            });
             return () => subscription.remove();
         },
     };
