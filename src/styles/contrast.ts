@@ -1,8 +1,7 @@
 import { colord, extend } from "colord";
 import a11yPlugin from "colord/plugins/a11y";
-import mixPlugin from "colord/plugins/mix";
 
-extend([a11yPlugin, mixPlugin]);
+extend([a11yPlugin]);
 
 export const MIN_TEXT_CONTRAST = 4.5;
 export const MIN_ICON_CONTRAST = 3;
@@ -16,9 +15,12 @@ export function getContrastRatio(first: string, second: string): number {
     return colord(first).contrast(second);
 }
 
-/** Mixes `ratio` (0 to 1) of `tint` into `base`. */
+/** Mixes `ratio` (0 to 1) of `tint` into `base` in sRGB; colord's own LAB mix turns tints of blue violet. */
 export function mixColors(base: string, tint: string, ratio: number): string {
-    return colord(base).mix(tint, ratio).toHex();
+    const baseChannels = colord(base).toRgb();
+    const tintChannels = colord(tint).toRgb();
+    const mixChannel = (name: "r" | "g" | "b"): number => baseChannels[name] * (1 - ratio) + tintChannels[name] * ratio;
+    return colord({ r: mixChannel("r"), g: mixChannel("g"), b: mixChannel("b") }).toHex();
 }
 
 /** Returns black or white, whichever contrasts more with `surface`. */
