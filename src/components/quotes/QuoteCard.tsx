@@ -30,15 +30,15 @@ export default function QuoteCard({ quote, isDaily, onEdit }: QuoteCardProps): R
     return (
         <View
             testID="quote-card"
-            className={`rounded-card bg-card pl-3.5 pt-3.5 ${isDaily ? "border border-dashed border-accent" : ""}`}
+            className={`rounded-card bg-card pt-3.5 ${isDaily ? "border border-dashed border-accent" : ""}`}
         >
-            <View className="gap-1 pr-3.5">
+            <View className="gap-1 px-3.5">
                 {isDaily && <SectionLabel color="accent">{t("quoteOfDay")}</SectionLabel>}
                 <AppText variant="headword">{quote.text}</AppText>
                 {translation !== null && <AppText variant="example">{translation}</AppText>}
             </View>
             <View className="flex-row items-center">
-                <AppText variant="caption" color="muted" className="flex-1 py-2">
+                <AppText variant="caption" color="muted" className="flex-1 px-3.5 py-2">
                     {formatAttribution(quote)}
                 </AppText>
                 {quote.kind === "user" && (
