@@ -17,6 +17,7 @@ async function reopenSettingsScreen(page: Page, name: string) {
 test("a downloaded backup brings back favorites, history and user words after all data is deleted", async ({
     page,
 }) => {
+    test.slow(true, "The app starts three times");
     await openApp(page);
     await clickButton(page, "Add a word");
     await page.getByRole("textbox", { name: "Word", exact: true }).fill("brblanina");

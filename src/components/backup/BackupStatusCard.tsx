@@ -50,27 +50,28 @@ export default function BackupStatusCard(): ReactNode {
             />
         );
     }
-    const title =
-        settings.lastAt === null
-            ? t("status.noBackup")
-            : t("status.lastBackup", { time: formatBackupTime(new Date(settings.lastAt)) });
-
-    return (
-        <StatusCard {...STATUS_BADGES[status]} title={title} message={t(`status.messages.${status}`)}>
-            {status === "conflict" ? (
+    const statusProps = { ...STATUS_BADGES[status], message: t(`status.messages.${status}`) };
+    if (status === "conflict") {
+        return (
+            <StatusCard {...statusProps} title={t("status.pausedTitle")}>
                 <Button
                     variant="secondary"
                     label={t("overwrite.label")}
                     isBusy={manualBackup.isPending}
                     onPress={handleOverwrite}
                 />
-            ) : (
-                <Button
-                    label={t("status.backUpNow")}
-                    isBusy={manualBackup.isPending}
-                    onPress={() => manualBackup.mutate({ shouldOverwrite: false })}
-                />
-            )}
+            </StatusCard>
+        );
+    }
+    const time = settings.lastAt === null ? null : formatBackupTime(new Date(settings.lastAt));
+
+    return (
+        <StatusCard {...statusProps} title={time === null ? t("status.noBackup") : t("status.lastBackup", { time })}>
+            <Button
+                label={t("status.backUpNow")}
+                isBusy={manualBackup.isPending}
+                onPress={() => manualBackup.mutate({ shouldOverwrite: false })}
+            />
         </StatusCard>
     );
 }

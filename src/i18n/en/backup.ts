@@ -3,6 +3,7 @@ export default {
     status: {
         lastBackup: "Last backup: {{time}}",
         noBackup: "No backup yet",
+        pausedTitle: "Backups are paused",
         offTitle: "Automatic backup is off",
         offMessage: "Choose where to back up, so that your words outlast this phone.",
         messages: {
@@ -11,7 +12,7 @@ export default {
             noData: "There is nothing to back up yet. Earlier backups stay as they are.",
             offline: "Offline – try later",
             conflict:
-                "The cloud holds a backup that may have words this phone lacks. Restore it or replace it, and backups will go on.",
+                "The cloud holds a backup that may have words this phone lacks. To keep them, tap “Restore from the cloud” below.",
             directoryFailed: "Couldn’t write to the folder. Check your free storage or choose the folder again.",
             failed: "The last attempt failed. Slovko will try again.",
         },
@@ -48,7 +49,7 @@ export default {
     restore: {
         title: "Restore",
         fromFile: "Import a backup",
-        fromFileHint: "See what a file holds before you restore it",
+        fromFileHint: "Preview a file, then restore it",
         fromDirectory: "Restore from the folder",
         fromCloud: "Restore from the cloud",
         selectBackup: "Choose a backup",

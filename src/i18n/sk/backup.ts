@@ -6,6 +6,7 @@ export default {
     status: {
         lastBackup: "Posledná záloha: {{time}}",
         noBackup: "Zatiaľ žiadna záloha",
+        pausedTitle: "Zálohovanie je pozastavené",
         offTitle: "Automatická záloha je vypnutá",
         offMessage: "Vyberte, kam zálohovať, aby ste o slová neprišli ani pri strate telefónu.",
         messages: {
@@ -14,7 +15,7 @@ export default {
             noData: "Zatiaľ nie je čo zálohovať. Staršie zálohy zostávajú nedotknuté.",
             offline: "Offline – skúste to neskôr",
             conflict:
-                "V cloude je záloha so slovami, ktoré v tomto telefóne možno chýbajú. Obnovte ju alebo ju nahraďte a zálohovanie bude pokračovať.",
+                "V cloude je záloha so slovami, ktoré v tomto telefóne možno chýbajú. Ak si ich chcete nechať, ťuknite nižšie na „Obnoviť z cloudu“.",
             directoryFailed: "Do priečinka sa nedá zapisovať. Skontrolujte voľné miesto alebo ho vyberte znova.",
             failed: "Posledný pokus zlyhal. Slovko to skúsi znova.",
         },
@@ -77,7 +78,7 @@ export default {
         wordOfDay: "Slová dňa",
         cardSchedules: "Kartičky",
         testSessions: "Testy a kolá",
-        quizProgress: "Úrovne kruhového kvízu",
+        quizProgress: "Úrovne kvízu",
         lessonProgress: "Lekcie gramatiky",
         gameScores: "Výsledky mriežky slov",
         studyDays: "Dni učenia",
