@@ -4,6 +4,7 @@ import App from "@/App";
 
 import type { FakeServices } from "../fakes/create-fake-services";
 import { createPreviewServices } from "./create-preview-services";
+import { connectDatabaseControl } from "./database-control";
 import { startDevicePage } from "./device/start-device-page";
 import { insertSampleData, SAMPLE_SIZES } from "./sample-data";
 
@@ -20,11 +21,11 @@ function connectSampleData(services: FakeServices): void {
     };
 }
 
-/** Starts the app in a browser. Its fakes are exposed as `fakeServices` for the console and for browser tests. */
+/** Starts the app in a browser. The globals `fakeServices` and `databaseControl` serve the console and browser tests. */
 export function startPreview(): void {
     const services = createPreviewServices();
     connectSampleData(services);
-    Object.assign(globalThis, { fakeServices: services });
+    Object.assign(globalThis, { fakeServices: services, databaseControl: connectDatabaseControl(services) });
     // A query parameter, because a static export has no fallback for other paths.
     if (new URLSearchParams(location.search).get("page") === "device") {
         startDevicePage(services);

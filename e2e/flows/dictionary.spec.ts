@@ -16,17 +16,17 @@ test("a word found by its form and starred is still a favorite after a reload", 
     await expect(page.getByTestId("favorites-list").getByRole("button", { name: /^go,/ })).toBeVisible();
 });
 
-test("the word list returns to the same row after scrolling far up and back", async ({ page }) => {
+test("the visible rows stay still while the word list loads rows above them", async ({ page }) => {
     await openApp(page, { settings: { suggestApp: { on: false, max: 8 } } });
     await page.getByLabel("Search the dictionary").fill("house");
     const anchorRow = page.getByTestId("word-list").getByRole("button", { name: /^house,/ });
     await anchorRow.hover();
 
-    // Ten steps pass the start of the first window; the pause lets the list prepend rows.
-    for (const distance of [...Array(10).fill(-800), ...Array(10).fill(800)]) {
-        await page.mouse.wheel(0, distance);
-        await page.waitForTimeout(500);
-    }
+    const getScrollOffset = () => page.getByTestId("word-list").evaluate((list) => list.scrollTop);
+    const initialOffset = await getScrollOffset();
+
+    await page.mouse.wheel(0, -150);
+    await expect.poll(getScrollOffset).toBeGreaterThan(initialOffset);
 
     await expect(anchorRow).toBeInViewport();
 });

@@ -1,7 +1,9 @@
+import { setDatabaseMode } from "../support/database-failures";
 import { defineScenario } from "../support/screenshot-scenario";
 
 defineScenario("search and entries", async ({ page, strings, openApp, captureScreenshot }) => {
     await openApp();
+    await page.getByRole("button", { name: strings.word.addFavorite }).waitFor();
     await captureScreenshot("home");
 
     const searchField = page.getByLabel(strings.dictionary.search.label);
@@ -35,9 +37,20 @@ defineScenario("search and entries", async ({ page, strings, openApp, captureScr
     await captureScreenshot("home-filter-sheet");
 });
 
-defineScenario("word editor", async ({ page, strings, openApp, captureScreenshot }) => {
+defineScenario("list states and the editor", async ({ page, strings, openApp, captureScreenshot }) => {
     await openApp();
+    await page.getByRole("button", { name: strings.word.addFavorite }).waitFor();
+    await setDatabaseMode(page, "pending");
     await page.getByRole("tab", { name: strings.dictionary.tabs.history }).click();
+    await captureScreenshot("home-loading");
+    await page.getByRole("button", { name: strings.dictionary.wordOfDay }).click();
+    await captureScreenshot("entry-loading");
+    await setDatabaseMode(page, "failing");
+    await captureScreenshot("entry-error");
+    await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
+    await captureScreenshot("home-error");
+    await setDatabaseMode(page, "normal");
+    await page.getByRole("button", { name: strings.common.actions.retry }).click();
     await captureScreenshot("home-history-empty");
     await page.getByRole("button", { name: strings.word.addFavorite }).click();
     await page.getByRole("tab", { name: strings.dictionary.tabs.favorites }).click();

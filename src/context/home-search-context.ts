@@ -9,6 +9,8 @@ export type HomeSearch = {
     lang: Language | null;
     focusSearchField: () => void;
     clearSearchField: () => void;
+    /** Reports whether the visible list is scrolled away from its start, which collapses the daily cards. */
+    setIsListScrolled: (isListScrolled: boolean) => void;
 };
 
 export const HomeSearchContext = createContext<HomeSearch | null>(null);

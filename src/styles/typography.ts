@@ -8,6 +8,7 @@ type VariantDefinition = { fontFamily: FontFamily; size: number; lineHeight: num
 const VARIANTS = {
     body: { fontFamily: "Inter", size: 16, lineHeight: 23, growth: 1 },
     bodyStrong: { fontFamily: "InterSemiBold", size: 16, lineHeight: 23, growth: 1 },
+    input: { fontFamily: "Inter", size: 16, lineHeight: 23, growth: 0.45 },
     detail: { fontFamily: "Inter", size: 14, lineHeight: 20, growth: 0.85 },
     detailStrong: { fontFamily: "InterSemiBold", size: 14, lineHeight: 20, growth: 0.85 },
     example: { fontFamily: "InterItalic", size: 14, lineHeight: 20, growth: 0.85 },

@@ -8,7 +8,7 @@ export type ThemedTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 /** A text input with the theme's font and colors. Its owner draws the border and the focus state. */
 export default function ThemedTextInput(props: ThemedTextInputProps): ReactNode {
     const { colors, typography } = useTheme();
-    const { fontFamily, fontSize } = typography.body;
+    const { fontFamily, fontSize } = typography.input;
 
     return (
         <TextInput

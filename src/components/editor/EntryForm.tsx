@@ -10,9 +10,11 @@ import FormScrollView from "@/components/ui/FormScrollView";
 import RowGroup from "@/components/ui/RowGroup";
 import ScreenFooter from "@/components/ui/ScreenFooter";
 import { createFormValues, type EntryDraft, entryFormSchema, LIST_FIELDS } from "@/domain/editor/entry-form";
+import { detectLanguage } from "@/domain/lookup/ranking";
+import { normalizeText } from "@/domain/text/search-key";
 import { useRemoveEntry, useSaveEntry } from "@/hooks/dictionary/use-user-entries";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
-import { LANGUAGES } from "@/models/language";
+import { type Language, LANGUAGES } from "@/models/language";
 import { PARTS_OF_SPEECH } from "@/models/part-of-speech";
 import { toWordKey, type WordKey } from "@/models/word";
 import type { Entry } from "@/models/word-detail";
@@ -32,7 +34,7 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
         resolver: zodResolver(entryFormSchema),
         defaultValues: createFormValues(word, entry),
     });
-    const { field: langField } = useController({ control, name: "lang" });
+    const { field: langField, fieldState: langState } = useController({ control, name: "lang" });
     const { field: posField } = useController({ control, name: "pos" });
     const skipLeaveConfirmation = useLeaveConfirmation(useFormState({ control }).isDirty, "discardChanges");
 
@@ -40,6 +42,17 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
     const removal = editedKey && entry && entry.source !== "bundled" ? { key: editedKey, source: entry.source } : null;
     const saveMutation = useSaveEntry(editedKey);
     const removeMutation = useRemoveEntry();
+
+    function handleHeadwordChange(headword: string): void {
+        if (entry === undefined && !langState.isTouched) {
+            langField.onChange(detectLanguage(normalizeText(headword), []) ?? word.lang);
+        }
+    }
+
+    function handleLanguageSelect(lang: Language): void {
+        langField.onChange(lang);
+        langField.onBlur();
+    }
 
     function leaveIfConfirmed(isConfirmed: boolean, leaveScreen: () => void): void {
         if (isConfirmed) {
@@ -57,14 +70,14 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
     return (
         <>
             <FormScrollView>
-                <EntryTextField control={control} name="headword" />
+                <EntryTextField control={control} name="headword" onChangeText={handleHeadwordChange} />
                 <RowGroup>
                     <SelectRow
                         icon="language-outline"
                         label={t("fields.lang")}
                         options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
                         value={langField.value}
-                        onChange={langField.onChange}
+                        onChange={handleLanguageSelect}
                     />
                     <SelectRow
                         icon="pricetag-outline"

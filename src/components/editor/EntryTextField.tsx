@@ -11,10 +11,11 @@ const LIMITS = { maxHeadwordLength: MAX_HEADWORD_LENGTH, maxItemLength: MAX_LIST
 type EntryTextFieldProps = {
     control: Control<EntryFormValues, unknown, EntryDraft>;
     name: Exclude<keyof EntryFormValues, "lang" | "pos">;
+    onChangeText?: (text: string) => void;
 };
 
 /** A text field of the word editor, with its translated validation error. */
-export default function EntryTextField({ control, name }: EntryTextFieldProps): ReactNode {
+export default function EntryTextField({ control, name, onChangeText }: EntryTextFieldProps): ReactNode {
     const { t } = useTranslation("editor");
     const {
         field: { ref, value, onChange },
@@ -23,6 +24,11 @@ export default function EntryTextField({ control, name }: EntryTextFieldProps): 
     const isList = name !== "headword";
     // The errors of list items arrive as a sparse array.
     const error: FieldError | undefined = [fieldState.error].flat().find(Boolean);
+
+    function handleChangeText(text: string): void {
+        onChange(text);
+        onChangeText?.(text);
+    }
 
     return (
         <TextField
@@ -33,7 +39,7 @@ export default function EntryTextField({ control, name }: EntryTextFieldProps): 
             multiline={isList}
             autoCapitalize={name === "examples" ? "sentences" : "none"}
             value={value}
-            onChangeText={onChange}
+            onChangeText={handleChangeText}
         />
     );
 }

@@ -9,6 +9,7 @@ import ListSeparator from "@/components/ui/ListSeparator";
 import QueryView from "@/components/ui/QueryView";
 import SectionLabel from "@/components/ui/SectionLabel";
 import { useHomeSearch } from "@/context/home-search-context";
+import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 
 type PagedListProps<Item> = {
     testID: string;
@@ -35,6 +36,7 @@ export default function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
     const { t } = useTranslation("dictionary");
     const search = useHomeSearch();
+    const reportScroll = useListScrollReport();
 
     function renderDivider(items: Item[], index: number): ReactNode {
         const title = getSectionTitle?.(items[index]);
@@ -70,6 +72,8 @@ export default function PagedList<Item>({
                     </>
                 )}
                 windowSize={7}
+                onScroll={reportScroll}
+                scrollEventThrottle={16}
                 onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
                 keyboardShouldPersistTaps="handled"
                 onScrollBeginDrag={Keyboard.dismiss}

@@ -10,6 +10,7 @@ import {
 import ListSeparator, { SEPARATOR_HEIGHT } from "@/components/ui/ListSeparator";
 import WordRow from "@/components/word/WordRow";
 import { useTheme } from "@/context/theme-context";
+import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import type { WordWindow } from "@/storage/words/word-window-storage";
 
@@ -29,6 +30,7 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
     const { headword, detail } = useTheme().typography;
     const { fontScale } = useWindowDimensions();
     const openWord = useOpenWord();
+    const reportScroll = useListScrollReport();
     const rowHeight = Math.ceil((headword.lineHeight + detail.lineHeight) * fontScale) + ROW_PADDING;
     const itemHeight = rowHeight + SEPARATOR_HEIGHT;
 
@@ -50,6 +52,7 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
     useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
 
     function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+        reportScroll(event);
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         const firstVisibleIndex = Math.round(scrollOffsetRef.current / itemHeight);
         clearTimeout(idleTimeoutRef.current);

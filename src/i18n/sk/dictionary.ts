@@ -6,7 +6,7 @@ export default {
     wordOfDay: "Slovo dňa",
     search: {
         label: "Hľadať v slovníku",
-        placeholder: "Anglicky alebo slovensky",
+        placeholder: "Anglicky či slovensky",
         camera: "Nasnímať text fotoaparátom",
         start: "Vyhľadať slovo",
     },

@@ -7,6 +7,7 @@ import IconButton from "@/components/controls/IconButton";
 import SearchField from "@/components/controls/SearchField";
 import DailyCardPager from "@/components/home/DailyCardPager";
 import SearchResults from "@/components/home/SearchResults";
+import Collapsible from "@/components/ui/Collapsible";
 import Screen from "@/components/ui/Screen";
 import { HomeSearchContext } from "@/context/home-search-context";
 import { useLookup } from "@/hooks/dictionary/use-lookup";
@@ -22,6 +23,7 @@ export default function HomeScreen(): ReactNode {
     const keyboardOnStart = useSetting("keyboardOnStart");
     const inputRef = useRef<TextInput>(null);
     const [text, setText] = useState("");
+    const [isListScrolled, setIsListScrolled] = useState(false);
     const query = text.trim();
     const lookupQuery = useLookup(query, useSetting("suggestApp").max);
     const submission = useSearchSubmission(query);
@@ -33,6 +35,7 @@ export default function HomeScreen(): ReactNode {
         lang: listLookup?.lang ?? null,
         focusSearchField: () => inputRef.current?.focus(),
         clearSearchField: () => setText(""),
+        setIsListScrolled,
     };
 
     return (
@@ -65,7 +68,13 @@ export default function HomeScreen(): ReactNode {
                     }
                 />
             </View>
-            {query === "" ? <DailyCardPager /> : <SearchResults lookupQuery={lookupQuery} submission={submission} />}
+            {query === "" ? (
+                <Collapsible isCollapsed={isListScrolled}>
+                    <DailyCardPager />
+                </Collapsible>
+            ) : (
+                <SearchResults lookupQuery={lookupQuery} submission={submission} />
+            )}
             <HomeSearchContext value={homeSearch}>
                 <HomeTabNavigator />
             </HomeSearchContext>

@@ -123,3 +123,21 @@ test("keeps the text and says so when the write fails", async () => {
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Word")).toHaveDisplayValue("zorbling");
 });
+
+test("selects Slovak for a new word with Slovak letters", async () => {
+    await pressButton("Add a word");
+
+    await enterText("Word", "brblať");
+
+    expect(screen.getByRole("button", { name: "Language, Slovak" })).toBeOnTheScreen();
+});
+
+test("keeps a language that the user selected", async () => {
+    await pressButton("Add a word");
+    await pressButton("Language, English");
+    await pressControl("radio", "English");
+
+    await enterText("Word", "café");
+
+    expect(screen.getByRole("button", { name: "Language, English" })).toBeOnTheScreen();
+});
