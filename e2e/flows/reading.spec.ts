@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import strings from "@/i18n/en/settings";
 
-import { DEVICE_PAGE_PATH, dragElement, getBoundingBox, openPanel } from "../support/device-page";
+import { DEVICE_PAGE_PATH, dragElement, getBoundingBox, openPanel, sendText } from "../support/device-page";
 import { openApp, test } from "../support/fixtures";
 
 function getButton(page: Page, name: string) {
@@ -36,6 +36,20 @@ test("a selected sentence opens the Instant Window, which leads into the app", a
 
     await expect(page.getByTestId("instant-window")).toBeHidden();
     await expect(getButton(page, "Remove from favorites")).toBeVisible();
+});
+
+test("scrolling a long text reaches its last word", async ({ page }) => {
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+    await sendText(page, `${"It rained all day. ".repeat(60)}Umbrella.`);
+    await page.getByTestId("instant-sentence").hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 600);
+        expect(await getButton(page, "Umbrella").count()).toBe(1);
+    }).toPass({ intervals: [200] });
+    await getButton(page, "Umbrella").click();
+
+    await expect(page.getByRole("heading", { name: "umbrella" })).toBeVisible();
 });
 
 test("Back returns from shared text to the calling app", async ({ page }) => {

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
 
 import IconButton from "@/components/controls/IconButton";
 import SentenceWord, { LINE_GAP } from "@/components/instant-window/SentenceWord";
@@ -9,6 +9,8 @@ import { listTextSegments } from "@/domain/reading/text-segments";
 import type { WordContext } from "@/storage/reading/instant-lookup-storage";
 
 const MAX_HEIGHT_RATIO = 0.16;
+/** Each word is several views, so a long text is mounted in batches as it scrolls. */
+const WORD_BATCH_SIZE = 80;
 
 type SentenceBarProps = { context: WordContext; onSelect: (offset: number) => void; onSearch: () => void };
 
@@ -22,11 +24,20 @@ export default function SentenceBar({ context, onSelect, onSearch }: SentenceBar
     const maxHeight = (Math.max(1, Math.floor((height * MAX_HEIGHT_RATIO) / lineHeight)) + 0.5) * lineHeight;
     const scrollRef = useRef<ScrollView>(null);
     const [initialOffset] = useState(selectedToken.start);
+    const [mountedWordCount, setMountedWordCount] = useState(WORD_BATCH_SIZE);
+    const segments = listTextSegments(text, tokens).slice(0, mountedWordCount);
     const isSelected = (index: number): boolean => tokens[index]?.headIndex === selectedToken.headIndex;
 
     function handleInitialWordLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
         if (selectedToken.start === initialOffset && layout.y + layout.height > maxHeight) {
             scrollRef.current?.scrollTo({ y: layout.y - layout.height, animated: false });
+        }
+    }
+
+    function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+        const isNearEnd = contentSize.height - contentOffset.y < 2 * maxHeight;
+        if (isNearEnd && mountedWordCount < tokens.length) {
+            setMountedWordCount(mountedWordCount + WORD_BATCH_SIZE);
         }
     }
 
@@ -36,10 +47,12 @@ export default function SentenceBar({ context, onSelect, onSearch }: SentenceBar
                 ref={scrollRef}
                 testID="instant-sentence"
                 persistentScrollbar
+                scrollEventThrottle={16}
+                onScroll={(event) => handleScroll(event.nativeEvent)}
                 style={{ flex: 1, maxHeight, marginLeft: -2 }}
                 contentContainerClassName="min-h-12 flex-row flex-wrap content-center"
             >
-                {listTextSegments(text, tokens).map(({ token, ...parts }, index) => (
+                {segments.map(({ token, ...parts }, index) => (
                     <SentenceWord
                         key={token.start}
                         {...parts}
