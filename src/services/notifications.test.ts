@@ -1,6 +1,9 @@
 import { createNotifications } from "@/services/notifications";
 
-const scheduledIds = new Set<string>();
+const PAST_DATE = new Date("2000-01-01");
+const FUTURE_DATE = new Date("2999-01-01");
+
+const pendingRequests = new Map<string, object>();
 let lastResponse: unknown;
 
 const mockNotifications = {
@@ -9,8 +12,9 @@ const mockNotifications = {
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
-    cancelAllScheduledNotificationsAsync: async () => scheduledIds.clear(),
-    scheduleNotificationAsync: async ({ identifier }: { identifier: string }) => scheduledIds.add(identifier),
+    getAllScheduledNotificationsAsync: async () => [...pendingRequests.values()],
+    cancelScheduledNotificationAsync: async (identifier: string) => pendingRequests.delete(identifier),
+    scheduleNotificationAsync: jest.fn(async (request) => pendingRequests.set(request.identifier, request)),
     addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
     getLastNotificationResponse: () => lastResponse,
     clearLastNotificationResponse: () => (lastResponse = null),
@@ -18,25 +22,31 @@ const mockNotifications = {
 
 jest.mock("expo-notifications", () => mockNotifications);
 
-function createSchedule(ids: string[]) {
-    return ids.map((id) => ({ id, date: new Date(0), title: "house", body: "dom", url: "slovko://learn" }));
+beforeEach(() => pendingRequests.clear());
+
+function replaceSchedule(datesById: Record<string, Date>) {
+    const content = { title: "house", body: "dom", url: "slovko://learn" };
+    const schedule = Object.entries(datesById).map(([id, date]) => ({ id, date, ...content }));
+    return createNotifications().replaceSchedule(schedule, "Channel");
 }
 
-test("the later of two concurrent schedules replaces the earlier one completely", async () => {
-    const service = createNotifications();
-    await Promise.all([
-        service.replaceSchedule(createSchedule(["a", "b", "c"]), "Channel"),
-        service.replaceSchedule(createSchedule(["d"]), "Channel"),
-    ]);
-    expect([...scheduledIds]).toEqual(["d"]);
+test("a new schedule replaces the future notifications and keeps an undelivered one", async () => {
+    await replaceSchedule({ undelivered: PAST_DATE, obsolete: FUTURE_DATE });
+    await replaceSchedule({ next: FUTURE_DATE });
+    expect([...pendingRequests.keys()]).toEqual(["undelivered", "next"]);
 });
 
-test("a failed replacement does not block the next one", async () => {
-    const service = createNotifications();
-    mockNotifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error("Unavailable"));
-    await expect(service.replaceSchedule(createSchedule(["a"]), "Channel")).rejects.toThrow("Unavailable");
-    await service.replaceSchedule(createSchedule(["b"]), "Channel");
-    expect([...scheduledIds]).toEqual(["b"]);
+test("an empty schedule also cancels an undelivered notification", async () => {
+    await replaceSchedule({ undelivered: PAST_DATE, next: FUTURE_DATE });
+    await replaceSchedule({});
+    expect(pendingRequests.size).toBe(0);
+});
+
+test("an interrupted replacement keeps the notifications that it has not overwritten", async () => {
+    await replaceSchedule({ first: FUTURE_DATE, second: FUTURE_DATE });
+    mockNotifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error("Unavailable"));
+    await expect(replaceSchedule({ first: FUTURE_DATE, second: FUTURE_DATE })).rejects.toThrow("Unavailable");
+    expect([...pendingRequests.keys()]).toEqual(["first", "second"]);
 });
 
 test("reports the tap that launched the app only once", () => {

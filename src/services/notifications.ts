@@ -1,4 +1,4 @@
-import type { NotificationResponse } from "expo-notifications";
+import type { NotificationRequest, NotificationResponse } from "expo-notifications";
 
 import { nativePackages } from "@/services/native-packages";
 import { type PermissionState, toPermissionState } from "@/services/permission";
@@ -11,7 +11,10 @@ export type DatedNotification = { id: string; date: Date; title: string; body: s
 export type Notifications = {
     getPermission(): Promise<PermissionState>;
     requestPermission(channelName: string): Promise<PermissionState>;
-    /** Replaces all pending notifications with `schedule`. An empty schedule cancels them. */
+    /**
+     * Replaces the future notifications with `schedule`, and keeps one that is due but that Android has not delivered
+     * yet. An empty schedule cancels all of them. Calls must not overlap.
+     */
     replaceSchedule(schedule: DatedNotification[], channelName: string): Promise<void>;
     /** Reports each tap once, starting with the one that launched the app. */
     subscribeToTaps(listener: (url: string) => void): Unsubscribe;
@@ -19,10 +22,13 @@ export type Notifications = {
 
 const CHANNEL_ID = "word-of-the-day";
 
+function isOverdue({ content }: NotificationRequest): boolean {
+    return Number(content.data?.dueTimestamp) <= Date.now();
+}
+
 /** Creates the service that schedules local notifications. */
 export function createNotifications(): Notifications {
     const notifications = nativePackages.loadNotifications();
-    let lastReplacement: Promise<unknown> = Promise.resolve();
 
     notifications.setNotificationHandler({
         handleNotification: async () => ({
@@ -38,13 +44,23 @@ export function createNotifications(): Notifications {
         await notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
     }
 
-    async function writeSchedule(schedule: DatedNotification[], channelName: string): Promise<void> {
+    async function cancelObsoleteRequests(schedule: DatedNotification[]): Promise<void> {
+        for (const request of await notifications.getAllScheduledNotificationsAsync()) {
+            const isRetained = schedule.some(({ id }) => id === request.identifier) || isOverdue(request);
+            if (schedule.length === 0 || !isRetained) {
+                await notifications.cancelScheduledNotificationAsync(request.identifier);
+            }
+        }
+    }
+
+    async function replaceSchedule(schedule: DatedNotification[], channelName: string): Promise<void> {
         await createChannel(channelName);
-        await notifications.cancelAllScheduledNotificationsAsync();
+        await cancelObsoleteRequests(schedule);
+        // A request overwrites the one with its identifier, so a process that is killed in this loop loses no day.
         for (const { id, date, title, body, url } of schedule) {
             await notifications.scheduleNotificationAsync({
                 identifier: id,
-                content: { title, body, data: { url } },
+                content: { title, body, data: { url, dueTimestamp: date.getTime() } },
                 trigger: { type: notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
             });
         }
@@ -57,12 +73,7 @@ export function createNotifications(): Notifications {
             await createChannel(channelName);
             return toPermissionState(await notifications.requestPermissionsAsync());
         },
-        replaceSchedule(schedule, channelName) {
-            // Interleaved replacements would leave notifications of the earlier schedule behind.
-            const replacement = lastReplacement.then(() => writeSchedule(schedule, channelName));
-            lastReplacement = Promise.allSettled([replacement]);
-            return replacement;
-        },
+        replaceSchedule,
         subscribeToTaps(listener) {
             function handleResponse(response: NotificationResponse | null): void {
                 const url = response?.notification.request.content.data?.url;

@@ -1,10 +1,10 @@
 import { loadRuntime } from "@/context/runtime";
 import type { Services } from "@/services/services";
 import { runScheduledBackup } from "@/tasks/run-backup";
-import { replenishNotifications } from "@/tasks/sync-notifications";
+import { syncNotifications } from "@/tasks/sync-notifications";
 import { syncWallpaper } from "@/tasks/sync-wallpaper";
 
-const TASKS = [runScheduledBackup, replenishNotifications, syncWallpaper];
+const TASKS = [runScheduledBackup, syncNotifications, syncWallpaper];
 
 /** Runs every periodic task to its end, and then rejects with the first failure, if there was one. */
 export async function runBackgroundTasks(services: Services): Promise<void> {

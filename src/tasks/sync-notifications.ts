@@ -1,6 +1,6 @@
 import type { Runtime } from "@/context/runtime";
 import { createWordUrl } from "@/domain/links/deep-link";
-import { isInDeliveryWindow, listNotificationDates } from "@/domain/word-of-day/notification-dates";
+import { listNotificationDates } from "@/domain/word-of-day/notification-dates";
 import { i18n } from "@/i18n/i18n";
 import type { DatedNotification } from "@/services/notifications";
 import { getWordOfDay } from "@/storage/user/word-of-day-storage";
@@ -26,12 +26,3 @@ async function createSchedule({ services, databases, settingsStore }: Runtime): 
 export const syncNotifications = createSyncTask(createSchedule, ({ services }, schedule) =>
     services.notifications.replaceSchedule(schedule, i18n.t("wordOfDay", { ns: "dictionary" })),
 );
-
-/** `syncNotifications` for callers outside the main root: it never cancels a notification that is due but undelivered. */
-export async function replenishNotifications(runtime: Runtime): Promise<void> {
-    const { wodNotify, wodTime } = runtime.settingsStore.getSettings();
-    if (wodNotify && isInDeliveryWindow(runtime.services.clock.getNow(), wodTime)) {
-        return;
-    }
-    await syncNotifications(runtime);
-}
