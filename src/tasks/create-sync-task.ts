@@ -1,4 +1,5 @@
 import type { Runtime } from "@/context/runtime";
+import { createSerialQueue } from "@/utils/serial-queue";
 
 export type SyncTask = (runtime: Runtime) => Promise<void>;
 
@@ -10,23 +11,20 @@ export function createSyncTask<State>(
     readState: (runtime: Runtime) => Promise<State>,
     writeState: (runtime: Runtime, state: State) => Promise<void>,
 ): SyncTask {
-    const lastRuns = new WeakMap<Runtime, Promise<string | null>>();
+    const enqueueRun = createSerialQueue();
+    const writtenJsonByRuntime = new WeakMap<Runtime, string>();
 
-    async function copyState(runtime: Runtime, writtenJson: string | null): Promise<string> {
+    async function copyState(runtime: Runtime): Promise<void> {
         const state = await readState(runtime);
         const json = JSON.stringify(state);
-        if (json !== writtenJson) {
-            await writeState(runtime, state);
+        if (json === writtenJsonByRuntime.get(runtime)) {
+            return;
         }
-        return json;
+        // A failed write leaves the device's state unknown.
+        writtenJsonByRuntime.delete(runtime);
+        await writeState(runtime, state);
+        writtenJsonByRuntime.set(runtime, json);
     }
 
-    return async (runtime) => {
-        const run = (lastRuns.get(runtime) ?? Promise.resolve(null)).then(
-            (writtenJson) => copyState(runtime, writtenJson),
-            () => copyState(runtime, null),
-        );
-        lastRuns.set(runtime, run);
-        await run;
-    };
+    return (runtime) => enqueueRun(runtime, () => copyState(runtime));
 }

@@ -4,15 +4,10 @@ import { hasUserActivity, serializeBackup } from "@/domain/backup/backup-seriali
 import { readBackupData } from "@/storage/backup/export-storage";
 import { ensureSeriesId } from "@/storage/backup/series-storage";
 import { saveToCloud, saveToDirectory } from "@/tasks/backup-destinations";
+import { createSerialQueue } from "@/utils/serial-queue";
 
-const lastRuns = new WeakMap<Runtime, Promise<unknown>>();
-
-/** Keeps runs from overlapping: a resume, the background task and a button can all start one. */
-function enqueueRun<Result>(runtime: Runtime, run: () => Promise<Result>): Promise<Result> {
-    const result = (lastRuns.get(runtime) ?? Promise.resolve()).then(run, run);
-    lastRuns.set(runtime, result);
-    return result;
-}
+// A resume, the background task and a button can all start a run.
+const enqueueRun = createSerialQueue();
 
 async function saveBackup(runtime: Runtime, createdAt: Date, shouldOverwrite: boolean): Promise<BackupStatus> {
     const { services, databases, settingsStore } = runtime;
