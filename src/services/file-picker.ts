@@ -1,6 +1,6 @@
 import { nativePackages } from "@/services/native-packages";
 
-/** A file whose `size`, in bytes, is known before its content is read. */
+/** `size` is in bytes and available before the content is read. It is 0 when the document provider omits it. */
 export type ReadableFile = { name: string; size: number; readBytes(): Promise<Uint8Array> };
 
 export type FilePicker = {
@@ -14,14 +14,17 @@ export function createFilePicker(): FilePicker {
     const { File } = nativePackages.loadFileSystem();
     return {
         async pickFile() {
-            // Document providers disagree on the MIME types of .srt and .json files.
-            const result = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+            const result = await getDocumentAsync({
+                // Document providers disagree on the MIME types of .srt and .json files.
+                type: "*/*",
+                // The copy runs on the main thread before any size check, so a picked video would freeze the app.
+                copyToCacheDirectory: false,
+            });
             if (result.canceled) {
                 return null;
             }
-            const [{ name, uri }] = result.assets;
-            const file = new File(uri);
-            return { name, size: file.size, readBytes: () => file.bytes() };
+            const [{ name, size, uri }] = result.assets;
+            return { name, size: size ?? 0, readBytes: () => new File(uri).bytes() };
         },
     };
 }

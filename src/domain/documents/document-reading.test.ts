@@ -41,6 +41,11 @@ test("reads a file of exactly the size limit", async () => {
     expect((await readContent("a".repeat(MAX_DOCUMENT_SIZE))).status).toBe("decoded");
 });
 
+test("refuses an oversized file whose provider reports no size", async () => {
+    const file = { ...createReadableFile("file.txt", "a".repeat(MAX_DOCUMENT_SIZE + 1)), size: 0 };
+    expect(await readDocument(file)).toEqual({ status: "failed", reason: "tooLarge" });
+});
+
 test("measures pasted text in UTF-8 bytes", () => {
     const text = "č".repeat(MAX_DOCUMENT_SIZE / 2);
     expect([text, `${text}a`].map(validatePastedText)).toEqual([undefined, "tooLarge"]);

@@ -57,10 +57,11 @@ export async function readDocument(
     file: { size: number; readBytes(): Promise<Uint8Array> },
     encodingLabel?: string,
 ): Promise<DocumentReadResult> {
-    if (file.size > MAX_DOCUMENT_SIZE) {
+    const bytes = file.size > MAX_DOCUMENT_SIZE ? null : await file.readBytes();
+    // A document provider may omit or understate the size.
+    if (bytes === null || bytes.length > MAX_DOCUMENT_SIZE) {
         return { status: "failed", reason: "tooLarge" };
     }
-    const bytes = await file.readBytes();
     const decoded = decodeText(bytes, encodingLabel);
     if (decoded === null) {
         return diagnoseInvalidBytes(bytes);
