@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import GlossLine from "@/components/translate/GlossLine";
+import GlossChip from "@/components/translate/GlossChip";
 import LineTranslation from "@/components/translate/LineTranslation";
 import PassageText from "@/components/translate/PassageText";
 import AppText from "@/components/ui/AppText";
@@ -22,6 +23,7 @@ export default function PassageCard({ passage, lang }: PassageCardProps): ReactN
     const hideEasyWords = useSetting("hideEasyWords");
     const openWord = useOpenWord();
     const { block, text, tokens, glosses } = passage;
+    const visibleGlosses = glosses.filter((word) => isWordVisible(word, hideEasyWords));
 
     return (
         <Card className="mx-4 mb-2.5">
@@ -37,11 +39,13 @@ export default function PassageCard({ passage, lang }: PassageCardProps): ReactN
             ) : (
                 <PassageText passage={passage} hideEasyWords={hideEasyWords} onWordPress={openWord} />
             )}
-            {glosses
-                .filter((word) => isWordVisible(word, hideEasyWords))
-                .map((word) => (
-                    <GlossLine key={serializeGlossKey(word)} word={word} onPress={() => openWord(word)} />
-                ))}
+            {visibleGlosses.length > 0 && (
+                <View className="-mb-1 mt-1.5 flex-row flex-wrap gap-x-2">
+                    {visibleGlosses.map((word) => (
+                        <GlossChip key={serializeGlossKey(word)} word={word} onPress={() => openWord(word)} />
+                    ))}
+                </View>
+            )}
             {online !== null && tokens.length > 0 && <LineTranslation text={text} lang={lang} />}
         </Card>
     );
