@@ -23,6 +23,18 @@ test("holds WordNet 3.1's whole notice and none of its data", () => {
     );
 });
 
+test("holds CMUdict's BSD notice before that of its package", () => {
+    expect(getNoticeText("cmu-pronouncing-dictionary")).toMatch(
+        /^Copyright \(C\) 1993-2015 Carnegie Mellon University\. All rights reserved\.\n\nRedistribution .* SUCH DAMAGE\..*ISC/s,
+    );
+});
+
+test("a package without a license file gets the standard text, with no other holder's copyright", () => {
+    expect(getNoticeText("popular-english-words")).toMatch(
+        /^ISC License:\n\nCopyright \(c\) the authors of popular-english-words\n\nPermission to use/,
+    );
+});
+
 test("holds a font's own license beside that of its package", () => {
     expect(getNoticeText("@expo-google-fonts/inter")).toMatch(/MIT License.*Inter Project Authors.*OPEN FONT LICENSE/s);
 });

@@ -32,11 +32,9 @@ export default function LicenseRow({ name, description, notice, url }: LicenseRo
                             onPress={() => openUrl(url)}
                         />
                     )}
-                    {notice.text !== null && (
-                        <AppText selectable variant="detail">
-                            {notice.text}
-                        </AppText>
-                    )}
+                    <AppText selectable variant="detail">
+                        {notice.text}
+                    </AppText>
                 </Sheet>
             )}
         </>

@@ -54,8 +54,8 @@ export default {
     colorPicker: {
         swatches: "Suggested colors",
         custom: "Mix your own",
-        shade: "Saturation and brightness",
-        shadeHint: "Double-tap to switch between them",
+        saturation: "Saturation",
+        brightness: "Brightness",
         hue: "Hue",
     },
     colors: {
@@ -176,7 +176,7 @@ export default {
         privacyTitle: "What leaves your phone",
         privacy: {
             local: {
-                title: "No account, no tracking",
+                title: "No account",
                 text: "Your searches, words and progress are stored on this phone. The ads are built in and know nothing about you.",
             },
             backups: {
@@ -184,8 +184,8 @@ export default {
                 text: "Files go only where you send them. If Android’s own backup is on, it can copy your data to your Google account.",
             },
             camera: {
-                title: "Camera",
-                text: "Photos are read on the phone by Google ML Kit. It may send Google diagnostics, but not your photos or their text.",
+                title: "Text recognition",
+                text: "Photos are read on your phone by Google ML Kit. ML Kit sends Google details about your device, an installation ID and usage statistics. It doesn’t send your photos or their text.",
             },
             speech: {
                 title: "Pronunciation",
@@ -201,7 +201,7 @@ export default {
         softwareTitle: "Software",
         credits: {
             wordNet: "Definitions, synonyms, antonyms and English examples. © 2011 Princeton University.",
-            pronunciations: "American pronunciation. © Carnegie Mellon University, BSD-style license.",
+            pronunciations: "American pronunciation. © 1993–2015 Carnegie Mellon University.",
             spokenFrequencies: "How common English words are in subtitles. Brysbaert and New, 2009.",
             writtenFrequencies: "How common English words are on Wikipedia. Tim Koop.",
             englishForms: "Irregular English word forms. GRAYPE Systems.",
@@ -212,6 +212,7 @@ export default {
         },
         website: "Open website",
         licenses: "Open-source licenses",
+        mlKitTerms: "Google ML Kit terms and privacy",
         licensesTitle: "Licenses",
         morePackages: "{{name}} and {{otherCount}} more",
         license: "License: {{license}}",

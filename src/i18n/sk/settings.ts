@@ -58,8 +58,8 @@ export default {
     colorPicker: {
         swatches: "Odporúčané farby",
         custom: "Namiešajte si vlastnú",
-        shade: "Sýtosť a jas",
-        shadeHint: "Dvojitým ťuknutím medzi nimi prepnete",
+        saturation: "Sýtosť",
+        brightness: "Jas",
         hue: "Odtieň",
     },
     colors: {
@@ -179,7 +179,7 @@ export default {
         privacyTitle: "Čo opúšťa váš telefón",
         privacy: {
             local: {
-                title: "Bez účtu a sledovania",
+                title: "Bez účtu",
                 text: "Vaše vyhľadávania, slová aj pokrok sú uložené v tomto telefóne. Reklamy sú súčasťou aplikácie a nič o vás nevedia.",
             },
             backups: {
@@ -187,8 +187,8 @@ export default {
                 text: "Súbory idú len tam, kam ich pošlete. Ak máte zapnuté zálohovanie Androidu, môže vaše údaje skopírovať do vášho účtu Google.",
             },
             camera: {
-                title: "Fotoaparát",
-                text: "Fotky číta Google ML Kit priamo v telefóne. Googlu môže posielať diagnostické údaje, nie však vaše fotky ani ich text.",
+                title: "Rozpoznávanie textu",
+                text: "Fotky číta Google ML Kit priamo v telefóne. ML Kit posiela Googlu údaje o vašom zariadení, identifikátor inštalácie a štatistiky používania. Vaše fotky ani ich text neposiela.",
             },
             speech: {
                 title: "Výslovnosť",
@@ -204,7 +204,7 @@ export default {
         softwareTitle: "Softvér",
         credits: {
             wordNet: "Definície, synonymá, antonymá a anglické príklady. © 2011 Princeton University.",
-            pronunciations: "Americká výslovnosť. © Carnegie Mellon University, licencia typu BSD.",
+            pronunciations: "Americká výslovnosť. © 1993–2015 Carnegie Mellon University.",
             spokenFrequencies: "Frekvencia anglických slov v titulkoch. Brysbaert a New, 2009.",
             writtenFrequencies: "Frekvencia anglických slov na Wikipédii. Tim Koop.",
             englishForms: "Nepravidelné tvary anglických slov. GRAYPE Systems.",
@@ -215,6 +215,7 @@ export default {
         },
         website: "Otvoriť webovú stránku",
         licenses: "Licencie otvoreného softvéru",
+        mlKitTerms: "Podmienky a súkromie v Google ML Kit",
         licensesTitle: "Licencie",
         morePackages: "{{name}} a ďalšie ({{otherCount}})",
         license: "Licencia: {{license}}",

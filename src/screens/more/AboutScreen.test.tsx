@@ -11,6 +11,12 @@ test("states the version and that the content is model-written", async () => {
     expect(screen.getByText(/are model-written/)).toBeOnTheScreen();
 });
 
+test("states what ML Kit sends to Google", async () => {
+    await renderSettingsScreen("About");
+
+    expect(screen.getByText(/sends Google details about your device, an installation ID and usage/)).toBeOnTheScreen();
+});
+
 test("a credit opens its license text and its website", async () => {
     const { services } = await renderSettingsScreen("About");
 

@@ -11,12 +11,16 @@ import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import Section from "@/components/ui/Section";
+import { useOpenUrl } from "@/hooks/use-open-url";
 import { DATA_CREDITS, FONT_CREDITS } from "@/models/credits";
 import type { RootScreenProps } from "@/navigation/root-routes";
+
+const ML_KIT_TERMS_URL = "https://developers.google.com/ml-kit/terms";
 
 /** The version, the origin of the content, privacy and credits. */
 export default function AboutScreen({ navigation }: RootScreenProps<"About">): ReactNode {
     const { t } = useTranslation("settings");
+    const openUrl = useOpenUrl();
 
     return (
         <Screen title={t("about.title")}>
@@ -33,6 +37,7 @@ export default function AboutScreen({ navigation }: RootScreenProps<"About">): R
                 <Section title={t("about.softwareTitle")}>
                     <RowGroup>
                         <SettingsRow label={t("about.licenses")} onPress={() => navigation.navigate("Licenses")} />
+                        <SettingsRow label={t("about.mlKitTerms")} onPress={() => openUrl(ML_KIT_TERMS_URL)} />
                     </RowGroup>
                 </Section>
             </ScreenScrollView>
