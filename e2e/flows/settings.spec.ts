@@ -72,8 +72,8 @@ test("a font size and a background that were set by dragging survive a reload", 
     await page.getByRole("button", { name: "Done" }).click();
 
     await page.getByRole("button", { name: "Background, Theme" }).click();
-    const panel = page.getByLabel("Saturation and brightness");
-    await dragPointer(page, await getPoint(panel, 0.1, 0.2), await getPoint(panel, 0.7, 0.7));
+    const picker = page.getByTestId("color-picker");
+    await dragPointer(page, await getPoint(picker, 0.1, 0.1), await getPoint(picker, 0.7, 0.5));
     await expect(page.getByRole("alert")).toContainText("Your background keeps the app dark");
     await page.reload();
 

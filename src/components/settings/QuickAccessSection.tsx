@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import SettingsRow from "@/components/controls/SettingsRow";
 import SwitchRow from "@/components/controls/SwitchRow";
+import SettingSwitchRow from "@/components/settings/SettingSwitchRow";
 import Banner from "@/components/ui/Banner";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
@@ -16,7 +17,6 @@ import { useRootNavigation } from "@/navigation/use-root-navigation";
 export default function QuickAccessSection(): ReactNode {
     const { t } = useTranslation("settings");
     const navigation = useRootNavigation();
-    const keyboardOnStart = useSetting("keyboardOnStart");
     const updateSettings = useUpdateSettings();
     const bubbleSwitch = useBubbleSwitch();
     const systemSettingsAction = useSystemSettingsAction();
@@ -24,11 +24,10 @@ export default function QuickAccessSection(): ReactNode {
     return (
         <Section title={t("display.quickAccess")}>
             <RowGroup>
-                <SwitchRow
+                <SettingSwitchRow
+                    settingKey="keyboardOnStart"
                     icon="keypad-outline"
                     label={t("display.keyboardOnStart")}
-                    value={keyboardOnStart}
-                    onChange={(value) => updateSettings({ keyboardOnStart: value })}
                 />
                 <View>
                     <SwitchRow

@@ -51,7 +51,8 @@ export default function SliderRow({
                     onPress={() => onChange(Math.max(min, value - step))}
                 />
                 <Slider
-                    aria-label={accessibleName}
+                    // Only React Native's core components translate aria-label.
+                    accessibilityLabel={accessibleName}
                     minimumValue={min}
                     maximumValue={max}
                     step={step}

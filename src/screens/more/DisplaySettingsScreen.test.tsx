@@ -71,6 +71,20 @@ test("a custom background decides the color scheme until it is reset", async () 
     expect(getPreviewText()).toHaveStyle({ color: THEMES.danube.light.foreground });
 });
 
+test("a screen reader mixes a color from white with sliders named in the interface language", async () => {
+    await renderSettingsScreen("Display");
+    await selectOption("App language", "Slovenčina");
+    await pressButton("Pozadie, Motív");
+
+    for (const [name, actionName] of Object.entries({ Odtieň: "increment", Sýtosť: "increment", Jas: "decrement" })) {
+        const slider = screen.getByRole("slider", { name });
+        await fireEventAsync(slider, "accessibilityAction", { nativeEvent: { actionName } });
+    }
+
+    expect(screen.getByRole("button", { name: "Pozadie, #E6D4CF" })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/slider/i)).not.toBeOnTheScreen();
+});
+
 test("the search field takes focus at the next start once the keyboard switch is on", async () => {
     const { services } = await renderSettingsScreen("Display");
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import SettingsRow from "@/components/controls/SettingsRow";
 import SwitchRow from "@/components/controls/SwitchRow";
 import NotificationPermissionBanner from "@/components/settings/NotificationPermissionBanner";
+import SettingSwitchRow from "@/components/settings/SettingSwitchRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
@@ -17,7 +18,6 @@ import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 export default function NotificationSettingsScreen(): ReactNode {
     const { t } = useTranslation(["settings", "dictionary"]);
     const { timePicker } = useServices();
-    const wodHome = useSetting("wodHome");
     const wodNotify = useSetting("wodNotify");
     const wodTime = useSetting("wodTime");
     const updateSettings = useUpdateSettings();
@@ -48,12 +48,11 @@ export default function NotificationSettingsScreen(): ReactNode {
                     footnote={wodNotify ? t("notifications.timeHint") : undefined}
                 >
                     <RowGroup>
-                        <SwitchRow
+                        <SettingSwitchRow
+                            settingKey="wodHome"
                             icon="today-outline"
                             label={t("notifications.onHome")}
                             description={t("notifications.onHomeHint")}
-                            value={wodHome}
-                            onChange={(value) => updateSettings({ wodHome: value })}
                         />
                         <SwitchRow
                             icon="notifications-outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import OptionList from "@/components/controls/OptionList";
-import SwitchRow from "@/components/controls/SwitchRow";
+import SettingSwitchRow from "@/components/settings/SettingSwitchRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
@@ -14,7 +14,6 @@ import { OCR_DETAILS } from "@/models/settings";
 export default function OcrSettingsScreen(): ReactNode {
     const { t } = useTranslation("settings");
     const ocrDetail = useSetting("ocrDetail");
-    const ocrToast = useSetting("ocrToast");
     const updateSettings = useUpdateSettings();
 
     return (
@@ -32,12 +31,11 @@ export default function OcrSettingsScreen(): ReactNode {
                 </Section>
                 <Section footnote={t("ocr.hint")}>
                     <RowGroup>
-                        <SwitchRow
+                        <SettingSwitchRow
+                            settingKey="ocrToast"
                             icon="chatbox-ellipses-outline"
                             label={t("ocr.toast")}
                             description={t("ocr.toastHint")}
-                            value={ocrToast}
-                            onChange={(value) => updateSettings({ ocrToast: value })}
                         />
                     </RowGroup>
                 </Section>
