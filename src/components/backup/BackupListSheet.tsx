@@ -5,7 +5,7 @@ import SettingsRow from "@/components/controls/SettingsRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Sheet from "@/components/ui/Sheet";
 import type { DatedBackup } from "@/domain/backup/file-names";
-import { useFormatBackupTime } from "@/hooks/backup/use-backup-text";
+import { useFormatBackupTime } from "@/hooks/backup/use-format-backup-time";
 import type { ReadableFile } from "@/services/file-picker";
 
 const BYTES_PER_KILOBYTE = 1000;

@@ -6,7 +6,7 @@ import Button from "@/components/controls/Button";
 import { useRequestConfirmation } from "@/context/confirm-context";
 import { getBackupStatus } from "@/domain/backup/backup-schedule";
 import { useBackupSettings } from "@/hooks/backup/use-backup-settings";
-import { useFormatBackupTime } from "@/hooks/backup/use-backup-text";
+import { useFormatBackupTime } from "@/hooks/backup/use-format-backup-time";
 import { useManualBackup } from "@/hooks/backup/use-manual-backup";
 
 const STATUS_BADGES = {

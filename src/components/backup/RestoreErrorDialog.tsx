@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/controls/Button";
 import AppText from "@/components/ui/AppText";
 import Dialog from "@/components/ui/Dialog";
-import { useDescribeBackupError } from "@/hooks/backup/use-backup-text";
+import { useDescribeBackupError } from "@/hooks/backup/use-describe-backup-error";
 
 type RestoreErrorDialogProps = { error: Error; onClose: () => void };
 

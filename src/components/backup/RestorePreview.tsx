@@ -8,7 +8,7 @@ import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
-import { useFormatBackupTime } from "@/hooks/backup/use-backup-text";
+import { useFormatBackupTime } from "@/hooks/backup/use-format-backup-time";
 import type { RestoreOptions } from "@/hooks/backup/use-restore";
 import type { BackupFile } from "@/models/backup-file";
 import { BACKUP_SECTIONS } from "@/models/backup-rows";

@@ -5,7 +5,7 @@ import { useRuntime } from "@/context/runtime-context";
 import { useShowToast } from "@/context/toast-context";
 import { formatAnkiNotes } from "@/domain/backup/anki-export";
 import { serializeBackup } from "@/domain/backup/backup-serialization";
-import { useDescribeBackupError } from "@/hooks/backup/use-backup-text";
+import { useDescribeBackupError } from "@/hooks/backup/use-describe-backup-error";
 import { readBackupData } from "@/storage/backup/export-storage";
 import { listFavorites } from "@/storage/user/favorite-storage";
 
