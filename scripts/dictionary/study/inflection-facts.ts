@@ -8,7 +8,7 @@ import { listRegularSpellings } from "../english/regular-forms";
 type Paradigm = { lemma: string; isBasic: boolean; listForms: (kind: InflectionKind) => string[] };
 type InflectionRule = {
     kinds: InflectionKind[];
-    isWorthAsking: (form: string, paradigm: Paradigm) => boolean;
+    isEligibleForm: (form: string, paradigm: Paradigm) => boolean;
     /** Lists the mistakes that learners make for `form`, the likeliest first. */
     listMistakes: (form: string, kind: InflectionKind, paradigm: Paradigm) => string[];
 };
@@ -55,7 +55,7 @@ function listComparisonMistakes(form: string, kind: InflectionKind, { lemma, lis
         : [`${stem}est`, `most ${form}`, ...listForms("comparative"), `more ${form}`];
 }
 
-function isNotablePlural(form: string, { lemma, isBasic }: Paradigm): boolean {
+function isEligiblePlural(form: string, { lemma, isBasic }: Paradigm): boolean {
     if (form === lemma.replace(/y$/, "ies") && form !== lemma) {
         return isBasic;
     }
@@ -65,13 +65,13 @@ function isNotablePlural(form: string, { lemma, isBasic }: Paradigm): boolean {
 const RULES: Partial<Record<PartOfSpeech, InflectionRule>> = {
     verb: {
         kinds: ["past", "pastParticiple"],
-        isWorthAsking: (form, { lemma }) => !listRegularSpellings(lemma, "past").includes(form),
+        isEligibleForm: (form, { lemma }) => !listRegularSpellings(lemma, "past").includes(form),
         listMistakes: listVerbMistakes,
     },
-    noun: { kinds: ["plural"], isWorthAsking: isNotablePlural, listMistakes: listPluralMistakes },
+    noun: { kinds: ["plural"], isEligibleForm: isEligiblePlural, listMistakes: listPluralMistakes },
     adj: {
         kinds: ["comparative", "superlative"],
-        isWorthAsking: (form, { lemma, isBasic }) =>
+        isEligibleForm: (form, { lemma, isBasic }) =>
             isBasic && form.replace(/e(r|st)$/, "") !== lemma.replace(/e$/, ""),
         listMistakes: listComparisonMistakes,
     },
@@ -92,7 +92,7 @@ export function listInflectionFacts({ headword: lemma, level, entries }: Compile
         return rule.kinds.flatMap((kind) => {
             const validForms = listForms(kind);
             const [answer] = validForms;
-            if (!displayForms.includes(answer) || !rule.isWorthAsking(answer, paradigm)) {
+            if (!displayForms.includes(answer) || !rule.isEligibleForm(answer, paradigm)) {
                 return [];
             }
             const distractors = [...new Set(rule.listMistakes(answer, kind, paradigm))]

@@ -58,7 +58,7 @@ function selectDistractors(words: CompiledWord[], band: string): CompiledWord[] 
     );
 }
 
-function isWorthLearning(word: CompiledWord): boolean {
+function isInLearnerVocabulary(word: CompiledWord): boolean {
     const { lang, frequencyRank, isImportant } = word;
     const isInRange = frequencyRank >= LEARNABLE_RANKS.min && (isImportant || frequencyRank <= LEARNABLE_RANKS.max);
     return lang === "en" && isInRange && isContentWord(word);
@@ -76,7 +76,7 @@ export function createStudyLists(words: CompiledWord[]): StudyList[] {
     );
     return [
         { name: "important", words: testableWords.filter((word) => word.isImportant) },
-        { name: "all", words: testableWords.filter(isWorthLearning) },
+        { name: "all", words: testableWords.filter(isInLearnerVocabulary) },
         ...distractorLists,
     ];
 }

@@ -1,3 +1,4 @@
+import { parseTranslation } from "@/domain/text/translation-text";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import type { UsageLabel } from "@/models/word-detail";
 
@@ -10,6 +11,12 @@ const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ["noun", "verb", "adj", "adv"];
 /** Returns the first sense of the first entry. */
 export function getMainSense(word: CompiledWord): CompiledSense {
     return word.entries[0].senses[0];
+}
+
+/** Lists the distinct translations of every sense of `word`, without their hints. */
+export function listAllTranslations(word: CompiledWord): string[] {
+    const notations = word.entries.flatMap((entry) => entry.senses).flatMap((sense) => sense.translations);
+    return [...new Set(notations.map((notation) => parseTranslation(notation).text))];
 }
 
 /** Tests whether `word` is mainly a noun, verb, adjective or adverb. */

@@ -6,6 +6,7 @@ import type { CompiledWord } from "../compiled-word";
 import { listInflectionFacts } from "../study/inflection-facts";
 import { listPrepositionFacts } from "../study/preposition-facts";
 import { listRelationFacts } from "../study/relation-facts";
+import { listReverseTranslations } from "../study/reverse-translations";
 import { createStudyLists } from "../study/study-lists";
 import { insertRows, type TableWriter } from "./table-writer";
 
@@ -13,6 +14,8 @@ const MAX_LISTED_WORD_RANK = 20_000;
 
 const SCHEMA = `
 CREATE TABLE study_lists (name TEXT PRIMARY KEY, headwords TEXT NOT NULL);
+
+CREATE TABLE reverse_translations (word_id INTEGER PRIMARY KEY, headwords TEXT NOT NULL);
 
 CREATE TABLE question_facts (
     word_id INTEGER NOT NULL,
@@ -54,8 +57,13 @@ export const writeStudyTables: TableWriter = (connection, context) => {
         name,
         serializeList(words.map((word) => word.headword)),
     ]);
+    const reverseRows = listReverseTranslations(context).map(({ wordId, headwords }) => [
+        wordId,
+        serializeList(headwords),
+    ]);
 
     connection.exec(SCHEMA);
     insertRows(connection, "question_facts", factRows);
     insertRows(connection, "study_lists", listRows);
+    insertRows(connection, "reverse_translations", reverseRows);
 };

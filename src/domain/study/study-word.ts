@@ -4,7 +4,7 @@ import type { PartOfSpeech } from "@/models/part-of-speech";
 import type { WordKey } from "@/models/word";
 import type { FalseFriend } from "@/models/word-detail";
 
-/** A word as a test sees it. */
+/** The data of a word that building a question needs. */
 export type StudyWord = WordKey & {
     pos: PartOfSpeech;
     level: Level | null;

@@ -3,7 +3,7 @@ import { parseTranslation } from "@/domain/text/translation-text";
 import type { WordKey } from "@/models/word";
 import type { FalseFriend } from "@/models/word-detail";
 import type { Database } from "@/storage/database";
-import { parseGroups } from "@/storage/dictionary/list-column";
+import { parseGroups, parseList } from "@/storage/dictionary/list-column";
 import {
     serializeWordKeys,
     toWordRecord,
@@ -16,7 +16,7 @@ export type WordRelations = WordRecord & {
     ipa: string | null;
     isVulgar: boolean;
     falseFriend: FalseFriend | null;
-    /** The translations of every sense. */
+    /** The translations of every sense, and the words of the other language that translate to this one. */
     translations: string[];
     /** The synonyms and antonyms of every entry. */
     relatedWords: string[];
@@ -29,6 +29,7 @@ type RelationRow = WordRow & {
     is_vulgar: number;
     false_friend: string | null;
     translations: string;
+    reverse_translations: string | null;
     related_words: string;
     definitions: string | null;
 };
@@ -36,6 +37,7 @@ type RelationRow = WordRow & {
 const SELECT_RELATIONS = `
     SELECT ${WORD_COLUMNS}, ipa, is_vulgar, false_friend,
         (SELECT group_concat(translations, '|') FROM senses WHERE word_id = words.id) AS translations,
+        (SELECT headwords FROM reverse_translations WHERE word_id = words.id) AS reverse_translations,
         (SELECT group_concat(synonyms || '|' || antonyms, '|') FROM entries WHERE word_id = words.id) AS related_words,
         (SELECT group_concat(text, ' ') FROM senses JOIN definitions ON definitions.id = definition_id
             WHERE word_id = words.id AND sense_index < 3) AS definitions
@@ -49,9 +51,12 @@ export async function findWordRelations(dictionary: Database, wordKeys: WordKey[
         ipa: row.ipa,
         isVulgar: row.is_vulgar === 1,
         falseFriend: row.false_friend === null ? null : JSON.parse(row.false_friend),
-        translations: parseGroups(row.translations)
-            .flat()
-            .map((notation) => parseTranslation(notation).text),
+        translations: [
+            ...parseGroups(row.translations)
+                .flat()
+                .map((notation) => parseTranslation(notation).text),
+            ...parseList(row.reverse_translations ?? ""),
+        ],
         relatedWords: parseGroups(row.related_words).flat(),
         definitionWords: row.definitions?.split(/\W+/) ?? [],
     }));

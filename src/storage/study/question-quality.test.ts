@@ -1,12 +1,14 @@
 import * as fc from "fast-check";
 
 import { toSearchKey } from "@/domain/text/search-key";
+import { parseTranslation } from "@/domain/text/translation-text";
 import { getOtherLanguage, type Language } from "@/models/language";
 import { type Question, QUESTION_TYPES, type TestOptions } from "@/models/question";
 import { STUDY_DIRECTIONS } from "@/models/settings";
 import type { WordKey } from "@/models/word";
 import type { Databases } from "@/storage/database";
 import { getBundledWord } from "@/storage/dictionary/bundled-word-storage";
+import { parseList } from "@/storage/dictionary/list-column";
 import { createTest } from "@/storage/study/test-storage";
 import { addFavorites } from "@/storage/user/favorite-storage";
 
@@ -23,6 +25,30 @@ const optionsArbitrary: fc.Arbitrary<TestOptions> = fc.record({
 
 let databases: Databases;
 let vulgarHeadwords: Set<string>;
+let translationGraph: Map<string, Set<string>>;
+
+/** Links each word with its translations, whichever of the two entries names the other. */
+async function readTranslationGraph() {
+    const rows = await databases.dictionary.getAllAsync<WordKey & { translations: string }>(
+        "SELECT lang, headword, translations FROM senses JOIN words ON words.id = word_id",
+        [],
+    );
+    const graph = new Map<string, Set<string>>();
+    const addEdge = (from: string, to: string) => graph.set(from, (graph.get(from) ?? new Set<string>()).add(to));
+    for (const { lang, headword, translations } of rows) {
+        for (const notation of parseList(translations)) {
+            const translationKey = `${getOtherLanguage(lang)} ${parseTranslation(notation).text}`;
+            addEdge(`${lang} ${headword}`, translationKey);
+            addEdge(translationKey, `${lang} ${headword}`);
+        }
+    }
+    return graph;
+}
+
+function hasCommonTranslation(lang: Language, text: string, otherText: string) {
+    const otherTranslations = translationGraph.get(`${lang} ${otherText}`);
+    return [...(translationGraph.get(`${lang} ${text}`) ?? [])].some((key) => otherTranslations?.has(key));
+}
 
 beforeAll(async () => {
     databases = await openTestDatabases();
@@ -35,6 +61,7 @@ beforeAll(async () => {
     }));
     await addFavorites(databases.user, favorites, new Date(2026, 2, 18));
     vulgarHeadwords = new Set((await listWords("is_vulgar")).map(({ lang, headword }) => `${lang} ${headword}`));
+    translationGraph = await readTranslationGraph();
 });
 
 async function listEntries(lang: Language, headword: string) {
@@ -46,8 +73,8 @@ async function listTranslations(lang: Language, headword: string) {
     return senses.flatMap((sense) => sense.translations.map(({ text }) => text));
 }
 
-/** Judges an option by the entries that a user can read. Null where an entry does not name the kind of a form. */
-async function isRightOption({ kind, prompt: { lang, text } }: Question, option: string) {
+/** Checks `option` against the entries that a user can read. Null where an entry does not name the kind of a form. */
+async function isCorrectOption({ kind, prompt: { lang, text } }: Question, option: string) {
     switch (kind) {
         case "meaning":
             return (
@@ -71,16 +98,16 @@ async function checkQuestion(question: Question) {
     const { kind, prompt, correctIndex } = question;
     const options = question.options.map(({ text }) => text);
     const optionLang = kind === "meaning" ? getOtherLanguage(prompt.lang) : prompt.lang;
-    const verdicts = await Promise.all(options.map((option) => isRightOption(question, option)));
+    const correctFlags = await Promise.all(options.map((option) => isCorrectOption(question, option)));
 
     expect(options).toHaveLength(4);
     expect(new Set(options.map(toSearchKey)).size).toBe(4);
     expect(options.filter((option) => vulgarHeadwords.has(`${optionLang} ${option}`))).toEqual([]);
-    if (verdicts.includes(null)) {
+    if (correctFlags.includes(null)) {
         expect((await listEntries("en", prompt.text)).flatMap((entry) => entry.forms)).toContain(options[correctIndex]);
         return;
     }
-    expect([prompt.text, ...options.filter((_, index) => verdicts[index])]).toEqual([
+    expect([prompt.text, ...options.filter((_, index) => correctFlags[index])]).toEqual([
         prompt.text,
         options[correctIndex],
     ]);
@@ -98,4 +125,21 @@ test("every question has four distinct, inoffensive options of which exactly one
     });
 
     await fc.assert(property, { seed: 1, numRuns: TEST_COUNT, endOnFailure: true });
+});
+
+test("no distractor shares a translation with the correct option", async () => {
+    const property = fc.asyncProperty(optionsArbitrary, async (options) => {
+        const questions = await createTest(databases, { ...options, types: ["meaning", "synonym", "antonym"] });
+        const nearSynonyms = questions.flatMap(({ kind, prompt, options, correctIndex }) => {
+            const lang = kind === "meaning" ? getOtherLanguage(prompt.lang) : prompt.lang;
+            const answer = options[correctIndex].text;
+            return options
+                .filter(({ text }) => text !== answer && hasCommonTranslation(lang, text, answer))
+                .map(({ text }) => `${answer}: ${text}`);
+        });
+
+        expect(nearSynonyms).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: 2, numRuns: TEST_COUNT, endOnFailure: true });
 });

@@ -69,7 +69,7 @@ function getTranslationKey(word: StudyWord): WordKey {
 
 /**
  * Reads the words among `wordKeys` that are defined and not vulgar, by serialized key, with user entries applied.
- * The two sides of the dictionary are not mirror images, so a word also takes on the relations of its translation.
+ * The two sides of the dictionary are asymmetric, so a word also inherits the relations of its translation.
  */
 export async function findStudyWords(databases: Databases, wordKeys: WordKey[]): Promise<Map<string, StudyWord>> {
     const words = [...(await findMergedWords(databases, wordKeys)).values()];

@@ -45,6 +45,12 @@ test("four words are reused in the other direction, and no question repeats", as
     expect(questions.map(({ prompt }) => prompt.lang)).toEqual([...Array(4).fill("sk"), ...Array(4).fill("en")]);
 });
 
+test.each([1, 2, 3, 4, 5])("words with many senses fill the requested length with seed %i", async (seed) => {
+    await addEnglishFavorites(databases, ["take", "get", "make", "go", "put"]);
+
+    expect(await createQuestions({ questionCount: 10, seed })).toHaveLength(10);
+});
+
 test.each([
     ["missing", []],
     ["not in the dictionary", ["qzxqzx"]],

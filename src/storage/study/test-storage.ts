@@ -1,5 +1,5 @@
 import { buildQuestion, type QuestionWords } from "@/domain/study/question-builder";
-import type { StudyWord } from "@/domain/study/study-word";
+import { selectTranslation, type StudyWord } from "@/domain/study/study-word";
 import { type PlannedQuestion, planQuestions } from "@/domain/study/test-plan";
 import { MIN_TEST_WORD_COUNT, type Question, type TestOptions } from "@/models/question";
 import { serializeWordKey, type WordKey } from "@/models/word";
@@ -11,6 +11,8 @@ import { createSeededRandom, type Random, shuffleItems } from "@/utils/random";
 
 /** More than the three that a question needs: related words are dropped, and the most plausible of the rest win. */
 const CANDIDATE_COUNT = 8;
+/** A word with many senses, such as "take", is related to most words of its level. */
+const RETRY_CANDIDATE_COUNT = 60;
 
 /** `listName` is null for a grammar question, whose fact brings its own distractors. */
 type LoadedQuestion = PlannedQuestion & Omit<QuestionWords, "candidates"> & { listName: string | null };
@@ -44,7 +46,7 @@ async function loadSubjects(databases: Databases, plan: PlannedQuestion[]): Prom
     return plan.flatMap((question) => {
         const { word, fact } = question;
         const subject = subjects.get(serializeWordKey(word));
-        if (!subject) {
+        if (!subject || (fact === null && selectTranslation(subject) === undefined)) {
             return [];
         }
         const answerWord = findLinkedWord(getAnswerKey(question));
@@ -57,8 +59,13 @@ async function loadSubjects(databases: Databases, plan: PlannedQuestion[]): Prom
     });
 }
 
-async function buildQuestions(databases: Databases, plan: PlannedQuestion[], random: Random): Promise<Question[]> {
-    const questions = await loadSubjects(databases, plan);
+/** Returns null at the index of each question whose `candidateCount` candidates give too few distractors. */
+async function attachOptions(
+    databases: Databases,
+    questions: LoadedQuestion[],
+    candidateCount: number,
+    random: Random,
+): Promise<(Question | null)[]> {
     const lists = await findStudyLists(
         databases.dictionary,
         questions.flatMap(({ listName }) => listName ?? []),
@@ -66,14 +73,24 @@ async function buildQuestions(databases: Databases, plan: PlannedQuestion[], ran
     const candidateKeys = questions.map(({ word, listName }) => {
         const headwords = listName === null ? [] : (lists.get(listName) ?? []);
         return shuffleItems(headwords, random)
-            .slice(0, CANDIDATE_COUNT)
+            .slice(0, candidateCount)
             .map((headword) => ({ lang: word.lang, headword }));
     });
     const candidateWords = await findStudyWords(databases, candidateKeys.flat());
-    return questions.flatMap((question, index) => {
+    return questions.map((question, index) => {
         const candidates = candidateKeys[index].flatMap((key) => candidateWords.get(serializeWordKey(key)) ?? []);
-        return buildQuestion(question, { ...question, candidates }, random) ?? [];
+        return buildQuestion(question, { ...question, candidates }, random);
     });
+}
+
+async function buildQuestions(databases: Databases, plan: PlannedQuestion[], random: Random): Promise<Question[]> {
+    const loadedQuestions = await loadSubjects(databases, plan);
+    const questions = await attachOptions(databases, loadedQuestions, CANDIDATE_COUNT, random);
+    const failedQuestions = loadedQuestions.filter((_, index) => questions[index] === null);
+    if (failedQuestions.length > 0) {
+        questions.push(...(await attachOptions(databases, failedQuestions, RETRY_CANDIDATE_COUNT, random)));
+    }
+    return questions.filter((question) => question !== null);
 }
 
 /**
