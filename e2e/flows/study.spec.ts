@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { openApp, test } from "../support/fixtures";
-import { advanceDays, dragFlashCard } from "../support/study";
+import { advanceDays, dragFlashCard, selectFiveQuestions } from "../support/study";
 
 function clickButton(page: Page, name: string | RegExp) {
     return page.getByRole("button", { name, exact: true }).click();
@@ -11,13 +11,10 @@ function expectHeading(page: Page, name: string) {
     return expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }
 
-async function startRunOfFive(page: Page, tileName: RegExp, startLabel: string) {
+async function openActivity(page: Page, tileName: RegExp) {
     await openApp(page);
     await page.getByRole("tab", { name: "Learn" }).click();
     await clickButton(page, tileName);
-    await page.getByRole("radio", { name: "5", exact: true }).click();
-    await clickButton(page, startLabel);
-    await expectHeading(page, "1 of 5");
 }
 
 async function swipeFlashCard(page: Page, distance: number, expectedHeading: string) {
@@ -27,7 +24,9 @@ async function swipeFlashCard(page: Page, distance: number, expectedHeading: str
 }
 
 test("swiped flash cards are rated, and the unknown ones are due the next day", async ({ page }) => {
-    await startRunOfFive(page, /^Flash cards,/, "Start round");
+    await openActivity(page, /^Flash cards,/);
+    await page.getByRole("radio", { name: "5", exact: true }).click();
+    await clickButton(page, "Start round");
     await swipeFlashCard(page, -160, "2 of 5");
     await clickButton(page, "Undo the last rating");
     await expectHeading(page, "1 of 5");
@@ -57,7 +56,9 @@ test("swiped flash cards are rated, and the unknown ones are due the next day", 
 });
 
 test("a finished test shows its score in the result and, after a restart, in Stats", async ({ page }) => {
-    await startRunOfFive(page, /^Test,/, "Start test");
+    await openActivity(page, /^Test,/);
+    await selectFiveQuestions(page, "Decrease: Number of questions");
+    await clickButton(page, "Start test");
     let correctCount = 0;
     for (const buttonName of ["Next", "Next", "Next", "Next", "See result"]) {
         await page.getByTestId("answer-option").first().click();

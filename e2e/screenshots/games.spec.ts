@@ -1,12 +1,16 @@
 import { SAMPLE_BOARD } from "../../test/support/sample-board";
 import { advanceSeconds, dragThroughCells, dragWord, seedSampleBoard, tapCells, typeGuess } from "../support/games";
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario, type Scenario } from "../support/screenshot-scenario";
 
 const KEYBOARD_HEIGHT = 290;
 
-async function captureCircleQuiz({ page, strings, captureScreenshot }: Scenario) {
+async function captureCircleQuiz(scenario: Scenario) {
+    const { page, strings, captureScreenshot } = scenario;
     const { circle } = strings.games;
-    await page.getByRole("button", { name: circle.title }).click();
+    const tile = page.getByRole("button", { name: circle.title });
+    await tile.waitFor();
+    await captureLoadStates(scenario, "circle-map", () => tile.click());
     const playButton = page.getByRole("button", { name: circle.playLevel.replace("{{levelNumber}}", "1") });
     await playButton.waitFor();
     await captureScreenshot("circle-map-new");
@@ -33,17 +37,19 @@ async function captureCircleQuiz({ page, strings, captureScreenshot }: Scenario)
     await page.getByRole("button", { name: strings.common.actions.close }).click();
     await captureScreenshot("circle-map");
     await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
+    await tile.getByText("·").waitFor();
 }
 
-async function captureWordGrid({ page, strings, captureScreenshot }: Scenario) {
+async function captureWordGrid(scenario: Scenario) {
+    const { page, strings, captureScreenshot } = scenario;
     const { grid } = strings.games;
     const { paths } = SAMPLE_BOARD;
     const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
-    await page.getByRole("button", { name: grid.title }).click();
+    await captureLoadStates(scenario, "grid-setup", () => page.getByRole("button", { name: grid.title }).click());
     await captureScreenshot("grid-setup-new");
 
     await seedSampleBoard(page);
-    await pressButton(grid.play);
+    await captureLoadStates(scenario, "grid-run", () => pressButton(grid.play));
     await dragWord(page, paths.frn);
     await captureScreenshot("grid-run-unknown");
     await dragWord(page, paths.cat);

@@ -1,3 +1,4 @@
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario, type Scenario } from "../support/screenshot-scenario";
 
 async function captureQuotes({ page, strings: { common, quotes }, captureScreenshot }: Scenario) {
@@ -22,11 +23,15 @@ async function captureQuotes({ page, strings: { common, quotes }, captureScreens
     await getButton(common.actions.back).click();
 }
 
-async function captureGrammar({ page, strings: { common, grammar, learn }, captureScreenshot }: Scenario) {
+async function captureGrammar(scenario: Scenario) {
+    const { page, captureScreenshot } = scenario;
+    const { common, grammar, learn } = scenario.strings;
     const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
     await page.getByRole("tab", { name: common.tabs.Learn }).click();
-    await clickButton(learn.activities.grammar.invitation);
-    await clickButton(grammar.openLesson);
+    await page.getByText(learn.activities.grammar.invitation).waitFor();
+    await captureLoadStates(scenario, "grammar-list", () => clickButton(learn.activities.grammar.invitation));
+    await page.getByText(grammar.openLesson).waitFor();
+    await captureLoadStates(scenario, "grammar-lesson", () => clickButton(grammar.openLesson));
     await page.getByRole("table").waitFor();
     await captureScreenshot("grammar-lesson");
     await clickButton(grammar.startQuiz);
@@ -48,7 +53,7 @@ async function captureGrammar({ page, strings: { common, grammar, learn }, captu
     await page.getByText("although, despite, however").click();
     await page.getByRole("table").scrollIntoViewIfNeeded();
     await captureScreenshot("grammar-table");
-    await page.getByRole("img", { name: grammar.right, exact: true }).last().scrollIntoViewIfNeeded();
+    await page.getByRole("img", { name: grammar.correct, exact: true }).last().scrollIntoViewIfNeeded();
     await captureScreenshot("grammar-mistakes");
 }
 

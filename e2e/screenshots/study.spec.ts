@@ -1,14 +1,17 @@
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
-import { advanceDays, dragFlashCard } from "../support/study";
+import { advanceDays, dragFlashCard, selectFiveQuestions } from "../support/study";
 
-defineScenario("multiple-choice test", async ({ page, strings, openApp, captureScreenshot }) => {
+defineScenario("multiple-choice test", async (scenario) => {
+    const { page, strings, openApp, captureScreenshot } = scenario;
     const { common, learn } = strings;
     const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openApp();
-    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await captureLoadStates(scenario, "stats", () => page.getByRole("tab", { name: common.tabs.Stats }).click());
     await page.getByText(strings.stats.empty.title).waitFor();
     await captureScreenshot("stats-empty");
-    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await captureLoadStates(scenario, "learn", () => page.getByRole("tab", { name: common.tabs.Learn }).click());
+    await page.getByText(learn.today.new.title).waitFor();
     await captureScreenshot("learn-new");
 
     await page.getByRole("button", { name: learn.activities.test.invitation }).click();
@@ -19,8 +22,9 @@ defineScenario("multiple-choice test", async ({ page, strings, openApp, captureS
     await page.getByRole("radio", { name: learn.sources.options.important }).click();
     await captureScreenshot("test-setup");
 
-    await page.getByRole("radio", { name: "5", exact: true }).click();
-    await clickButton(learn.test.start);
+    await selectFiveQuestions(page, strings.settings.slider.decrease.replace("{{label}}", learn.test.countLabel));
+    await captureScreenshot("test-setup-count");
+    await captureLoadStates(scenario, "test", () => clickButton(learn.test.start));
     await page.getByTestId("question-prompt").waitFor();
     await captureScreenshot("test-question");
     for (const type of ["meaning", "synonym", "antonym", "grammar"]) {
@@ -39,16 +43,18 @@ defineScenario("multiple-choice test", async ({ page, strings, openApp, captureS
     await captureScreenshot("stats-recent-tests");
 });
 
-defineScenario("flash cards and stats", async ({ page, strings, openApp, captureScreenshot }) => {
+defineScenario("flash cards and stats", async (scenario) => {
+    const { page, strings, openApp, captureScreenshot } = scenario;
     const { common, learn } = strings;
     const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openApp({ path: "/?sample=typical" });
     await page.getByRole("tab", { name: common.tabs.Learn }).click();
     await clickButton(learn.today.new.action);
+    await page.getByRole("radio", { name: learn.sources.options.important }).click();
     await captureScreenshot("flash-setup");
 
     await page.getByRole("radio", { name: "5", exact: true }).click();
-    await clickButton(learn.flashCards.start);
+    await captureLoadStates(scenario, "flash", () => clickButton(learn.flashCards.start));
     await page.getByTestId("flash-card").waitFor();
     await captureScreenshot("flash-front");
     await page.getByTestId("flash-card").click();

@@ -22,3 +22,10 @@ export function advanceDays(page: Page, dayCount: number) {
         document.dispatchEvent(new Event("visibilitychange"));
     }, dayCount * DAY_MS);
 }
+
+/** Lowers the question count of the test setup from its default of 10 to 5. */
+export async function selectFiveQuestions(page: Page, decreaseLabel: string) {
+    for (let questionCount = 10; questionCount > 5; questionCount--) {
+        await page.getByRole("button", { name: decreaseLabel }).click();
+    }
+}

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type BundledQuote, QUOTE_KINDS } from "@/models/bundled-quote";
+import { type BundledQuote, QUOTE_KINDS } from "@/models/quote";
 
 import { assertNoIssues, createDataReader } from "./lexicon/data-reader";
 

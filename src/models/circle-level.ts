@@ -1,6 +1,4 @@
-import type { IMPORTANT_LEVELS } from "@/models/level";
-
-export type Difficulty = (typeof IMPORTANT_LEVELS)[number];
+import type { Difficulty } from "@/models/level";
 
 /** One level of the circle quiz. Its sentence is `textBefore`, `word` and `textAfter`; `translation` is the hint. */
 export type CircleLevel = {

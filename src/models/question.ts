@@ -8,6 +8,7 @@ export const TEST_SOURCES = ["history", "favorites", "important", "all"] as cons
 export const QUESTION_TYPES = ["meaning", "synonym", "antonym", "grammar"] as const;
 export const OPTION_COUNT = 4;
 export const MIN_TEST_WORD_COUNT = 4;
+export const QUESTION_COUNT_RANGE = { min: 5, max: 50 };
 
 export type TestSource = (typeof TEST_SOURCES)[number];
 export type QuestionType = (typeof QUESTION_TYPES)[number];

@@ -2,27 +2,21 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { listRecentTests } from "@/storage/user/test-session-storage";
 
-import { startSampleBoard, submitGridWord } from "../support/game-interactions";
+import { startSampleBoard, submitGridWord } from "../support/learn-interactions";
 import { pressButton, pressControl } from "../support/interactions";
-import { createTestDevice, renderApp } from "../support/render-app";
-import { addEnglishFavorites, TRANSLATIONS } from "../support/study-words";
+import { TRANSLATIONS } from "../support/study-words";
 
-async function openTestSetup(favorites: string[]) {
-    const device = await createTestDevice();
-    await addEnglishFavorites(device.databases, favorites);
-    await renderApp(device.services);
-    await fireEventAsync.press(screen.getByLabelText("Learn"));
-    await pressButton(/^Test,/);
-    return device;
+function selectQuestionCount(questionCount: number) {
+    return fireEventAsync(screen.getByLabelText("Number of questions"), "valueChange", questionCount);
 }
 
 async function startFavoritesTest() {
-    const device = await openTestSetup(Object.keys(TRANSLATIONS));
+    const device = await renderActivity("Test", Object.keys(TRANSLATIONS));
     await pressControl("radio", "Favorites, 10 words");
     for (const type of ["Synonyms", "Antonyms", "Grammar"]) {
         await pressControl("checkbox", type);
     }
-    await pressControl("radio", "5");
+    await selectQuestionCount(5);
     await pressButton("Start test");
     await screen.findByText("1 of 5");
     return device;
@@ -30,11 +24,11 @@ async function startFavoritesTest() {
 
 async function answerQuestion(isCorrect: boolean) {
     const headword: string = screen.getByTestId("prompt-word").props.children;
-    const rightAnswer = TRANSLATIONS[headword];
+    const correctAnswer = TRANSLATIONS[headword];
     const options = screen.getAllByTestId("answer-option").map((option) => option.props.accessibilityLabel);
-    const answer = isCorrect ? rightAnswer : options.find((option) => option !== rightAnswer);
+    const answer = isCorrect ? correctAnswer : options.find((option) => option !== correctAnswer);
     await pressButton(answer);
-    return { headword, answer, rightAnswer };
+    return { headword, answer, correctAnswer };
 }
 
 async function answerWithOneMistake() {
@@ -48,7 +42,7 @@ async function answerWithOneMistake() {
 
 describe("the multiple-choice test", () => {
     test("asks for more words when the history is empty", async () => {
-        await openTestSetup([]);
+        await renderActivity("Test");
         await pressControl("radio", /^History/);
         await pressButton("Start test");
 
@@ -56,7 +50,7 @@ describe("the multiple-choice test", () => {
     });
 
     test("cannot start without a question type", async () => {
-        await openTestSetup([]);
+        await renderActivity("Test");
         for (const type of ["Meaning", "Synonyms", "Antonyms", "Grammar"]) {
             await pressControl("checkbox", type);
         }
@@ -65,24 +59,39 @@ describe("the multiple-choice test", () => {
         expect(screen.getByRole("button", { name: "Start test" })).toBeDisabled();
     });
 
+    test.each([7, 50])("has %i questions when that count is selected", async (questionCount) => {
+        await renderActivity("Test");
+        await selectQuestionCount(questionCount);
+        await pressButton("Start test");
+
+        expect(await screen.findByText(`1 of ${questionCount}`)).toBeOnTheScreen();
+    });
+
+    test("says that a source of few words can give a shorter test", async () => {
+        await renderActivity("Test", ["house", "dog", "cat", "tree"]);
+        await pressControl("radio", "Favorites, 4 words");
+
+        expect(screen.getByText(/^No question repeats/)).toBeOnTheScreen();
+    });
+
     test("scores 4 right answers of 5 from 10 favorites as 80 and lists the wrong one", async () => {
         await startFavoritesTest();
-        const { headword, answer, rightAnswer } = await answerWithOneMistake();
+        const { headword, answer, correctAnswer } = await answerWithOneMistake();
         await pressButton("See result");
 
         expect(await screen.findByText("80")).toBeOnTheScreen();
         const mistake = within(screen.getByRole("link"));
-        for (const text of [headword, answer, rightAnswer]) {
+        for (const text of [headword, answer, correctAnswer]) {
             expect(mistake.getByText(text)).toBeOnTheScreen();
         }
     });
 
     test("marks a wrong answer and the right one at once", async () => {
         const { services } = await startFavoritesTest();
-        const { answer, rightAnswer } = await answerQuestion(false);
+        const { answer, correctAnswer } = await answerQuestion(false);
 
         expect(screen.getByLabelText(`${answer}, wrong answer`)).toBeDisabled();
-        expect(screen.getByLabelText(`${rightAnswer}, right answer`)).toBeDisabled();
+        expect(screen.getByLabelText(`${correctAnswer}, right answer`)).toBeDisabled();
         expect(services.haptics.playedEffects).toEqual(["error"]);
     });
 

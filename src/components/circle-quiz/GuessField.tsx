@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 
 import Button from "@/components/controls/Button";
 import TextField from "@/components/controls/TextField";
@@ -9,14 +10,22 @@ const MAX_GUESS_LENGTH = 30;
 
 type GuessFieldProps = { run: CircleRun; letterCount: number };
 
-/** The input for guesses. It keeps the keyboard open after a wrong one. */
+/** The input for guesses. It keeps the keyboard open after an incorrect one. */
 export default function GuessField({ run, letterCount }: GuessFieldProps): ReactNode {
     const { t } = useTranslation("games");
+    const error = run.incorrectGuess === null ? undefined : t("circle.incorrectGuess", { guess: run.incorrectGuess });
+
+    // The focus stays in the input, so a screen reader would not reach `error`.
+    useEffect(() => {
+        if (error !== undefined) {
+            AccessibilityInfo.announceForAccessibility(error);
+        }
+    }, [error]);
 
     return (
         <TextField
             label={t("circle.guessLabel", { count: letterCount })}
-            error={run.wrongGuess === null ? undefined : t("circle.wrongGuess", { guess: run.wrongGuess })}
+            error={error}
             value={run.guess}
             onChangeText={run.setGuess}
             onSubmitEditing={run.submitGuess}

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 
 import LevelNode, { NODE_DIAMETER } from "@/components/circle-quiz/LevelNode";
 import { useTheme } from "@/context/theme-context";
-import { useContentWidth } from "@/hooks/games/use-content-width";
+import { useContentWidth } from "@/hooks/use-content-width";
 import type { LevelState } from "@/models/circle-level";
 
 const COLUMN_COUNT = 4;

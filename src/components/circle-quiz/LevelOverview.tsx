@@ -4,18 +4,16 @@ import { View } from "react-native";
 
 import LevelMap from "@/components/circle-quiz/LevelMap";
 import Button from "@/components/controls/Button";
-import ChipGroup from "@/components/controls/ChipGroup";
+import DifficultyPicker from "@/components/learn/DifficultyPicker";
 import Banner from "@/components/ui/Banner";
 import NumberTile from "@/components/ui/NumberTile";
 import ScreenFooter from "@/components/ui/ScreenFooter";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import { findCurrentLevel } from "@/domain/circle-quiz/level-progress";
 import { MAX_STAR_COUNT } from "@/domain/circle-quiz/reveal";
-import type { Difficulty, LevelState } from "@/models/circle-level";
-import { IMPORTANT_LEVELS } from "@/models/level";
+import type { LevelState } from "@/models/circle-level";
+import type { Difficulty } from "@/models/level";
 import { sum } from "@/utils/collections";
-
-const DIFFICULTY_OPTIONS = IMPORTANT_LEVELS.map((difficulty) => ({ value: difficulty, label: difficulty }));
 
 type LevelOverviewProps = { levels: LevelState[]; onSelect: (level: LevelState) => void };
 
@@ -54,12 +52,7 @@ export default function LevelOverview({ levels, onSelect }: LevelOverviewProps):
                 )}
                 {!currentLevel && <Banner tone="success" message={t("circle.allCompleted")} />}
                 <View className="gap-4">
-                    <ChipGroup
-                        label={`${difficulty} · ${t(`circle.difficulties.${difficulty}`)}`}
-                        options={DIFFICULTY_OPTIONS}
-                        value={difficulty}
-                        onChange={setSelectedDifficulty}
-                    />
+                    <DifficultyPicker value={difficulty} onChange={setSelectedDifficulty} />
                     <LevelMap
                         levels={levels.filter((level) => level.difficulty === difficulty)}
                         onSelect={handleSelect}

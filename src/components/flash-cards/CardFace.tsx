@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-n
 
 const FLIP_DURATION_MS = 350;
 const PERSPECTIVE = 1200;
-const MIN_WINDOW_HEIGHT_SHARE = 0.48;
+const MIN_WINDOW_HEIGHT_RATIO = 0.48;
 const HIDDEN_ANGLES = { front: 180, back: -180 };
 
 type CardFaceProps = { side: "front" | "back"; isVisible: boolean; children: ReactNode };
@@ -15,6 +15,7 @@ export default function CardFace({ side, isVisible, children }: CardFaceProps): 
     const targetAngle = isVisible ? 0 : HIDDEN_ANGLES[side];
     const angle = useDerivedValue(() => withTiming(targetAngle, { duration: FLIP_DURATION_MS }));
     const animatedStyle = useAnimatedStyle(() => ({
+        // Android applies backfaceVisibility by overwriting the opacity, so the opacity is set directly.
         opacity: Math.abs(angle.get()) < 90 ? 1 : 0,
         transform: [{ perspective: PERSPECTIVE }, { rotateY: `${angle.get()}deg` }],
     }));
@@ -22,7 +23,7 @@ export default function CardFace({ side, isVisible, children }: CardFaceProps): 
     return (
         <Animated.View aria-hidden={!isVisible} style={[side === "front" && StyleSheet.absoluteFill, animatedStyle]}>
             <View
-                style={{ minHeight: height * MIN_WINDOW_HEIGHT_SHARE }}
+                style={{ minHeight: height * MIN_WINDOW_HEIGHT_RATIO }}
                 className="grow items-center justify-center gap-3 rounded-dialog border border-accent bg-card p-4"
             >
                 {children}

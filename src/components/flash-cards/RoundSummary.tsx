@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import RatedCardList from "@/components/flash-cards/RatedCardList";
-import ResultFooter from "@/components/learn/ResultFooter";
+import RetryFooter from "@/components/learn/RetryFooter";
 import ResultSummary from "@/components/learn/ResultSummary";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import { useCreateRoundOptions } from "@/hooks/learn/use-flash-cards";
@@ -35,7 +35,7 @@ export default function RoundSummary({ knownCards, unknownCards }: RoundSummaryP
                 <RatedCardList rating="unknown" cards={unknownCards} />
                 <RatedCardList rating="known" cards={knownCards} />
             </ScreenScrollView>
-            <ResultFooter hasMistakes={unknownCards.length > 0} onRetry={handleRetry} />
+            <RetryFooter hasMistakes={unknownCards.length > 0} onRetry={handleRetry} />
         </>
     );
 }

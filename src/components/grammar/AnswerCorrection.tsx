@@ -10,7 +10,7 @@ type AnswerCorrectionProps = { answer: LessonAnswer; lang: Language };
 
 /** A wrongly answered question as the chosen sentence and the right one, explained in `lang`. */
 export default function AnswerCorrection({ answer, lang }: AnswerCorrectionProps): ReactNode {
-    const [wrong, right] = [answer.selectedOption, answer.correctOption].map((option) => (
+    const [incorrect, correct] = [answer.selectedOption, answer.correctOption].map((option) => (
         <LessonParagraph key={option}>
             <FilledSentence prompt={answer.prompt} option={option} />
         </LessonParagraph>
@@ -18,8 +18,8 @@ export default function AnswerCorrection({ answer, lang }: AnswerCorrectionProps
 
     return (
         <CorrectionCard
-            wrong={wrong}
-            right={right}
+            incorrect={incorrect}
+            correct={correct}
             explanation={<LessonParagraph>{answer.explanation[lang]}</LessonParagraph>}
         />
     );

@@ -13,7 +13,7 @@ type LessonRowProps = { lesson: LessonState; onPress: () => void };
 
 /** A lesson in the list, with a check mark and its best score once it is completed. */
 export default function LessonRow({ lesson, onPress }: LessonRowProps): ReactNode {
-    const { t } = useTranslation("grammar");
+    const { t } = useTranslation(["grammar", "stats"]);
     const lang = useInterfaceLanguage();
     const isCompleted = isLessonCompleted(lesson);
     const status = isCompleted ? t("bestScore", { score: lesson.bestScore }) : t("notCompleted");
@@ -36,7 +36,11 @@ export default function LessonRow({ lesson, onPress }: LessonRowProps): ReactNod
                     {lesson.keyForms}
                 </AppText>
             </View>
-            {isCompleted ? <Badge label={`${lesson.bestScore}%`} /> : <Icon name="chevron-forward" size={18} />}
+            {isCompleted ? (
+                <Badge label={t("stats:percent", { value: lesson.bestScore })} />
+            ) : (
+                <Icon name="chevron-forward" size={18} />
+            )}
         </Pressable>
     );
 }

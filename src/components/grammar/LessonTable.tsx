@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import StackedTable from "@/components/grammar/StackedTable";
 import AppText from "@/components/ui/AppText";
 import { useTheme } from "@/context/theme-context";
-import { useContentWidth } from "@/hooks/games/use-content-width";
+import { useContentWidth } from "@/hooks/use-content-width";
 
 const CELL_PADDING = 8;
 

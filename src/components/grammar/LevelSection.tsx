@@ -15,8 +15,8 @@ type LevelSectionProps = { level: LessonLevel; lessons: LessonState[]; onSelect:
 
 /** The lessons of one level under its progress bar. */
 export default function LevelSection({ level, lessons, onSelect }: LevelSectionProps): ReactNode {
-    const { t } = useTranslation("grammar");
-    const title = `${level} · ${t(`levels.${level}`)}`;
+    const { t } = useTranslation(["grammar", "learn"]);
+    const title = `${level} · ${t(`learn:levels.${level}`)}`;
     const completedCount = lessons.filter(isLessonCompleted).length;
 
     return (

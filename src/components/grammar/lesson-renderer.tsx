@@ -36,8 +36,8 @@ export class LessonRenderer extends Renderer {
 
     override listItem(children: ReactNode[]): ReactNode {
         // Blank lines arrive as null children, which `toArray` drops.
-        const [wrong, right, explanation] = Children.toArray(children);
-        return <CorrectionCard key={this.getKey()} wrong={wrong} right={right} explanation={explanation} />;
+        const [incorrect, correct, explanation] = Children.toArray(children);
+        return <CorrectionCard key={this.getKey()} incorrect={incorrect} correct={correct} explanation={explanation} />;
     }
 
     override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {

@@ -7,7 +7,6 @@ import ActivityTile, { type Activity } from "@/components/learn/ActivityTile";
 import Section from "@/components/ui/Section";
 import type { LearnOverview } from "@/storage/study/learn-overview-storage";
 
-const LESSON_COUNT = 30;
 const SECTIONS = [
     { name: "practice", activities: ["flashCards", "test", "grammar", "quotes"] },
     { name: "play", activities: ["circleQuiz", "wordGrid"] },
@@ -16,14 +15,13 @@ const SECTIONS = [
 type ActivitySectionsProps = { overview: LearnOverview };
 
 function describeProgress(overview: LearnOverview, t: TFunction<"learn">): Record<Activity, string | null> {
-    const { knownWordCount, lastTestScore, ownQuoteCount, starCount, bestGridScore } = overview;
-    const { completedLessonCount: completedCount, highestCompletedLevel: level } = overview;
+    const { knownWordCount, lastTestScore, userQuoteCount, starCount, bestGridScore } = overview;
+    const { completedLessonCount: completedCount, lessonCount: totalCount, highestCompletedLevel: level } = overview;
     return {
         flashCards: knownWordCount > 0 ? t("activities.flashCards.progress", { count: knownWordCount }) : null,
         test: lastTestScore !== null ? t("activities.test.progress", { score: lastTestScore }) : null,
-        grammar:
-            completedCount > 0 ? t("activities.grammar.progress", { completedCount, totalCount: LESSON_COUNT }) : null,
-        quotes: ownQuoteCount > 0 ? t("activities.quotes.progress", { count: ownQuoteCount }) : null,
+        grammar: completedCount > 0 ? t("activities.grammar.progress", { completedCount, totalCount }) : null,
+        quotes: userQuoteCount > 0 ? t("activities.quotes.progress", { count: userQuoteCount }) : null,
         circleQuiz: level > 0 ? t("activities.circleQuiz.progress", { level, count: starCount }) : null,
         wordGrid: bestGridScore > 0 ? t("activities.wordGrid.progress", { score: bestGridScore }) : null,
     };

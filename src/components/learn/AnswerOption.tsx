@@ -2,42 +2,37 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
+import { ANSWER_STYLES, type AnswerGrade } from "@/components/learn/answer-styles";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 
-// The padding makes up for the border width, so that an option keeps its size when it is marked.
-const STATES = {
-    idle: { className: "border border-border bg-background px-[15px] py-[11px]", color: "foreground", icon: null },
-    right: {
-        className: "border-2 border-success bg-success-soft px-3.5 py-2.5",
-        color: "success",
-        icon: "checkmark-circle",
-    },
-    wrong: { className: "border-2 border-error bg-error-soft px-3.5 py-2.5", color: "error", icon: "close-circle" },
-} as const;
+// The padding compensates for the border width, so that an option keeps its size when it is graded.
+const CLASS_NAMES = {
+    ungraded: "border border-border bg-background px-[15px] py-[11px]",
+    correct: "border-2 border-success bg-success-soft px-3.5 py-2.5",
+    incorrect: "border-2 border-error bg-error-soft px-3.5 py-2.5",
+};
 
-export type AnswerState = keyof typeof STATES;
+type AnswerOptionProps = { label: string; grade: AnswerGrade | null; isDisabled: boolean; onPress: () => void };
 
-type AnswerOptionProps = { label: string; state: AnswerState; isDisabled: boolean; onPress: () => void };
-
-/** One option of a multiple-choice question. Right and wrong are told by icon and label as well as by color. */
-export default function AnswerOption({ label, state, isDisabled, onPress }: AnswerOptionProps): ReactNode {
+/** One option of a multiple-choice question. `grade` is shown by icon and label as well as by color. */
+export default function AnswerOption({ label, grade, isDisabled, onPress }: AnswerOptionProps): ReactNode {
     const { t } = useTranslation("learn");
-    const { className, color, icon } = STATES[state];
+    const style = grade && ANSWER_STYLES[grade];
 
     return (
         <Pressable
             testID="answer-option"
             role="button"
-            aria-label={state === "idle" ? label : t(`question.${state}Option`, { option: label })}
+            aria-label={grade ? t(`question.${grade}Option`, { option: label }) : label}
             disabled={isDisabled}
             onPress={() => onPress()}
-            className={`min-h-14 flex-row items-center gap-3 rounded-button active:opacity-60 ${className}`}
+            className={`min-h-14 flex-row items-center gap-3 rounded-button active:opacity-60 ${CLASS_NAMES[grade ?? "ungraded"]}`}
         >
-            <AppText variant={state === "idle" ? "body" : "bodyStrong"} color={color} className="flex-1">
+            <AppText variant={grade ? "bodyStrong" : "body"} color={style?.color} className="flex-1">
                 {label}
             </AppText>
-            {icon && <Icon name={icon} color={color} size={22} />}
+            {style && <Icon name={style.icon} color={style.color} size={22} />}
         </Pressable>
     );
 }

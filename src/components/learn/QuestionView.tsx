@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 
 import Button from "@/components/controls/Button";
-import AnswerOption, { type AnswerState } from "@/components/learn/AnswerOption";
+import type { AnswerGrade } from "@/components/learn/answer-styles";
+import AnswerOption from "@/components/learn/AnswerOption";
 import RunProgress from "@/components/learn/RunProgress";
+import Screen from "@/components/ui/Screen";
 import ScreenFooter from "@/components/ui/ScreenFooter";
 import { useServices } from "@/context/runtime-context";
 import type { QuestionRun } from "@/hooks/learn/use-question-run";
@@ -21,7 +23,7 @@ type QuestionViewProps = {
     isFinishing?: boolean;
 };
 
-/** The body and footer of a screen that asks the current question of `run` and marks the answer at once. */
+/** A screen that asks the current question of `run` and grades the answer at once. */
 export default function QuestionView({
     run,
     prompt,
@@ -37,21 +39,21 @@ export default function QuestionView({
     const isAnswered = run.selectedIndex !== null;
     const isLastQuestion = run.questionIndex === run.questionCount - 1;
 
-    function getAnswerState(optionIndex: number): AnswerState {
+    function getGrade(optionIndex: number): AnswerGrade | null {
         if (isAnswered && optionIndex === correctIndex) {
-            return "right";
+            return "correct";
         }
-        return optionIndex === run.selectedIndex ? "wrong" : "idle";
+        return optionIndex === run.selectedIndex ? "incorrect" : null;
     }
 
     function handleSelect(optionIndex: number): void {
         run.selectOption(optionIndex);
         if (optionIndex === correctIndex) {
             haptics.playSuccess();
-            AccessibilityInfo.announceForAccessibility(t("question.right"));
+            AccessibilityInfo.announceForAccessibility(t("question.correct"));
         } else {
             haptics.playError();
-            AccessibilityInfo.announceForAccessibility(t("question.wrong", { option: options[correctIndex] }));
+            AccessibilityInfo.announceForAccessibility(t("question.incorrect", { option: options[correctIndex] }));
         }
     }
 
@@ -63,7 +65,7 @@ export default function QuestionView({
     }
 
     return (
-        <>
+        <Screen kind="modal" title={t("position", { position: run.questionIndex + 1, totalCount: run.questionCount })}>
             <RunProgress completedCount={run.selectedIndexes.length} totalCount={run.questionCount} />
             <ScrollView
                 key={run.questionIndex}
@@ -78,7 +80,7 @@ export default function QuestionView({
                     <AnswerOption
                         key={option}
                         label={option}
-                        state={getAnswerState(optionIndex)}
+                        grade={getGrade(optionIndex)}
                         isDisabled={isAnswered}
                         onPress={() => handleSelect(optionIndex)}
                     />
@@ -93,6 +95,6 @@ export default function QuestionView({
                     onPress={isLastQuestion ? onFinish : run.showNextQuestion}
                 />
             </ScreenFooter>
-        </>
+        </Screen>
     );
 }

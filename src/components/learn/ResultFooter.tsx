@@ -1,25 +1,20 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Button from "@/components/controls/Button";
 import ScreenFooter from "@/components/ui/ScreenFooter";
-import { useRootNavigation } from "@/navigation/use-root-navigation";
 
-type ResultFooterProps = { hasMistakes: boolean; onRetry: () => void };
+type FooterAction = { label: string; onPress: () => void };
+type ResultFooterProps = { primaryAction: FooterAction; secondaryAction?: FooterAction };
 
-/** Offers to repeat the missed words of a run, or to return to the tabs. */
-export default function ResultFooter({ hasMistakes, onRetry }: ResultFooterProps): ReactNode {
-    const { t } = useTranslation(["learn", "common"]);
-    const navigation = useRootNavigation();
-
+/** The buttons under a result: side by side while their labels fit, and otherwise the primary one on top. */
+export default function ResultFooter({ primaryAction, secondaryAction }: ResultFooterProps): ReactNode {
     return (
         <ScreenFooter>
-            {hasMistakes && <Button label={t("result.retry")} onPress={onRetry} />}
-            <Button
-                variant={hasMistakes ? "secondary" : "primary"}
-                label={t("common:actions.done")}
-                onPress={() => navigation.popToTop()}
-            />
+            <View className="flex-row flex-wrap-reverse gap-2.5">
+                {secondaryAction && <Button variant="secondary" className="max-w-full grow" {...secondaryAction} />}
+                <Button className="max-w-full grow" {...primaryAction} />
+            </View>
         </ScreenFooter>
     );
 }

@@ -14,7 +14,7 @@ const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROK
 
 type ScoreRingProps = { score: number };
 
-/** A score from 0 to 100 inside a ring that is filled clockwise to that share. */
+/** A score from 0 to 100 inside a ring that is filled clockwise to that percentage. */
 export default function ScoreRing({ score }: ScoreRingProps): ReactNode {
     const { t } = useTranslation("learn");
     const { colors } = useTheme();

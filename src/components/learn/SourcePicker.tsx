@@ -5,7 +5,7 @@ import PressableRow from "@/components/controls/PressableRow";
 import Icon from "@/components/ui/Icon";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
-import { useSavedWordCounts } from "@/hooks/learn/use-saved-word-counts";
+import { useSourceWordCounts } from "@/hooks/learn/use-source-word-counts";
 import type { TestSource } from "@/models/question";
 
 const ICONS = {
@@ -24,7 +24,7 @@ export default function SourcePicker<Source extends TestSource>({
     onChange,
 }: SourcePickerProps<Source>): ReactNode {
     const { t } = useTranslation("learn");
-    const wordCounts: Partial<Record<TestSource, number>> = useSavedWordCounts().data ?? {};
+    const wordCounts = useSourceWordCounts();
 
     function describeSource(source: TestSource): { label: string; value: string | undefined } {
         const count = wordCounts[source];

@@ -8,9 +8,9 @@ import SectionLabel from "@/components/ui/SectionLabel";
 import { useServices } from "@/context/runtime-context";
 import { useShowToast } from "@/context/toast-context";
 import { useFormatAttribution } from "@/hooks/quotes/use-format-attribution";
-import type { QuoteItem, UserQuote } from "@/models/quote-item";
+import type { Quote, UserQuote } from "@/models/quote";
 
-type QuoteCardProps = { quote: QuoteItem; isDaily: boolean; onEdit: (quote: UserQuote) => void };
+type QuoteCardProps = { quote: Quote; isDaily: boolean; onEdit: (quote: UserQuote) => void };
 
 /** A quote with its translation and author. Any quote can be shared, and the user's own edited. */
 export default function QuoteCard({ quote, isDaily, onEdit }: QuoteCardProps): ReactNode {

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import Chip from "@/components/controls/Chip";
-import { QUOTE_KINDS } from "@/models/bundled-quote";
-import type { QuoteFilter } from "@/models/quote-item";
+import { QUOTE_KINDS } from "@/models/quote";
+import type { QuoteFilter } from "@/models/quote";
 
 const FILTERS: QuoteFilter[] = ["all", "user", ...QUOTE_KINDS];
 

@@ -6,10 +6,10 @@ import QuoteCard from "@/components/quotes/QuoteCard";
 import EmptyState from "@/components/ui/EmptyState";
 import { selectDailyQuote } from "@/domain/quotes/daily-quote";
 import { useToday } from "@/hooks/use-today";
-import type { QuoteFilter, QuoteItem, UserQuote } from "@/models/quote-item";
+import type { QuoteFilter, Quote, UserQuote } from "@/models/quote";
 
 type QuoteListProps = {
-    quotes: QuoteItem[];
+    quotes: Quote[];
     filter: QuoteFilter;
     onAdd: () => void;
     onEdit: (quote: UserQuote) => void;

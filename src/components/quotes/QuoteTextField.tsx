@@ -3,12 +3,18 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import TextField from "@/components/controls/TextField";
-import { QUOTE_LIMITS, type QuoteDraft, type QuoteErrorCode, type QuoteFormValues } from "@/domain/quotes/quote-form";
+import type { QuoteDraft, QuoteErrorCode, QuoteFormValues } from "@/domain/quotes/quote-form";
+import { QUOTE_LIMITS } from "@/models/quote";
 
-type QuoteTextFieldProps = { control: Control<QuoteFormValues, unknown, QuoteDraft>; name: keyof QuoteFormValues };
+type QuoteTextFieldProps = {
+    control: Control<QuoteFormValues, unknown, QuoteDraft>;
+    name: keyof QuoteFormValues;
+    /** Called by the enter key of a single-line field. */
+    onSubmit?: () => void;
+};
 
 /** A field of the quote editor, with its translated validation error. */
-export default function QuoteTextField({ control, name }: QuoteTextFieldProps): ReactNode {
+export default function QuoteTextField({ control, name, onSubmit }: QuoteTextFieldProps): ReactNode {
     const { t } = useTranslation("quotes");
     const {
         field: { ref, value, onChange },
@@ -24,6 +30,7 @@ export default function QuoteTextField({ control, name }: QuoteTextFieldProps): 
             autoCapitalize={name === "text" ? "sentences" : "words"}
             value={value ?? ""}
             onChangeText={onChange}
+            onSubmitEditing={onSubmit}
         />
     );
 }

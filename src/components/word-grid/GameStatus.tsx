@@ -16,14 +16,14 @@ type GameStatusProps = { elapsedSec: number; score: number };
 export default function GameStatus({ elapsedSec, score }: GameStatusProps): ReactNode {
     const { t } = useTranslation("games");
     const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_TILES;
-    const figures = [
+    const metrics = [
         { icon: "time-outline", label: t("grid.time"), value: formatDuration(elapsedSec) },
         { icon: "trophy-outline", label: t("grid.score"), value: String(score) },
     ] as const;
 
     return (
         <View className="flex-row gap-3">
-            {figures.map(({ icon, label, value }) =>
+            {metrics.map(({ icon, label, value }) =>
                 isCompact ? (
                     <View
                         key={icon}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import GameResultHeader from "@/components/games/GameResultHeader";
+import ResultHeader from "@/components/learn/ResultHeader";
 import IconBadge from "@/components/ui/IconBadge";
 import NumberTile from "@/components/ui/NumberTile";
 import BestScoreList from "@/components/word-grid/BestScoreList";
@@ -23,7 +23,7 @@ export default function GridScoreSummary({ gridSize, game, bestScores }: GridSco
 
     if (score === null) {
         return (
-            <GameResultHeader
+            <ResultHeader
                 graphic={<IconBadge icon="search" size={BADGE_SIZE} />}
                 title={t("unscored")}
                 message={t("unscoredMessage")}
@@ -32,7 +32,7 @@ export default function GridScoreSummary({ gridSize, game, bestScores }: GridSco
     }
     return (
         <>
-            <GameResultHeader
+            <ResultHeader
                 graphic={
                     <IconBadge icon={isBest ? "trophy" : "flag"} color={isBest ? "star" : "accent"} size={BADGE_SIZE} />
                 }

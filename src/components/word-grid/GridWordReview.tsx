@@ -5,7 +5,7 @@ import Sheet from "@/components/ui/Sheet";
 import BoardView from "@/components/word-grid/BoardView";
 import BoardWordList from "@/components/word-grid/BoardWordList";
 import { listFoundWords, listMissedWords } from "@/domain/word-grid/word-lists";
-import { useContentWidth } from "@/hooks/games/use-content-width";
+import { useContentWidth } from "@/hooks/use-content-width";
 import type { BoardWord, Puzzle } from "@/models/word-grid";
 
 type GridWordReviewProps = { puzzle: Puzzle; foundTexts: string[] };

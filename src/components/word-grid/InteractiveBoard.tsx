@@ -6,7 +6,7 @@ import { OUTCOME_STYLES } from "@/components/word-grid/board-style";
 import BoardView from "@/components/word-grid/BoardView";
 import type { Attempt, GameAction } from "@/domain/word-grid/game-state";
 import { useBoardGesture } from "@/hooks/games/use-board-gesture";
-import { useContentWidth } from "@/hooks/games/use-content-width";
+import { useContentWidth } from "@/hooks/use-content-width";
 import type { Board, CellPath } from "@/models/word-grid";
 
 const OUTCOME_DURATION_MS = 700;

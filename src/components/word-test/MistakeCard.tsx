@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { CORRECTION_ROWS } from "@/components/learn/answer-styles";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import { formatPrompt } from "@/components/word-test/format-prompt";
@@ -13,16 +14,9 @@ type MistakeCardProps = { mistake: AnsweredQuestion; onPress: () => void };
 export default function MistakeCard({ mistake, onPress }: MistakeCardProps): ReactNode {
     const { t } = useTranslation("learn");
     const instruction = t(`test.instructions.${mistake.kind}`);
-    const answers = [
-        { state: "wrong", icon: "close-circle", color: "error", option: mistake.options[mistake.selectedIndex].text },
-        {
-            state: "right",
-            icon: "checkmark-circle",
-            color: "success",
-            option: mistake.options[mistake.correctIndex].text,
-        },
-    ] as const;
-    const answerLabels = answers.map(({ state, option }) => t(`question.${state}Option`, { option }));
+    const { options, selectedIndex, correctIndex } = mistake;
+    const texts = { incorrect: options[selectedIndex].text, correct: options[correctIndex].text };
+    const answerLabels = CORRECTION_ROWS.map(({ grade }) => t(`question.${grade}Option`, { option: texts[grade] }));
 
     return (
         <Pressable
@@ -38,15 +32,15 @@ export default function MistakeCard({ mistake, onPress }: MistakeCardProps): Rea
                 </AppText>
                 <AppText variant="headword">{formatPrompt(mistake)}</AppText>
                 <View className="mt-1 flex-row flex-wrap gap-x-4 gap-y-1">
-                    {answers.map(({ state, icon, color, option }) => (
-                        <View key={state} className="max-w-full flex-row items-center gap-1.5">
+                    {CORRECTION_ROWS.map(({ grade, icon, color }) => (
+                        <View key={grade} className="max-w-full flex-row items-center gap-1.5">
                             <Icon name={icon} color={color} size={18} />
                             <AppText
-                                variant={state === "right" ? "detailStrong" : "detail"}
+                                variant={grade === "correct" ? "detailStrong" : "detail"}
                                 color={color}
                                 className="shrink"
                             >
-                                {option}
+                                {texts[grade]}
                             </AppText>
                         </View>
                     ))}

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import QuestionView from "@/components/learn/QuestionView";
-import Screen from "@/components/ui/Screen";
 import QuestionFeedback from "@/components/word-test/QuestionFeedback";
 import QuestionPrompt from "@/components/word-test/QuestionPrompt";
 import { useQuestionRun } from "@/hooks/learn/use-question-run";
@@ -19,7 +17,6 @@ type TestRunProps = {
 
 /** Asks `questions` one at a time, and then replaces the screen with the result. */
 export default function TestRun({ questions, saveMutation }: TestRunProps): ReactNode {
-    const { t } = useTranslation("learn");
     const navigation = useRootNavigation();
     const run = useQuestionRun(questions.length);
     const skipLeaveConfirmation = useLeaveConfirmation(true, "leaveRun");
@@ -40,16 +37,14 @@ export default function TestRun({ questions, saveMutation }: TestRunProps): Reac
     }
 
     return (
-        <Screen kind="modal" title={t("position", { position: run.questionIndex + 1, totalCount: questions.length })}>
-            <QuestionView
-                run={run}
-                prompt={<QuestionPrompt question={question} />}
-                options={question.options.map((option) => option.text)}
-                correctIndex={question.correctIndex}
-                feedback={run.selectedIndex !== null && <QuestionFeedback answer={answers[run.questionIndex]} />}
-                onFinish={handleFinish}
-                isFinishing={saveMutation?.isPending}
-            />
-        </Screen>
+        <QuestionView
+            run={run}
+            prompt={<QuestionPrompt question={question} />}
+            options={question.options.map((option) => option.text)}
+            correctIndex={question.correctIndex}
+            feedback={run.selectedIndex !== null && <QuestionFeedback answer={answers[run.questionIndex]} />}
+            onFinish={handleFinish}
+            isFinishing={saveMutation?.isPending}
+        />
     );
 }

@@ -1,10 +1,10 @@
-import type { QuoteItem } from "@/models/quote-item";
+import type { Quote } from "@/models/quote";
 import { toDateKey } from "@/utils/date";
 
 import { selectDailyQuote } from "./daily-quote";
 
 test.each([100, 101, 102])("shows each of %i quotes once before any repeats", (length) => {
-    const quotes = Array.from({ length }, (_, index): QuoteItem => ({
+    const quotes = Array.from({ length }, (_, index): Quote => ({
         kind: "user",
         id: String(index),
         text: "Go.",

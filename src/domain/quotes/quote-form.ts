@@ -7,8 +7,3 @@ export const quoteFormSchema = userQuoteSchema.pick({ text: true, author: true }
 export type QuoteFormValues = z.input<typeof quoteFormSchema>;
 export type QuoteDraft = z.output<typeof quoteFormSchema>;
 export type QuoteErrorCode = "textMissing" | "textTooLong" | "authorTooLong";
-
-export const QUOTE_LIMITS = {
-    maxTextLength: quoteFormSchema.shape.text.maxLength,
-    maxAuthorLength: quoteFormSchema.shape.author.in.unwrap().unwrap().maxLength,
-};

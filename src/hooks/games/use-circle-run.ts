@@ -12,22 +12,22 @@ export type CircleRun = {
     countdownSec: number;
     starCount: number;
     guess: string;
-    /** The last submitted guess, if it was wrong. */
-    wrongGuess: string | null;
+    /** The last submitted guess, if it was incorrect. */
+    incorrectGuess: string | null;
     setGuess: (guess: string) => void;
     submitGuess: () => void;
 };
 
-/** Runs one level: grows the circle, checks guesses, and calls `onComplete` once the right one is saved. */
+/** Runs one level: grows the circle, checks guesses, and calls `onComplete` once the correct one is saved. */
 export function useCircleRun(level: CircleLevel, onComplete: (starCount: number) => void): CircleRun {
     const { databases, services } = useRuntime();
     const [startedAt] = useState(() => services.clock.getNow());
     const [guess, setGuess] = useState("");
-    const [wrongGuess, setWrongGuess] = useState<string | null>(null);
+    const [incorrectGuess, setIncorrectGuess] = useState<string | null>(null);
     const save = useWriteMutation(["quiz_progress", "test_sessions", "study_days"], (completion: LevelCompletion) =>
         saveLevelCompletion(databases.user, completion, services.clock.getNow()),
     );
-    // The time stops at the right guess, so retrying a failed save costs no star.
+    // The time stops at the correct guess, so retrying a failed save costs no star.
     const elapsedSec = useStopwatch(save.isIdle);
     const step = getRevealStep(elapsedSec);
     const countdownSec = getSecondsToNextStep(elapsedSec);
@@ -39,14 +39,14 @@ export function useCircleRun(level: CircleLevel, onComplete: (starCount: number)
         }
         if (!isCorrectGuess(guess, level.word)) {
             services.haptics.playError();
-            setWrongGuess(guess.trim());
+            setIncorrectGuess(guess.trim());
             setGuess("");
             return;
         }
         services.haptics.playSuccess();
-        setWrongGuess(null);
+        setIncorrectGuess(null);
         save.mutate({ ...level, starCount, startedAt }, { onSuccess: () => onComplete(starCount) });
     }
 
-    return { step, countdownSec, starCount, guess, wrongGuess, setGuess, submitGuess };
+    return { step, countdownSec, starCount, guess, incorrectGuess, setGuess, submitGuess };
 }

@@ -5,18 +5,16 @@ import { isCorrectAnswer } from "@/domain/grammar/lesson-quiz";
 import { calculateScore } from "@/domain/study/score";
 import { useWriteMutation } from "@/hooks/use-write-mutation";
 import type { Lesson, LessonAnswer, LessonState } from "@/models/lesson";
-import { getLesson, listLessons } from "@/storage/dictionary/lesson-storage";
-import { getLessonScores, saveLessonCompletion } from "@/storage/user/lesson-progress-storage";
+import { getLesson } from "@/storage/dictionary/lesson-storage";
+import { listLessonStates } from "@/storage/study/lesson-state-storage";
+import { saveLessonCompletion } from "@/storage/user/lesson-progress-storage";
 
 /** Loads every grammar lesson with its best score. */
 export function useLessons(): UseQueryResult<LessonState[]> {
-    const { dictionary, user } = useDatabases();
+    const databases = useDatabases();
     return useQuery({
         queryKey: ["lessons"],
-        queryFn: async () => {
-            const [lessons, scores] = await Promise.all([listLessons(dictionary), getLessonScores(user)]);
-            return lessons.map((lesson) => ({ ...lesson, bestScore: scores.get(lesson.id) ?? null }));
-        },
+        queryFn: () => listLessonStates(databases),
         meta: { tables: ["lesson_progress"] },
     });
 }

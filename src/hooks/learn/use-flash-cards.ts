@@ -18,7 +18,7 @@ export function useFlashCards(options: RoundOptions): UseQueryResult<FlashCard[]
     const { databases, services } = useRuntime();
 
     return useQuery({
-        queryKey: ["flashCards", options],
+        queryKey: ["flash-cards", options],
         queryFn: () => createRound(databases, options, services.clock.getNow()),
         gcTime: 0,
     });

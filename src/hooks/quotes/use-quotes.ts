@@ -3,12 +3,12 @@ import { type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack
 import { useDatabases, useRuntime } from "@/context/runtime-context";
 import type { QuoteDraft } from "@/domain/quotes/quote-form";
 import { useWriteMutation } from "@/hooks/use-write-mutation";
-import type { QuoteItem } from "@/models/quote-item";
+import type { Quote } from "@/models/quote";
 import { listBundledQuotes } from "@/storage/dictionary/bundled-quote-storage";
 import { deleteUserQuote, listUserQuotes, saveUserQuote } from "@/storage/user/user-quote-storage";
 
 /** Loads the user's quotes followed by the bundled ones. */
-export function useQuotes(): UseQueryResult<QuoteItem[]> {
+export function useQuotes(): UseQueryResult<Quote[]> {
     const { dictionary, user } = useDatabases();
     return useQuery({
         queryKey: ["quotes"],

@@ -1,6 +1,5 @@
 export default {
     title: "Grammar",
-    levels: { A1: "Beginner", A2: "Elementary", B1: "Intermediate", B2: "Upper intermediate" },
     levelProgress: "{{completedCount}} of {{totalCount}} done",
     upNext: "Up next",
     openLesson: "Open lesson",
@@ -12,8 +11,8 @@ export default {
     instruction: "Fill in the gap",
     gap: "blank",
     explanation: "Why",
-    wrong: "Wrong",
-    right: "Right",
+    incorrect: "Wrong",
+    correct: "Right",
     retryQuiz: "Repeat the quiz",
     nextLesson: "Next lesson",
     allLessons: "All lessons",

@@ -42,6 +42,13 @@ export default {
         },
         wordGrid: { title: "Word grid", invitation: "Connect the letters", progress: "Best {{score}}" },
     },
+    levels: {
+        A1: "Beginner",
+        A2: "Elementary",
+        B1: "Intermediate",
+        B2: "Upper intermediate",
+        C1: "Advanced",
+    },
     direction: {
         label: "Study direction",
         options: { "en-sk": "English → Slovak", "sk-en": "Slovak → English", mixed: "Mixed" },
@@ -67,6 +74,7 @@ export default {
         types: { meaning: "Meaning", synonym: "Synonyms", antonym: "Antonyms", grammar: "Grammar" },
         noTypes: "Choose at least one question type.",
         countLabel: "Number of questions",
+        shortSource: "No question repeats, so a test of few words can be shorter.",
         start: "Start test",
         instructions: {
             meaning: "What does it mean?",
@@ -81,10 +89,10 @@ export default {
         },
     },
     question: {
-        rightOption: "{{option}}, right answer",
-        wrongOption: "{{option}}, wrong answer",
-        right: "Right",
-        wrong: "Wrong. The right answer is {{option}}.",
+        correctOption: "{{option}}, right answer",
+        incorrectOption: "{{option}}, wrong answer",
+        correct: "Right",
+        incorrect: "Wrong. The right answer is {{option}}.",
         finish: "See result",
     },
     result: {
@@ -92,12 +100,11 @@ export default {
         scoreLabel: "Score: {{score}} out of 100",
         maxScore: "out of 100",
         correctCount: "{{correctCount}} of {{totalCount}} correct",
-        verdicts: { perfect: "Perfect!", high: "Great work!", medium: "Getting there", low: "Keep practicing" },
+        headings: { perfect: "Perfect!", high: "Great work!", medium: "Getting there", low: "Keep practicing" },
         mistakes: "Wrong answers · {{mistakeCount}}",
         retry: "Practice these again",
     },
     flashCards: {
-        levelLabel: "Level",
         roundSizeLabel: "Round size",
         start: "Start round",
         flipHint: "Tap to flip",

@@ -3,7 +3,6 @@ import type { TranslationOf } from "@/i18n/translation-of";
 
 export default {
     title: "Gramatika",
-    levels: { A1: "Začiatočník", A2: "Mierne pokročilý", B1: "Stredne pokročilý", B2: "Pokročilý" },
     levelProgress: "Hotové: {{completedCount}} / {{totalCount}}",
     upNext: "Nasleduje",
     openLesson: "Otvoriť lekciu",
@@ -15,8 +14,8 @@ export default {
     instruction: "Doplňte vetu",
     gap: "vynechané miesto",
     explanation: "Prečo",
-    wrong: "Nesprávne",
-    right: "Správne",
+    incorrect: "Nesprávne",
+    correct: "Správne",
     retryQuiz: "Zopakovať kvíz",
     nextLesson: "Ďalšia lekcia",
     allLessons: "Všetky lekcie",

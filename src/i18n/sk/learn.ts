@@ -50,6 +50,13 @@ export default {
         },
         wordGrid: { title: "Mriežka slov", invitation: "Spájajte písmená", progress: "Rekord {{score}}" },
     },
+    levels: {
+        A1: "Začiatočník",
+        A2: "Mierne pokročilý",
+        B1: "Stredne pokročilý",
+        B2: "Pokročilý",
+        C1: "Veľmi pokročilý",
+    },
     direction: {
         label: "Smer učenia",
         options: { "en-sk": "Z angličtiny", "sk-en": "Zo slovenčiny", mixed: "Oboma smermi" },
@@ -77,6 +84,7 @@ export default {
         types: { meaning: "Význam", synonym: "Synonymá", antonym: "Antonymá", grammar: "Gramatika" },
         noTypes: "Vyberte aspoň jeden typ otázok.",
         countLabel: "Počet otázok",
+        shortSource: "Otázky sa neopakujú, preto môže byť test pri malom počte slov kratší.",
         start: "Spustiť test",
         instructions: {
             meaning: "Čo to znamená?",
@@ -91,10 +99,10 @@ export default {
         },
     },
     question: {
-        rightOption: "{{option}}, správna odpoveď",
-        wrongOption: "{{option}}, nesprávna odpoveď",
-        right: "Správne",
-        wrong: "Nesprávne. Správna odpoveď je {{option}}.",
+        correctOption: "{{option}}, správna odpoveď",
+        incorrectOption: "{{option}}, nesprávna odpoveď",
+        correct: "Správne",
+        incorrect: "Nesprávne. Správna odpoveď je {{option}}.",
         finish: "Zobraziť výsledok",
     },
     result: {
@@ -102,12 +110,11 @@ export default {
         scoreLabel: "Skóre: {{score}} zo 100",
         maxScore: "zo 100",
         correctCount: "Správne: {{correctCount}} / {{totalCount}}",
-        verdicts: { perfect: "Bez chyby!", high: "Výborne!", medium: "Ide vám to", low: "Len trénujte ďalej" },
+        headings: { perfect: "Bez chyby!", high: "Výborne!", medium: "Ide vám to", low: "Len trénujte ďalej" },
         mistakes: "Nesprávne odpovede · {{mistakeCount}}",
         retry: "Precvičiť ich znova",
     },
     flashCards: {
-        levelLabel: "Úroveň",
         roundSizeLabel: "Počet kartičiek",
         start: "Spustiť kolo",
         flipHint: "Ťuknutím otočíte",

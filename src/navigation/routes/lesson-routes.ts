@@ -1,6 +1,6 @@
 import type { Language } from "@/models/language";
 import type { LessonAnswer, LessonQuestion } from "@/models/lesson";
-import type { QuoteFilter, UserQuote } from "@/models/quote-item";
+import type { QuoteFilter, UserQuote } from "@/models/quote";
 import type { ScreenLoaders } from "@/navigation/screen-loaders";
 
 /** `lang` is the language of a lesson's text and explanations. */

@@ -1,4 +1,4 @@
-import type { RoundOptions } from "@/models/flash-card";
+import type { DeckSource, RoundOptions } from "@/models/flash-card";
 import type { AnsweredQuestion, Question, TestOptions } from "@/models/question";
 import type { ScreenLoaders } from "@/navigation/screen-loaders";
 
@@ -7,7 +7,7 @@ export type StudyRoutes = {
     TestRun: TestOptions;
     TestRetry: { questions: Question[] };
     TestResult: { answers: AnsweredQuestion[] };
-    FlashCardSetup: undefined;
+    FlashCardSetup: { source: DeckSource } | undefined;
     FlashCardRun: RoundOptions;
 };
 

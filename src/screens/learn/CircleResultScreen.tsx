@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import SolvedWordCard from "@/components/circle-quiz/SolvedWordCard";
 import StarRating from "@/components/circle-quiz/StarRating";
-import GameResultFooter from "@/components/games/GameResultFooter";
-import GameResultHeader from "@/components/games/GameResultHeader";
+import ResultFooter from "@/components/learn/ResultFooter";
+import ResultHeader from "@/components/learn/ResultHeader";
 import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import { MAX_STAR_COUNT } from "@/domain/circle-quiz/reveal";
@@ -25,15 +25,15 @@ export default function CircleResultScreen({ route, navigation }: RootScreenProp
         <Screen kind="modal" title={t("circle.level", { levelNumber: level.levelNumber })}>
             <ScreenScrollView>
                 <View className="grow justify-center gap-6">
-                    <GameResultHeader
+                    <ResultHeader
                         graphic={<StarRating starCount={starCount} size={56} />}
-                        title={t("circle.verdicts", { returnObjects: true })[starCount - 1]}
+                        title={t("circle.resultHeadings", { returnObjects: true })[starCount - 1]}
                         message={starCount < MAX_STAR_COUNT ? t("circle.starHint") : undefined}
                     />
                     <SolvedWordCard level={level} />
                 </View>
             </ScreenScrollView>
-            <GameResultFooter
+            <ResultFooter
                 primaryAction={primaryAction}
                 secondaryAction={{ label: t("playAgain"), onPress: () => navigation.replace("CircleRun", { level }) }}
             />

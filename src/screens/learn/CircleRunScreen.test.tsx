@@ -2,11 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { listQuizProgress } from "@/storage/user/quiz-progress-storage";
 
-import { renderGame } from "../../../test/support/game-interactions";
+import { renderActivity } from "../../../test/support/learn-interactions";
 import { enterText, pressButton } from "../../../test/support/interactions";
+import { mockAppState } from "../../../test/support/settings-interactions";
+
+const setAppState = mockAppState();
 
 async function startFirstLevel() {
-    const device = await renderGame("Circle quiz");
+    const device = await renderActivity("Circle quiz");
     await pressButton("Play level 1");
     return device;
 }
@@ -17,7 +20,7 @@ async function submitGuess(guess: string) {
 }
 
 test("a locked level names the level that unlocks it", async () => {
-    await renderGame("Circle quiz");
+    await renderActivity("Circle quiz");
     await pressButton("Level 2, locked");
 
     expect(await screen.findByText("Finish level 1 first.")).toBeOnTheScreen();
@@ -28,6 +31,17 @@ test("a screen reader gets only the letters inside the circle", async () => {
     services.clock.advanceTime(9000);
 
     expect(await screen.findByLabelText("Hidden word: blank, i, l, blank")).toBeOnTheScreen();
+});
+
+test("the circle does not grow in the background", async () => {
+    const { services } = await startFirstLevel();
+
+    await setAppState("background");
+    services.clock.advanceTime(600_000);
+    await setAppState("active");
+    services.clock.advanceTime(9000);
+
+    expect(await screen.findByLabelText("2 of 3 stars")).toBeOnTheScreen();
 });
 
 test("play goes on after a wrong guess", async () => {

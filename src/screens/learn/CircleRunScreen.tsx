@@ -12,14 +12,14 @@ import { useCircleRun } from "@/hooks/games/use-circle-run";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
-/** One level of the circle quiz. The header shows the stars that a right guess would earn now. */
+/** One level of the circle quiz. The header shows the stars that a correct guess would earn now. */
 export default function CircleRunScreen({ route, navigation }: RootScreenProps<"CircleRun">): ReactNode {
     const { t } = useTranslation("games");
     const { level } = route.params;
-    const skipConfirmation = useLeaveConfirmation(true, "leaveRun");
+    const skipLeaveConfirmation = useLeaveConfirmation(true, "leaveRun");
     const run = useCircleRun(level, (starCount) => {
         Keyboard.dismiss();
-        skipConfirmation();
+        skipLeaveConfirmation();
         navigation.replace("CircleResult", { level, starCount });
     });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/controls/Button";
 import ChipGroup from "@/components/controls/ChipGroup";
+import DifficultyPicker from "@/components/learn/DifficultyPicker";
 import SourcePicker from "@/components/learn/SourcePicker";
 import StudyDirectionRow from "@/components/learn/StudyDirectionRow";
 import Screen from "@/components/ui/Screen";
@@ -10,18 +11,17 @@ import ScreenFooter from "@/components/ui/ScreenFooter";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import { useCreateRoundOptions } from "@/hooks/learn/use-flash-cards";
 import { DECK_SOURCES, type DeckSource, DEFAULT_ROUND_SIZE, ROUND_SIZES } from "@/models/flash-card";
-import { IMPORTANT_LEVELS, type Level } from "@/models/level";
+import type { Difficulty } from "@/models/level";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
-const LEVEL_OPTIONS = IMPORTANT_LEVELS.map((value) => ({ value, label: value }));
 const ROUND_SIZE_OPTIONS = ROUND_SIZES.map((value) => ({ value, label: String(value) }));
 
 /** Selects the deck and the size of a round of flash cards. */
-export default function FlashCardSetupScreen({ navigation }: RootScreenProps<"FlashCardSetup">): ReactNode {
+export default function FlashCardSetupScreen({ route, navigation }: RootScreenProps<"FlashCardSetup">): ReactNode {
     const { t } = useTranslation("learn");
     const createRoundOptions = useCreateRoundOptions();
-    const [source, setSource] = useState<DeckSource>("important");
-    const [level, setLevel] = useState<Level>("B1");
+    const [source, setSource] = useState<DeckSource>(route.params?.source ?? "important");
+    const [level, setLevel] = useState<Difficulty>("B1");
     const [roundSize, setRoundSize] = useState(DEFAULT_ROUND_SIZE);
 
     function handleStart(): void {
@@ -33,14 +33,7 @@ export default function FlashCardSetupScreen({ navigation }: RootScreenProps<"Fl
         <Screen title={t("activities.flashCards.title")}>
             <ScreenScrollView>
                 <SourcePicker sources={DECK_SOURCES} value={source} onChange={setSource} />
-                {source === "important" && (
-                    <ChipGroup<Level>
-                        label={t("flashCards.levelLabel")}
-                        options={LEVEL_OPTIONS}
-                        value={level}
-                        onChange={setLevel}
-                    />
-                )}
+                {source === "important" && <DifficultyPicker value={level} onChange={setLevel} />}
                 <ChipGroup
                     label={t("flashCards.roundSizeLabel")}
                     options={ROUND_SIZE_OPTIONS}

@@ -5,7 +5,6 @@ import GapPrompt from "@/components/grammar/GapPrompt";
 import QuestionView from "@/components/learn/QuestionView";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
-import Screen from "@/components/ui/Screen";
 import SectionLabel from "@/components/ui/SectionLabel";
 import { useServices } from "@/context/runtime-context";
 import { shuffleQuestions } from "@/domain/grammar/lesson-quiz";
@@ -16,7 +15,7 @@ import type { RootScreenProps } from "@/navigation/root-routes";
 
 /** Asks a lesson's questions in random order, explains each answer, and saves the score. */
 export default function GrammarQuizScreen({ route, navigation }: RootScreenProps<"GrammarQuiz">): ReactNode {
-    const { t } = useTranslation(["grammar", "learn"]);
+    const { t } = useTranslation("grammar");
     const { random } = useServices();
     const { lessonId, lang } = route.params;
     const [questions] = useState(() => shuffleQuestions(route.params.questions, random.createSeed()));
@@ -39,24 +38,19 @@ export default function GrammarQuizScreen({ route, navigation }: RootScreenProps
     }
 
     return (
-        <Screen
-            kind="modal"
-            title={t("learn:position", { position: run.questionIndex + 1, totalCount: questions.length })}
-        >
-            <QuestionView
-                run={run}
-                prompt={<GapPrompt question={question} isAnswered={run.selectedIndex !== null} />}
-                options={question.options}
-                correctIndex={question.options.indexOf(question.correctOption)}
-                feedback={
-                    <Card className="gap-1">
-                        <SectionLabel color="accent">{t("explanation")}</SectionLabel>
-                        <AppText variant="detail">{question.explanation[lang]}</AppText>
-                    </Card>
-                }
-                onFinish={handleFinish}
-                isFinishing={completeMutation.isPending}
-            />
-        </Screen>
+        <QuestionView
+            run={run}
+            prompt={<GapPrompt question={question} isAnswered={run.selectedIndex !== null} />}
+            options={question.options}
+            correctIndex={question.options.indexOf(question.correctOption)}
+            feedback={
+                <Card className="gap-1">
+                    <SectionLabel color="accent">{t("explanation")}</SectionLabel>
+                    <AppText variant="detail">{question.explanation[lang]}</AppText>
+                </Card>
+            }
+            onFinish={handleFinish}
+            isFinishing={completeMutation.isPending}
+        />
     );
 }

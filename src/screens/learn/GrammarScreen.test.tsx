@@ -4,11 +4,11 @@ import { GAP_MARKER, type LessonQuestion } from "@/models/lesson";
 import { getLesson } from "@/storage/dictionary/lesson-storage";
 import { getLessonScores } from "@/storage/user/lesson-progress-storage";
 
-import { renderGame } from "../../../test/support/game-interactions";
+import { renderActivity } from "../../../test/support/learn-interactions";
 import { pressButton, pressControl } from "../../../test/support/interactions";
 
 async function openFirstLesson() {
-    const { databases } = await renderGame("Grammar");
+    const { databases } = await renderActivity("Grammar");
     await pressButton("Open lesson");
     await screen.findByText("Start quiz");
     return { user: databases.user, questions: (await getLesson(databases.dictionary, "verb-be")).questions };

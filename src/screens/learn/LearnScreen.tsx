@@ -20,7 +20,7 @@ const SKELETON_ROWS = [{ height: 160 }, TILE_ROW, TILE_ROW, TILE_ROW];
 export default function LearnScreen(): ReactNode {
     const { t } = useTranslation();
     const navigation = useRootNavigation();
-    const query = useDailyQuery("learnOverview", getLearnOverview);
+    const query = useDailyQuery("learn-overview", getLearnOverview);
     const createRoundOptions = useCreateRoundOptions();
 
     return (
@@ -31,7 +31,11 @@ export default function LearnScreen(): ReactNode {
                         <TodayCard
                             overview={overview}
                             onReview={() => navigation.navigate("FlashCardRun", createRoundOptions({ source: "due" }))}
-                            onLearn={() => navigation.navigate("FlashCardSetup")}
+                            onLearn={() =>
+                                navigation.navigate("FlashCardSetup", {
+                                    source: overview.hasNewFavorites ? "favorites" : "important",
+                                })
+                            }
                         />
                         <ActivitySections overview={overview} />
                         <StudyDirectionRow />

@@ -32,6 +32,9 @@ export default function QuoteEditorScreen({ route, navigation }: RootScreenProps
     }
 
     function handleSave(draft: QuoteDraft): void {
+        if (saveMutation.isPending) {
+            return;
+        }
         saveMutation.mutate(draft, { onSuccess: closeEditor });
     }
 
@@ -39,7 +42,7 @@ export default function QuoteEditorScreen({ route, navigation }: RootScreenProps
         <Screen kind="modal" title={t(quote ? "edit" : "addTitle")}>
             <FormScrollView>
                 <QuoteTextField control={control} name="text" />
-                <QuoteTextField control={control} name="author" />
+                <QuoteTextField control={control} name="author" onSubmit={handleSubmit(handleSave)} />
                 {quote && <DeleteQuoteButton quoteId={quote.id} onDeleted={closeEditor} />}
             </FormScrollView>
             <ScreenFooter>

@@ -2,12 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { listUserQuotes } from "@/storage/user/user-quote-storage";
 
-import { renderGame } from "../../../test/support/game-interactions";
+import { renderActivity } from "../../../test/support/learn-interactions";
 import { enterText, pressButton } from "../../../test/support/interactions";
 import { createTestDevice, renderApp } from "../../../test/support/render-app";
 
 async function typeQuote(text: string, author = "") {
-    const device = await renderGame("Quotes");
+    const device = await renderActivity("Quotes");
     await pressButton("Add a quote");
     await enterText("Quote", text);
     await enterText("Author (optional)", author);

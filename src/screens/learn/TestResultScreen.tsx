@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import ResultFooter from "@/components/learn/ResultFooter";
+import RetryFooter from "@/components/learn/RetryFooter";
 import ResultSummary from "@/components/learn/ResultSummary";
 import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
@@ -40,7 +40,7 @@ export default function TestResultScreen({ route, navigation }: RootScreenProps<
                     </Section>
                 )}
             </ScreenScrollView>
-            <ResultFooter hasMistakes={mistakes.length > 0} onRetry={handleRetry} />
+            <RetryFooter hasMistakes={mistakes.length > 0} onRetry={handleRetry} />
         </Screen>
     );
 }

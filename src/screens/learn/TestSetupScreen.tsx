@@ -2,19 +2,18 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/controls/Button";
-import ChipGroup from "@/components/controls/ChipGroup";
 import SourcePicker from "@/components/learn/SourcePicker";
 import StudyDirectionRow from "@/components/learn/StudyDirectionRow";
 import Screen from "@/components/ui/Screen";
 import ScreenFooter from "@/components/ui/ScreenFooter";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
+import QuestionCountPicker from "@/components/word-test/QuestionCountPicker";
 import QuestionTypePicker from "@/components/word-test/QuestionTypePicker";
 import { useServices } from "@/context/runtime-context";
 import { useSetting } from "@/hooks/use-settings";
 import { QUESTION_TYPES, TEST_SOURCES, type TestSource } from "@/models/question";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
-const COUNT_OPTIONS = [5, 10, 20, 30, 40, 50].map((value) => ({ value, label: String(value) }));
 const DEFAULT_QUESTION_COUNT = 10;
 
 /** Selects the words, question types and length of a multiple-choice test. */
@@ -35,12 +34,7 @@ export default function TestSetupScreen({ navigation }: RootScreenProps<"TestSet
             <ScreenScrollView>
                 <SourcePicker sources={TEST_SOURCES} value={source} onChange={setSource} />
                 <QuestionTypePicker value={types} onChange={setTypes} />
-                <ChipGroup
-                    label={t("test.countLabel")}
-                    options={COUNT_OPTIONS}
-                    value={questionCount}
-                    onChange={setQuestionCount}
-                />
+                <QuestionCountPicker source={source} value={questionCount} onChange={setQuestionCount} />
                 <StudyDirectionRow />
             </ScreenScrollView>
             <ScreenFooter>

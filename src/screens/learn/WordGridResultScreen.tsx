@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import GameResultFooter from "@/components/games/GameResultFooter";
+import ResultFooter from "@/components/learn/ResultFooter";
 import CardsSkeleton from "@/components/skeletons/CardsSkeleton";
 import WordListSkeleton from "@/components/skeletons/WordListSkeleton";
 import QueryView from "@/components/ui/QueryView";
@@ -40,7 +40,7 @@ export default function WordGridResultScreen({ route, navigation }: RootScreenPr
                     {(puzzle) => <GridWordReview puzzle={puzzle} foundTexts={game.foundTexts} />}
                 </QueryView>
             </ScreenScrollView>
-            <GameResultFooter
+            <ResultFooter
                 primaryAction={{ label: t("playAgain"), onPress: handlePlayAgain }}
                 secondaryAction={{ label: t("common:actions.done"), onPress: () => navigation.goBack() }}
             />

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { listBestScores } from "@/storage/user/game-score-storage";
 
-import { startSampleBoard, submitGridWord } from "../../../test/support/game-interactions";
+import { startSampleBoard, submitGridWord } from "../../../test/support/learn-interactions";
 import { pressButton, pressControl } from "../../../test/support/interactions";
 import { mockAppState } from "../../../test/support/settings-interactions";
 

@@ -16,10 +16,10 @@ const SKELETON_ROWS = [{ height: 80, columnCount: 2 }, { height: 32 }, { height:
 export default function WordGridRunScreen({ route, navigation }: RootScreenProps<"WordGridRun">): ReactNode {
     const { t } = useTranslation("games");
     const query = usePuzzle(route.params);
-    const skipConfirmation = useLeaveConfirmation(query.isSuccess, "leaveRun");
+    const skipLeaveConfirmation = useLeaveConfirmation(query.isSuccess, "leaveRun");
 
     function handleFinish(game: FinishedGame): void {
-        skipConfirmation();
+        skipLeaveConfirmation();
         navigation.replace("WordGridResult", { ...route.params, game });
     }
 

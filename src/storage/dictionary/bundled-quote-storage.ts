@@ -1,4 +1,4 @@
-import type { BundledQuote } from "@/models/bundled-quote";
+import type { BundledQuote } from "@/models/quote";
 import type { Database } from "@/storage/database";
 
 type QuoteRow = Omit<BundledQuote, "author"> & { author: string };

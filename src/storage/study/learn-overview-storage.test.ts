@@ -27,7 +27,8 @@ test("the progress of the other activities comes from their tables", async () =>
     const databases = await openTestDatabases();
     await databases.user.execAsync(`
         INSERT INTO quiz_progress VALUES (1, 3), (2, 1);
-        INSERT INTO lesson_progress VALUES ('articles', 80, '2026-03-01T10:00:00.000Z');
+        INSERT INTO lesson_progress
+        VALUES ('articles', 80, '2026-03-01T10:00:00.000Z'), ('removed-lesson', 50, '2026-03-01T10:00:00.000Z');
         INSERT INTO user_quotes VALUES ('id', 'Keep going.', NULL, '2026-03-01T10:00:00.000Z');
         INSERT INTO game_scores
         VALUES (1, 4, 340, 90, '2026-03-01T10:00:00.000Z'), (2, 5, 50, 100, '2026-03-02T10:00:00.000Z');`);
@@ -35,8 +36,9 @@ test("the progress of the other activities comes from their tables", async () =>
     expect(await getLearnOverview(databases, NOW)).toMatchObject({
         highestCompletedLevel: 2,
         starCount: 4,
+        lessonCount: 30,
         completedLessonCount: 1,
-        ownQuoteCount: 1,
+        userQuoteCount: 1,
         bestGridScore: 340,
     });
 });

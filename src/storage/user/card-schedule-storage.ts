@@ -81,3 +81,12 @@ export async function countKnownWords(user: Database): Promise<number> {
     );
     return wordCount;
 }
+
+/** Tests whether any favorite has never been rated. */
+export async function hasUnratedFavorites(user: Database): Promise<boolean> {
+    const row = await user.getFirstAsync(
+        "SELECT 1 FROM favorites LEFT JOIN card_schedules USING (lang, headword) WHERE due_at IS NULL LIMIT 1",
+        [],
+    );
+    return row !== null;
+}

@@ -1,4 +1,5 @@
-import type { Difficulty, QuizProgress } from "@/models/circle-level";
+import type { QuizProgress } from "@/models/circle-level";
+import type { Difficulty } from "@/models/level";
 import type { Database } from "@/storage/database";
 import { runInTransaction } from "@/storage/transaction";
 import { writeTestSession } from "@/storage/user/test-session-storage";

@@ -1,5 +1,4 @@
-import { userQuoteSchema } from "@/models/quote";
-import type { UserQuote } from "@/models/quote-item";
+import { type UserQuote, userQuoteSchema } from "@/models/quote";
 import type { Database } from "@/storage/database";
 import { runInTransaction } from "@/storage/transaction";
 

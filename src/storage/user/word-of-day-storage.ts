@@ -1,4 +1,4 @@
-import { getWordOfDayIndex } from "@/domain/word-of-day/word-of-day-index";
+import { getDailyIndex } from "@/utils/daily-index";
 import type { WordKey } from "@/models/word";
 import type { Database, Databases } from "@/storage/database";
 import { countImportantWords, getImportantWordAt } from "@/storage/dictionary/important-word-storage";
@@ -12,7 +12,7 @@ export async function getWordOfDay({ dictionary, user }: Databases, dateKey: str
     if (recordedWord !== null) {
         return recordedWord;
     }
-    return getImportantWordAt(dictionary, getWordOfDayIndex(dateKey, await countImportantWords(dictionary)));
+    return getImportantWordAt(dictionary, getDailyIndex(dateKey, await countImportantWords(dictionary)));
 }
 
 /** Records `word` for `dateKey`, so that a dictionary update does not change it. The first record wins. */

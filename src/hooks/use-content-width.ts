@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 const GUTTER = 16;
 const MAX_WIDTH = 480;
 
-/** Returns the window's width inside the gutters, limited so that a board or map stays within reach on a tablet. */
+/** Returns the window's width inside the gutters, at most 480 dp on a tablet. */
 export function useContentWidth(): number {
     return Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * GUTTER);
 }

@@ -3,19 +3,27 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 import { pressButton, pressControl } from "./interactions";
 import { createTestDevice, renderApp } from "./render-app";
 import { SAMPLE_BOARD } from "./sample-board";
+import { addEnglishFavorites } from "./study-words";
 
-/** Starts the app on a fresh device, and opens the game `title` from the Learn tab. */
-export async function renderGame(title: string) {
+/** Starts the app on a device that has only the English `favorites`, and opens the Learn tab. */
+export async function renderLearnTab(favorites: string[]) {
     const device = await createTestDevice();
+    await addEnglishFavorites(device.databases, favorites);
     await renderApp(device.services);
     await pressControl("tab", "Learn");
+    return device;
+}
+
+/** Calls `renderLearnTab`, and opens the activity whose tile has `title`. */
+export async function renderActivity(title: string, favorites: string[] = []) {
+    const device = await renderLearnTab(favorites);
     await pressButton(new RegExp(`^${title}, `));
     return device;
 }
 
 /** Starts the app on a fresh device, and a word grid game on the sample board. */
 export async function startSampleBoard() {
-    const device = await renderGame("Word grid");
+    const device = await renderActivity("Word grid");
     await pressControl("radio", "5×5");
     device.services.random.seed = SAMPLE_BOARD.seed;
     await pressButton("Play");

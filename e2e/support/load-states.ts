@@ -1,0 +1,19 @@
+import { setDatabaseMode } from "./database-failures";
+import type { Scenario } from "./screenshot-scenario";
+
+/** Calls `openScreen`, captures NAME-loading and NAME-error, and then loads the screen with its retry button. */
+export async function captureLoadStates(
+    { page, strings, captureScreenshot }: Scenario,
+    name: string,
+    openScreen: () => Promise<void>,
+) {
+    const retryButton = page.getByRole("button", { name: strings.common.actions.retry, exact: true });
+    await setDatabaseMode(page, "pending");
+    await openScreen();
+    await captureScreenshot(`${name}-loading`);
+    await setDatabaseMode(page, "failing");
+    await retryButton.waitFor();
+    await captureScreenshot(`${name}-error`);
+    await setDatabaseMode(page, "normal");
+    await retryButton.click();
+}
