@@ -1,5 +1,8 @@
+import type { FakeServices } from "../../dev/fakes/create-fake-services";
 import { setDatabaseMode } from "./database-failures";
 import type { Scenario } from "./screenshot-scenario";
+
+declare const fakeServices: FakeServices;
 
 /** Calls `openScreen`, captures NAME-loading and NAME-error, and then loads the screen with its retry button. */
 export async function captureLoadStates(
@@ -8,6 +11,8 @@ export async function captureLoadStates(
     openScreen: () => Promise<void>,
 ) {
     const retryButton = page.getByRole("button", { name: strings.common.actions.retry, exact: true });
+    // The wallpaper sync reads the database shortly after start-up, and logs a warning if that fails.
+    await page.waitForFunction(() => fakeServices.wallpaper.content !== null);
     await setDatabaseMode(page, "pending");
     await openScreen();
     await captureScreenshot(`${name}-loading`);

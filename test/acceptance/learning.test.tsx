@@ -2,7 +2,7 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { listRecentTests } from "@/storage/user/test-session-storage";
 
-import { startSampleBoard, submitGridWord } from "../support/learn-interactions";
+import { renderActivity, startSampleBoard, submitGridWord } from "../support/learn-interactions";
 import { pressButton, pressControl } from "../support/interactions";
 import { TRANSLATIONS } from "../support/study-words";
 
