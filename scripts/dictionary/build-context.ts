@@ -1,5 +1,4 @@
 import type { Language } from "@/models/language";
-import { serializeWordKey } from "@/models/word";
 
 import type { CompiledWord, Inflector } from "./compiled-word";
 import { weighEnglishWords } from "./english/english-frequency";
@@ -7,6 +6,7 @@ import { compileEnglishWords } from "./english/english-words";
 import { createEnglishInflector } from "./english/inflection";
 import { rankWords } from "./frequency";
 import type { Lexicon } from "./lexicon/lexicon";
+import { gradeEnglishPhrases, gradeSlovakPhrases } from "./phrase-levels";
 import { type CompiledPhrase, compilePhrases } from "./phrases";
 import { createGrammarMarker } from "./slovak/grammar-marks";
 import { createSlovakInflector } from "./slovak/inflection";
@@ -50,17 +50,17 @@ export function createBuildContext(dataDirectory: string, lexicon: Lexicon, sour
     );
 
     const importantLevels = new Map(lexicon.importantWords.map((row) => [row.headword, row.level]));
-    const words = [
-        ...rankWords(englishWords, 1, importantLevels),
-        ...rankWords(slovakWords, englishWords.length + 1, new Map()),
-    ];
-    const wordsByKey = new Map(words.map((word) => [serializeWordKey(word), word]));
+    const gradedEnglishWords = gradeEnglishPhrases(rankWords(englishWords, 1, importantLevels), lexicon.phraseLevels);
+    const rankedSlovakWords = rankWords(slovakWords, englishWords.length + 1, new Map());
+    const words = [...gradedEnglishWords, ...gradeSlovakPhrases(rankedSlovakWords, gradedEnglishWords)];
+    const wordsByHeadword = { en: new Map<string, CompiledWord>(), sk: new Map<string, CompiledWord>() };
+    words.forEach((word) => wordsByHeadword[word.lang].set(word.headword, word));
     return {
         dataDirectory,
         lexicon,
         words,
-        phrases: compilePhrases(words, flagsByRoot),
+        phrases: compilePhrases(words, lexicon, flagsByRoot),
         inflectors,
-        findWord: (lang, headword) => wordsByKey.get(serializeWordKey({ lang, headword })),
+        findWord: (lang, headword) => wordsByHeadword[lang].get(headword),
     };
 }

@@ -40,10 +40,12 @@ export function isVulgarSense(sense: Pick<Sense, "labels">): boolean {
     return sense.labels.includes("vulgar") || sense.labels.includes("offensive");
 }
 
-/** Tests whether the first sense of `word`, or at least a quarter of its senses, is vulgar or offensive. */
-export function isVulgarWord(word: UnrankedWord): boolean {
-    const senses = word.entries.flatMap((entry) => entry.senses);
-    return isVulgarSense(senses[0]) || senses.filter(isVulgarSense).length * 4 >= senses.length;
+/** Tests whether the first sense of `word` is vulgar or offensive, or it is English and mainly vulgar, like "prick". */
+export function isVulgarWord({ lang, entries }: UnrankedWord): boolean {
+    const senses = entries.flatMap((entry) => entry.senses);
+    // A reversed Slovak sense has the labels of its English word, so their count says nothing about the Slovak one.
+    const vulgarCount = lang === "en" ? senses.filter(({ labels }) => labels.includes("vulgar")).length : 0;
+    return isVulgarSense(senses[0]) || (vulgarCount > 1 && vulgarCount * 2 >= senses.length);
 }
 
 /** Lists `headword` and the spellings of its forms in `inflections`. */
@@ -54,4 +56,9 @@ export function listSpellings(headword: string, inflections: Inflection[]): stri
         paradigms.forEach((forms) => forms.forEach(({ text }) => spellings.add(text)));
     }
     return [...spellings];
+}
+
+/** Returns a copy of `words` in the order of their ids. */
+export function sortById(words: CompiledWord[]): CompiledWord[] {
+    return [...words].sort((left, right) => left.id - right.id);
 }

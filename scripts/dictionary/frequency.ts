@@ -4,6 +4,7 @@ import type { Level } from "@/models/level";
 import { sum } from "@/utils/collections";
 
 import { type CompiledWord, isVulgarWord, type UnrankedWord, type WeightedWord } from "./compiled-word";
+import { removeReflexivePronoun } from "./slovak/phrase-structure";
 
 /** `weight` is proportional to the expected number of occurrences of a word in the spelling `text`. */
 export type SpellingWeight = { text: string; weight: number };
@@ -37,16 +38,16 @@ export function distributeFrequencies(
         }));
         const headwordShares = shares.filter(({ text }) => text === word.headword.toLowerCase());
         return {
-            ...word,
             frequency: sum(shares.map(({ text, share }) => share * (tokenFrequencies.get(text) ?? 0))),
             isRareHomograph: sum(headwordShares.map(({ share }) => share)) < RARE_HOMOGRAPH_SHARE,
+            ...word,
         };
     });
 }
 
 function getBandLevel(headword: string, frequencyRank: number): Level | null {
-    // The corpora count single words, so the rank of an expression says too little about its difficulty.
-    if (/[ ']/.test(normalizeText(headword))) {
+    // The corpora count single words, so the rank of a phrase says too little; `phrase-levels.ts` grades it instead.
+    if (/[ ']/.test(normalizeText(removeReflexivePronoun(headword)))) {
         return null;
     }
     return LEVEL_BANDS.find(({ maxRank }) => frequencyRank <= maxRank)?.level ?? "C2";
@@ -54,14 +55,15 @@ function getBandLevel(headword: string, frequencyRank: number): Level | null {
 
 /** Orders the words of one language by frequency. Ids from `firstId` are alphabetical, which compresses far better. */
 export function rankWords(words: WeightedWord[], firstId: number, importantLevels: Map<string, Level>): CompiledWord[] {
+    // The spreads come last because V8 gives each object that adds properties after a spread its own hidden class.
     return sortAlphabetically(words)
-        .map((word, index) => ({ ...word, id: firstId + index }))
+        .map((word, index) => ({ id: firstId + index, ...word }))
         .sort((left, right) => right.frequency - left.frequency || compareText(left.headword, right.headword))
         .map((word, index) => ({
-            ...word,
             frequencyRank: index + 1,
             level: importantLevels.get(word.headword) ?? getBandLevel(word.headword, index + 1),
             isImportant: importantLevels.has(word.headword),
             isVulgar: isVulgarWord(word),
+            ...word,
         }));
 }

@@ -3,6 +3,7 @@ import { parseTranslation } from "@/domain/text/translation-text";
 
 import type { CompiledEntry, CompiledWord } from "./compiled-word";
 import { listEnglishPatterns } from "./english/english-patterns";
+import type { Lexicon } from "./lexicon/lexicon";
 import type { Pattern } from "./pattern-element";
 import { isInfinitive } from "./slovak/phrase-structure";
 import { listSlovakPatterns } from "./slovak/slovak-patterns";
@@ -31,12 +32,22 @@ function isCitedAsInfinitive({ pos, senses }: CompiledEntry): boolean {
 }
 
 /** Compiles the patterns of every multiword headword, and of negated multiword forms such as "nie je". */
-export function compilePhrases(words: CompiledWord[], flagsByRoot: Map<string, string>): CompiledPhrase[] {
+export function compilePhrases(
+    words: CompiledWord[],
+    lexicon: Lexicon,
+    flagsByRoot: Map<string, string>,
+): CompiledPhrase[] {
     const verbLemmas = mapVerbLemmas(words);
-    const listPatterns = ({ lang, headword }: CompiledWord, entry: CompiledEntry): Pattern[] =>
-        lang === "sk"
-            ? listSlovakPatterns(headword, entry.pos, flagsByRoot)
-            : listEnglishPatterns({ headword, pos: entry.pos, isInfinitive: isCitedAsInfinitive(entry) }, verbLemmas);
+    const intransitivePhrases = new Set(lexicon.intransitivePhrases.map((row) => row.headword));
+    const listPatterns = ({ lang, headword }: CompiledWord, entry: CompiledEntry): Pattern[] => {
+        if (lang === "sk") {
+            return listSlovakPatterns(headword, entry.pos, flagsByRoot);
+        }
+        const phrase = { headword, pos: entry.pos, isInfinitive: isCitedAsInfinitive(entry) };
+        const [mainPattern, ...otherPatterns] = listEnglishPatterns(phrase, verbLemmas);
+        // Before an object the particle is a preposition: "it comes to us" is not "come to".
+        return [intransitivePhrases.has(headword) ? [...mainPattern, "<no-object>"] : mainPattern, ...otherPatterns];
+    };
 
     return words.flatMap((word): CompiledPhrase[] => {
         if (splitPhrase(word.headword).length > 1) {

@@ -29,6 +29,18 @@ const TAGGED_TOKEN_COUNT = 700_000;
 const EXPRESSION_FREQUENCY_FACTOR = 0.01;
 const MAX_UNTAGGED_EXPRESSION_FREQUENCY = 1.5e-6;
 const MIN_IMPORTANT_FREQUENCY = 4e-6;
+const OVERCOUNTED_WORD_FACTOR = 0.05;
+const MIN_OVERCOUNTED_FREQUENCY = 1.5e-6;
+
+/** The corpora ignore case and split contractions, so "Jack" counts as "jack" and "haven't" as "haven". */
+function discountOvercountedWords({ overcountedWords }: Lexicon, { englishFrequencies }: Sources): Map<string, number> {
+    const frequencies = new Map(englishFrequencies);
+    for (const { headword } of overcountedWords) {
+        const frequency = (frequencies.get(headword) ?? 0) * OVERCOUNTED_WORD_FACTOR;
+        frequencies.set(headword, Math.max(frequency, MIN_OVERCOUNTED_FREQUENCY));
+    }
+    return frequencies;
+}
 
 function listSpellingWeights(word: UnrankedWord, { wordNet }: Sources, modalVerbs: Set<string>): SpellingWeight[] {
     const { headword } = word;
@@ -61,13 +73,14 @@ function estimateExpressionFrequency({ headword, entries }: UnrankedWord, source
 export function weighEnglishWords(words: UnrankedWord[], lexicon: Lexicon, sources: Sources): WeightedWord[] {
     const modalVerbs = new Set(lexicon.modalVerbs.map((row) => row.headword));
     const importantWords = new Set(lexicon.importantWords.map((row) => row.headword));
-    return distributeFrequencies(words, sources.englishFrequencies, (word) =>
+    const weightedWords = distributeFrequencies(words, discountOvercountedWords(lexicon, sources), (word) =>
         listSpellingWeights(word, sources, modalVerbs),
-    ).map((word) => ({
-        ...word,
-        frequency: Math.max(
+    );
+    for (const word of weightedWords) {
+        word.frequency = Math.max(
             word.frequency || estimateExpressionFrequency(word, sources),
             importantWords.has(word.headword) ? MIN_IMPORTANT_FREQUENCY : 0,
-        ),
-    }));
+        );
+    }
+    return weightedWords;
 }

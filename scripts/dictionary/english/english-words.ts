@@ -14,15 +14,15 @@ import { type Lexicon, type LexiconRow, parseSenseNumber } from "../lexicon/lexi
 import { hasTranslation } from "../lexicon/validation";
 import type { Sources } from "../sources/sources";
 import type { WordNet } from "../sources/wordnet";
-import { transcribeHeadword } from "./ipa";
+import { transcribeHeadword } from "./pronunciation";
 import { extractDefinition, extractExamples, listRelatedWords } from "./wordnet-sense";
 
 type SenseRow = LexiconRow<"englishSenses"> & { pos: PartOfSpeech; examples: Lexicon["examples"] };
 
 /** Groups the sense rows by headword, and gives each example to the first sense that has its translation. */
 function groupSenseRows(lexicon: Lexicon): Map<string, SenseRow[]> {
-    const rows = lexicon.englishSenses.flatMap(({ pos, ...row }): SenseRow[] =>
-        pos === "variant" ? [] : [{ ...row, pos, examples: [] }],
+    const rows = lexicon.englishSenses.flatMap((row): SenseRow[] =>
+        row.pos === "variant" ? [] : [{ examples: [], ...row, pos: row.pos }],
     );
     // A word's general entry sets the order of its parts of speech; entries in the collections follow.
     const isCollectionRow = (row: SenseRow): boolean => !row.file.startsWith("english/");
@@ -81,10 +81,10 @@ export function compileEnglishWords(lexicon: Lexicon, sources: Sources, inflect:
     const variantRows = lexicon.englishSenses.filter((row) => row.pos === "variant");
     const mainSpellings = new Map(variantRows.map((row) => [row.headword, row.translations[0]]));
     const variantsByMainSpelling = groupBy(variantRows, (row) => row.translations[0]);
-    const pronunciations = new Map([
-        ...sources.pronunciations,
-        ...lexicon.pronunciations.map((row) => [row.headword, row.arpabet] as const),
-    ]);
+    const pronunciationSources = {
+        pronunciations: sources.pronunciations,
+        overrides: new Map(lexicon.pronunciations.map((row) => [row.headword, row])),
+    };
 
     return [...new Set([...senseRows.keys(), ...mainSpellings.keys()])].map((headword) => {
         const mainSpelling = mainSpellings.get(headword);
@@ -100,8 +100,8 @@ export function compileEnglishWords(lexicon: Lexicon, sources: Sources, inflect:
         ];
         const partsOfSpeech = entries.map((entry) => entry.pos);
         const ipa =
-            transcribeHeadword(headword, partsOfSpeech, pronunciations) ??
-            transcribeHeadword(rows[0].headword, partsOfSpeech, pronunciations);
+            transcribeHeadword(headword, partsOfSpeech, pronunciationSources) ??
+            transcribeHeadword(rows[0].headword, partsOfSpeech, pronunciationSources);
         return { lang: "en", headword, ipa, variants, isVariant: !senseRows.has(headword), entries };
     });
 }

@@ -78,29 +78,3 @@ export function convertToIpa(arpabet: string): string {
     const stressMarks = findStressMarks(phonemes);
     return phonemes.map((phoneme, index) => (stressMarks.get(index) ?? "") + toSymbol(phoneme)).join("");
 }
-
-/** A two-syllable word such as "record" is stressed on its second syllable as a verb and on its first as a noun. */
-function selectTranscription(word: string, pos: string, pronunciations: Map<string, string>): string | undefined {
-    const alternatives = ["", "(1)", "(2)", "(3)"].flatMap(
-        (suffix) => pronunciations.get(word + suffix)?.replace(/ #.*/, "") ?? [],
-    );
-    const expectedStress = { noun: /^1[02]$/, verb: /^[02]1$/ }[pos];
-    return alternatives.find((arpabet) => expectedStress?.test(arpabet.replace(/\D/g, ""))) ?? alternatives[0];
-}
-
-/** Transcribes `headword`, whose commonest part of speech comes first in `partsOfSpeech`; null when a word is unknown. */
-export function transcribeHeadword(
-    headword: string,
-    partsOfSpeech: string[],
-    pronunciations: Map<string, string>,
-): string | null {
-    // The source ignores case, so it would read "US" as "us".
-    if (/[A-Z]{2}/.test(headword) || partsOfSpeech[0] === "idiom") {
-        return null;
-    }
-    const text = headword.toLowerCase();
-    const stressPos = partsOfSpeech.includes("noun") && partsOfSpeech.includes("verb") ? partsOfSpeech[0] : "";
-    const words = pronunciations.has(text) ? [text] : text.split(/[ -]/);
-    const transcriptions = words.flatMap((word) => selectTranscription(word, stressPos, pronunciations) ?? []);
-    return transcriptions.length === words.length ? transcriptions.map(convertToIpa).join(" ") : null;
-}

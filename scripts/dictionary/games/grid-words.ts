@@ -5,7 +5,7 @@ import type { FormKind } from "@/models/lookup";
 import { uniqueBy } from "@/utils/collections";
 
 import type { BuildContext } from "../build-context";
-import type { CompiledWord } from "../compiled-word";
+import { type CompiledWord, isVulgarSense } from "../compiled-word";
 import { assertNoIssues, createDataReader } from "../lexicon/data-reader";
 
 type Spelling = { text: string; wordId: number; formKind: FormKind | null };
@@ -14,11 +14,17 @@ type Spelling = { text: string; wordId: number; formKind: FormKind | null };
 const PLAYABLE_SPELLING = new RegExp(`^[a-z]{${MIN_WORD_LENGTH},}$`);
 
 const seedWordSchema = z.object({ word: z.string().regex(PLAYABLE_SPELLING) });
-// `allowed` admits an everyday word that counts as vulgar because of a secondary sense, such as "cow".
+// `allowed` admits an everyday word that would be excluded because of a secondary sense, such as "cow".
 const exceptionSchema = z.object({
     word: z.string().min(1),
     type: z.enum(["abbreviation", "nonword", "vulgar", "allowed"]),
 });
+
+/** The grid shows a spelling before any meaning, so it also excludes a word with a quarter of its senses vulgar. */
+function isOftenVulgar({ isVulgar, entries }: CompiledWord): boolean {
+    const senses = entries.flatMap((entry) => entry.senses);
+    return isVulgar || senses.filter(isVulgarSense).length * 4 >= senses.length;
+}
 
 function listFormSpellings({ id, entries }: CompiledWord): Spelling[] {
     return entries
@@ -42,7 +48,7 @@ export function compileGridWords({ dataDirectory, words }: BuildContext): {
     assertNoIssues(issues);
 
     const candidates = words.filter((word) => word.lang === "en" && /^[a-z]+$/.test(word.headword));
-    const excludedTexts = new Set(candidates.filter((word) => word.isVulgar).map((word) => word.headword));
+    const excludedTexts = new Set(candidates.filter(isOftenVulgar).map((word) => word.headword));
     exceptions.forEach(({ word, type }) => (type === "allowed" ? excludedTexts.delete(word) : excludedTexts.add(word)));
     const acceptedWords = candidates.filter((word) => !excludedTexts.has(word.headword));
 

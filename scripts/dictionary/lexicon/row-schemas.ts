@@ -57,6 +57,7 @@ const labels = z
     .default("")
     .transform((field) => field.split(" ").filter(Boolean))
     .pipe(z.array(z.enum(USAGE_LABELS)));
+const arpabet = text.regex(/^[A-Z]+\d?(,? [A-Z]+\d?)*$/);
 const slovakFormType = z.enum(["form", "negated", "declined", "comparative"]);
 
 export const englishSenseSchema = z
@@ -83,6 +84,7 @@ export const importantWordSchema = z.object({
     level: z.enum(IMPORTANT_LEVELS),
     topic: z.enum(COLLECTION_CATEGORIES.important),
 });
+export const phraseLevelSchema = importantWordSchema.omit({ topic: true });
 export const exampleSchema = z.object({ headword, translation: text, english: text, slovak: text });
 export const prepositionUseSchema = z.object({
     headword,
@@ -98,7 +100,8 @@ export const spellingExceptionSchema = z.object({
 });
 
 export const headwordListSchema = z.object({ headword });
-export const pronunciationSchema = z.object({ headword, arpabet: text.regex(/^[A-Z]+\d?( [A-Z]+\d?)*$/) });
+export const overcountedWordSchema = z.object({ headword, reason: z.enum(["name", "contraction", "caption"]) });
+export const pronunciationSchema = z.object({ headword, arpabet, verbArpabet: arpabet.optional() });
 export const irregularVerbSchema = z.object({ headword, past: textList, pastParticiple: textList });
 export const englishFormSchema = z.object({
     headword,

@@ -41,9 +41,12 @@ function findDuplicateSenses(rows: Lexicon["englishSenses"]): LexiconIssue[] {
 function findDuplicateRows(lexicon: Lexicon): LexiconIssue[] {
     const headwordTables = [
         lexicon.importantWords,
+        lexicon.phraseLevels,
         lexicon.falseFriends,
         lexicon.irregularVerbs,
         lexicon.modalVerbs,
+        lexicon.intransitivePhrases,
+        lexicon.overcountedWords,
         lexicon.pronunciations,
     ];
     return [
@@ -73,7 +76,8 @@ function findBadLinks(lexicon: Lexicon, { wordNet }: References): LexiconIssue[]
         const isValid = senseNumber === null || wordNet.findSynset(row.headword, row.pos, senseNumber) !== null;
         return isValid ? [] : createIssue(row, `WordNet has no ${row.pos} sense ${senseNumber} of "${row.headword}"`);
     });
-    const headwordIssues = [...lexicon.importantWords, ...lexicon.prepositionUses, ...lexicon.falseFriends]
+    const headwordIssues = [lexicon.importantWords, lexicon.phraseLevels, lexicon.prepositionUses, lexicon.falseFriends]
+        .flat()
         .filter((row) => !rowsByHeadword.has(row.headword))
         .map((row) => createIssue(row, `"${row.headword}" is not an English headword`));
     const exampleIssues = lexicon.examples

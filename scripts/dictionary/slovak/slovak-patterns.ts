@@ -5,6 +5,11 @@ import type { Pattern } from "../pattern-element";
 import { isInfinitive, isReflexivePronoun, listLeadingAdjectives } from "./phrase-structure";
 import { isExpressionPos } from "./reversal";
 
+/** "rád" agrees with the subject: "má rada", "máme radi". */
+function toComplementElement(token: string): Pattern[number] {
+    return token === "rád" ? { lemma: token, pos: "adj" } : token;
+}
+
 /** "sa" and "si" take the second position of a clause, so they follow the verb or precede it at a distance. */
 function listVerbPatterns(tokens: string[], verbIndex: number): Pattern[] {
     const pronoun = tokens.find(isReflexivePronoun);
@@ -12,7 +17,10 @@ function listVerbPatterns(tokens: string[], verbIndex: number): Pattern[] {
         ...tokens.slice(0, verbIndex).filter((token) => token !== pronoun),
         { lemma: tokens[verbIndex], pos: "verb" },
     ];
-    const complement = tokens.slice(verbIndex + 1).filter((token) => token !== pronoun);
+    const complement = tokens
+        .slice(verbIndex + 1)
+        .filter((token) => token !== pronoun)
+        .map(toComplementElement);
     const tail = complement.length > 0 ? ["<clitics>", ...complement] : [];
     if (pronoun === undefined) {
         return [[...head, ...tail]];

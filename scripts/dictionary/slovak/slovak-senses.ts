@@ -2,7 +2,7 @@ import { parseTranslation } from "@/domain/text/translation-text";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import { groupBy, uniqueBy } from "@/utils/collections";
 
-import type { CompiledSense } from "../compiled-word";
+import { type CompiledSense, isVulgarSense } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
 import { hasTranslation } from "../lexicon/validation";
 import { isExpressionPos, type ReversedSense } from "./reversal";
@@ -42,6 +42,12 @@ function mergeReversedSenses(senses: ReversedSense[]): SlovakSense[] {
     }));
 }
 
+/** A word that translates any neutral sense is neutral itself, even if it oftener translates a vulgar word. */
+function deferVulgarSenses(senses: SlovakSense[]): SlovakSense[] {
+    const isNeutral = senses.some((sense) => !isVulgarSense(sense) && !sense.labels.includes("informal"));
+    return isNeutral ? [...senses.filter((sense) => !isVulgarSense(sense)), ...senses.filter(isVulgarSense)] : senses;
+}
+
 /** Lists the senses of one Slovak word: those written from Slovak, then the reversed ones that they do not cover. */
 export function mergeSlovakSenses(
     writtenRows: Lexicon["slovakSenses"],
@@ -79,5 +85,5 @@ export function mergeSlovakSenses(
                 sharedSenses[0].score >= candidates[0].score * MIN_RELATIVE_SCORE,
         )
         .slice(0, MAX_REVERSED_SENSE_COUNT);
-    return [...writtenSenses, ...additionalSenses];
+    return [...writtenSenses, ...deferVulgarSenses(additionalSenses)];
 }

@@ -11,8 +11,8 @@ import { loadWordNet, type WordNet } from "./wordnet";
 export type Sources = {
     wordNet: WordNet;
     slovakSpelling: SlovakSpelling;
-    /** ARPAbet transcriptions; the alternatives of a word have the keys "word(1)", "word(2)" and so on. */
-    pronunciations: Map<string, string>;
+    /** ARPAbet transcriptions; the alternatives of a word have the keys "word(2)", "word(3)" and so on. */
+    pronunciations: Record<string, string>;
     /** The spellings that WordNet lists as not derivable by rule, by lemma. */
     exceptionalForms: Record<"noun" | "verb", Map<string, string[]>>;
     englishFrequencies: Map<string, number>;
@@ -22,6 +22,10 @@ export type Sources = {
 const SUBTLEX_TOKEN_COUNT = 51_000_000;
 const UNSEEN_FREQUENCY = 1e-8;
 const SPOKEN_WEIGHT = 0.6;
+/** A word that is commoner in Wikipedia than in speech by more than this is wiki markup or jargon, like "redirect". */
+const MAX_WRITTEN_RATIO = 20;
+/** The spoken corpus is too small to bound a written frequency below this. */
+const MIN_WRITTEN_LIMIT = 2e-6;
 
 /** Estimates frequencies from ranks by Zipf's law, with the steeper tail that real corpora have. */
 function estimateFrequencies(rankedWords: string[]): Map<string, number> {
@@ -36,11 +40,12 @@ function blendFrequencies(writtenWords: string[]): Map<string, number> {
     const spoken = new Map(counts.map(({ word, count }) => [word.toLowerCase(), count / SUBTLEX_TOKEN_COUNT]));
     const written = estimateFrequencies(writtenWords);
     return new Map(
-        [...spoken.keys(), ...written.keys()].map((word) => [
-            word,
-            (spoken.get(word) ?? UNSEEN_FREQUENCY) ** SPOKEN_WEIGHT *
-                (written.get(word) ?? UNSEEN_FREQUENCY) ** (1 - SPOKEN_WEIGHT),
-        ]),
+        [...spoken.keys(), ...writtenWords.filter((word) => !spoken.has(word))].map((word) => {
+            const spokenFrequency = spoken.get(word) ?? UNSEEN_FREQUENCY;
+            const writtenLimit = Math.max(spokenFrequency * MAX_WRITTEN_RATIO, MIN_WRITTEN_LIMIT);
+            const writtenFrequency = Math.min(written.get(word) ?? UNSEEN_FREQUENCY, writtenLimit);
+            return [word, spokenFrequency ** SPOKEN_WEIGHT * writtenFrequency ** (1 - SPOKEN_WEIGHT)];
+        }),
     );
 }
 
@@ -57,7 +62,7 @@ export async function loadSources(): Promise<Sources> {
     return {
         wordNet: loadWordNet(),
         slovakSpelling: await loadSlovakSpelling(),
-        pronunciations: new Map(Object.entries(pronunciations)),
+        pronunciations,
         exceptionalForms: { noun: groupFormsByLemma(nounExceptions), verb: groupFormsByLemma(verbExceptions) },
         englishFrequencies: blendFrequencies(writtenWords),
         slovakFrequencies: estimateFrequencies(slovakWords),

@@ -3,7 +3,7 @@ import type { JSValue } from "node-sqlite3-wasm";
 import { SUMMARY_MEANING_COUNT } from "@/domain/lookup/word-record";
 import { toSearchKey } from "@/domain/text/search-key";
 import { sortAlphabetically } from "@/domain/text/sort-key";
-import { parseTranslation } from "@/domain/text/translation-text";
+import { formatSummaryMeaning, parseTranslation } from "@/domain/text/translation-text";
 import { type Category, type Collection, COLLECTION_CATEGORIES } from "@/models/collection";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import { serializeGroups } from "@/storage/dictionary/list-column";
@@ -12,8 +12,8 @@ import { uniqueBy } from "@/utils/collections";
 import type { BuildContext } from "../build-context";
 import type { CompiledWord } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
+import { summarizeEntries } from "../summary-meanings";
 import { insertRows, type TableWriter } from "./table-writer";
-import { listMeanings } from "./word-tables";
 
 // `item_meanings` replaces `words.meanings` when the item stands for one entry or one use of the word.
 const SCHEMA = `
@@ -60,7 +60,7 @@ const ITEM_SOURCES: Record<Collection, (lexicon: Lexicon) => Item[]> = {
     ],
     prepositions: (lexicon) => [
         ...lexicon.prepositionUses.map(({ headword, category, translations, english, slovak }): Item => {
-            const meanings = translations.map((notation) => parseTranslation(notation).text);
+            const meanings = translations.map(parseTranslation).map(formatSummaryMeaning);
             return { headword, category, pos: "prep", meanings, note: `${english} · ${slovak}` };
         }),
         ...listFileItems(lexicon, "prepositions/verbs.txt", "verbs"),
@@ -69,7 +69,8 @@ const ITEM_SOURCES: Record<Collection, (lexicon: Lexicon) => Item[]> = {
 };
 
 function listItemMeanings(item: Item, word: CompiledWord): string[] {
-    return item.meanings ?? word.entries.filter(({ pos }) => pos === (item.pos ?? pos)).flatMap(listMeanings);
+    const entries = summarizeEntries(word).filter(({ pos }) => pos === (item.pos ?? pos));
+    return item.meanings ?? entries.flatMap((entry) => entry.meanings);
 }
 
 function listItemRows(collection: Collection, { lexicon, findWord }: BuildContext): JSValue[][] {

@@ -3,7 +3,7 @@ import type { JSValue } from "node-sqlite3-wasm";
 import { serializeList } from "@/storage/dictionary/list-column";
 
 import type { BuildContext } from "../build-context";
-import { type CompiledEntry, type CompiledWord, isVulgarSense } from "../compiled-word";
+import { type CompiledEntry, type CompiledWord, isVulgarSense, sortById } from "../compiled-word";
 import { insertRows, type TableWriter } from "./table-writer";
 
 const MAX_RELATED_WORD_COUNT = 8;
@@ -45,6 +45,13 @@ CREATE TABLE examples (
 ) WITHOUT ROWID;
 CREATE INDEX translated_examples ON examples (word_id) WHERE translation IS NOT NULL;`;
 
+function isVulgarSynonym({ isVulgar, entries }: CompiledWord, { headword }: CompiledWord): boolean {
+    return (
+        isVulgar ||
+        entries.some(({ senses }) => senses.some((sense) => isVulgarSense(sense) && sense.synonyms.includes(headword)))
+    );
+}
+
 /** Keeps the related words that have an entry of the same part of speech and are no mere spelling variants. */
 function selectRelatedWords(
     word: CompiledWord,
@@ -60,7 +67,7 @@ function selectRelatedWords(
         .flatMap((headword) => findWord(word.lang, headword) ?? [])
         .filter((other) => other !== word && other.entries.some(({ pos }) => pos === entry.pos))
         .filter((other) => !other.isVariant && !word.variants.some(({ headword }) => headword === other.headword))
-        .filter((other) => allowsVulgar || !other.isVulgar)
+        .filter((other) => allowsVulgar || !isVulgarSynonym(other, word))
         .slice(0, MAX_RELATED_WORD_COUNT)
         .map((other) => other.headword);
 }
@@ -82,7 +89,9 @@ function listEntryRows(word: CompiledWord, context: BuildContext): JSValue[][] {
 
 /** Writes what Word Detail shows: entries, senses, definitions and examples. */
 export const writeEntryTables: TableWriter = (connection, context) => {
-    const senses = context.words.flatMap((word) =>
+    // Rows in key order insert faster, and definition ids in that order compress better.
+    const words = sortById(context.words);
+    const senses = words.flatMap((word) =>
         word.entries
             .flatMap((entry, entryIndex) => entry.senses.map((sense) => ({ sense, entryIndex })))
             .map(({ sense, entryIndex }, senseIndex) => ({ sense, entryIndex, key: [word.id, senseIndex] })),
@@ -111,7 +120,7 @@ export const writeEntryTables: TableWriter = (connection, context) => {
     insertRows(
         connection,
         "entries",
-        context.words.flatMap((word) => listEntryRows(word, context)),
+        words.flatMap((word) => listEntryRows(word, context)),
     );
     insertRows(connection, "definitions", [...definitions.entries()]);
     insertRows(connection, "senses", senseRows);

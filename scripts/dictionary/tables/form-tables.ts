@@ -89,12 +89,16 @@ export const writeFormTables: TableWriter = (connection, context) => {
     const endingRows: JSValue[][] = [];
 
     const internParadigm = ({ stem, forms }: StemGroup): number => {
-        const endings = forms.map(({ text, kind, isNegated }) => [text.slice(stem.length), kind, isNegated] as const);
-        const signature = JSON.stringify(endings);
+        const signature = forms
+            .map(({ text, kind, isNegated }) => `${text.slice(stem.length)} ${kind} ${isNegated}`)
+            .join();
         const paradigmId = paradigmIds.get(signature) ?? paradigmIds.size;
         if (!paradigmIds.has(signature)) {
             paradigmIds.set(signature, paradigmId);
-            endingRows.push(...endings.map((ending) => [paradigmId, removeDiacritics(ending[0]), ...ending]));
+            for (const { text, kind, isNegated } of forms) {
+                const ending = text.slice(stem.length);
+                endingRows.push([paradigmId, removeDiacritics(ending), ending, kind, isNegated]);
+            }
         }
         return paradigmId;
     };

@@ -1,6 +1,6 @@
 import type { JSValue } from "node-sqlite3-wasm";
 
-import { LEMMA_MARKER, listPatternKeys } from "@/domain/lookup/phrase-pattern";
+import { LEMMA_MARKER, parsePattern } from "@/domain/lookup/phrase-pattern";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import { serializeList } from "@/storage/dictionary/list-column";
 import { groupBy, uniqueBy } from "@/utils/collections";
@@ -35,7 +35,7 @@ function listPatternRows({ phrases }: BuildContext): JSValue[][] {
         return {
             wordId: word.id,
             elements: serializeList(notations),
-            searchKeys: listPatternKeys(notations),
+            searchKeys: parsePattern(notations).searchKeys,
             isNegated,
         };
     });

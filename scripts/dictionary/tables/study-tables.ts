@@ -51,7 +51,7 @@ export const writeStudyTables: TableWriter = (connection, context) => {
             ),
         );
     const commonWords = context.words.filter(
-        (word) => word.isImportant || word.level === null || word.frequencyRank <= MAX_LISTED_WORD_RANK,
+        (word) => word.isImportant || word.headword.includes(" ") || word.frequencyRank <= MAX_LISTED_WORD_RANK,
     );
     const listRows = createStudyLists(commonWords).map(({ name, words }) => [
         name,

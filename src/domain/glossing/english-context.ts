@@ -1,13 +1,10 @@
-import type { LookupResult } from "@/models/lookup";
+import type { MatchedToken } from "@/domain/glossing/matched-token";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 
-/** A token with its lookup results in the text's language, likeliest first. */
-export type MatchedToken = { text: string; results: LookupResult[] };
-
-/** `pos` is that of the likeliest lemma. `text` is empty beyond either end of the clause. */
-type ContextWord = MatchedToken & { pos: PartOfSpeech | undefined };
-type Context = { previous: ContextWord; current: ContextWord; next: ContextWord };
+type Context = { previous: MatchedToken; current: MatchedToken; next: MatchedToken };
 type ContextRule = { expected: PartOfSpeech[]; matchesContext: (context: Context) => boolean };
+
+const CLAUSE_BOUNDARY: MatchedToken = { text: "", readings: [], pos: undefined };
 
 const DETERMINER = /^(an?|the|my|your|his|its|our|their|every|another)$/i;
 const SUBJECT_PRONOUN = /^(i|he|she|we|they|who)$/i;
@@ -18,7 +15,7 @@ const COPULA = /^(am|be|been|(is|are|was|were)(n.t)?)$|['’](m|re)$/i;
 const MEDIAL_ADVERB = /^(not|never|really|just|always|also|ever|even|still|only)$/i;
 const PERFECT_AUXILIARY = /^ha(ve|s|d)(n.t)?$|['’]ve$/i;
 
-function hasPartOfSpeech({ pos }: ContextWord, partsOfSpeech: PartOfSpeech[]): boolean {
+function hasPartOfSpeech({ pos }: MatchedToken, partsOfSpeech: PartOfSpeech[]): boolean {
     return pos !== undefined && partsOfSpeech.includes(pos);
 }
 
@@ -28,7 +25,9 @@ function endsNounPhrase({ next }: Context): boolean {
 
 function followsSubjectOrAuxiliary({ previous, current }: Context): boolean {
     if (COPULA.test(previous.text)) {
-        return current.pos === "noun" && current.results.some(({ form }) => form?.kind === "presentParticiple");
+        return (
+            current.pos === "noun" && current.readings.some(({ result }) => result.form?.kind === "presentParticiple")
+        );
     }
     if (PERFECT_AUXILIARY.test(previous.text)) {
         return /[^e]ed$|^left$/i.test(current.text);
@@ -63,13 +62,13 @@ const CONTEXT_RULES: ContextRule[] = [
     { expected: ["verb"], matchesContext: precedesObject },
 ];
 
-function toContextWord({ text, results }: MatchedToken = { text: "", results: [] }): ContextWord {
-    return { text, results, pos: results[0]?.partsOfSpeech[0] };
-}
-
 /** Lists the parts of speech that fit the token at `index` of an English clause; empty when its neighbors allow any. */
 export function listExpectedPartsOfSpeech(tokens: MatchedToken[], index: number): PartOfSpeech[] {
     const previousIndex = index > 1 && MEDIAL_ADVERB.test(tokens[index - 1].text) ? index - 2 : index - 1;
-    const [previous, current, next] = [tokens[previousIndex], tokens[index], tokens[index + 1]].map(toContextWord);
-    return CONTEXT_RULES.find((rule) => rule.matchesContext({ previous, current, next }))?.expected ?? [];
+    const context = {
+        previous: index > 0 ? tokens[previousIndex] : CLAUSE_BOUNDARY,
+        current: tokens[index],
+        next: tokens[index + 1] ?? CLAUSE_BOUNDARY,
+    };
+    return CONTEXT_RULES.find((rule) => rule.matchesContext(context))?.expected ?? [];
 }

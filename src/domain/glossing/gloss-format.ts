@@ -26,7 +26,7 @@ export function serializeGlossKey(word: LookupResult): string {
 
 /** Lists the distinct glosses of `tokens` in reading order. */
 export function listGlosses(tokens: GlossedToken[]): LookupResult[] {
-    const words = tokens.flatMap((token) => token.word ?? []);
+    const words = tokens.map((token) => token.word).filter((word) => word !== null);
     return uniqueBy(words, serializeGlossKey);
 }
 

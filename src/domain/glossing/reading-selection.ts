@@ -1,12 +1,10 @@
-import { listExpectedPartsOfSpeech, type MatchedToken } from "@/domain/glossing/english-context";
+import { listExpectedPartsOfSpeech } from "@/domain/glossing/english-context";
+import type { MatchedToken, TokenReading } from "@/domain/glossing/matched-token";
 import { hasDiacritics } from "@/domain/glossing/tokenization";
 import type { Language } from "@/models/language";
 import { LEVELS } from "@/models/level";
-import type { FormKind, LookupResult } from "@/models/lookup";
+import type { FormKind } from "@/models/lookup";
 import type { PartOfSpeech } from "@/models/part-of-speech";
-
-/** A token read as one part of speech of one lemma. */
-export type TokenReading = { result: LookupResult; pos: PartOfSpeech };
 
 const PARTS_OF_SPEECH_BY_FORM_KIND: Partial<Record<FormKind, PartOfSpeech[]>> = {
     plural: ["noun"],
@@ -24,32 +22,29 @@ function matchesFormKind({ result: { form }, pos }: TokenReading): boolean {
 }
 
 function selectEnglishReading(tokens: MatchedToken[], index: number): TokenReading | null {
-    const readings = tokens[index].results.flatMap((result) => result.partsOfSpeech.map((pos) => ({ result, pos })));
-    const expectedPartsOfSpeech = readings.length > 1 ? listExpectedPartsOfSpeech(tokens, index) : [];
+    const { readings } = tokens[index];
+    if (readings.length < 2) {
+        return readings[0] ?? null;
+    }
+    const expectedPartsOfSpeech = listExpectedPartsOfSpeech(tokens, index);
     const expectedReadings = readings.filter(({ pos }) => expectedPartsOfSpeech.includes(pos));
     // A form that is both a plural and a present tense, such as "books", is indexed under only one of the two kinds.
     const alternativeReading = tokens[index].text.endsWith("s") ? expectedReadings[0] : undefined;
     return (
-        expectedReadings.find(matchesFormKind) ??
-        alternativeReading ??
-        readings.find(matchesFormKind) ??
-        readings[0] ??
-        null
+        expectedReadings.find(matchesFormKind) ?? alternativeReading ?? readings.find(matchesFormKind) ?? readings[0]
     );
 }
 
-function findEasiestResult(results: LookupResult[]): LookupResult | undefined {
-    const easiestLevel = LEVELS.find((level) => results.some((result) => result.level === level));
-    return results.find((result) => result.level === easiestLevel) ?? results[0];
+function findEasiestReading(readings: TokenReading[]): TokenReading | undefined {
+    const easiestLevel = LEVELS.find((level) => readings.some(({ result }) => result.level === level));
+    return readings.find(({ result }) => result.level === easiestLevel) ?? readings[0];
 }
 
 /** In a clause that is typed without diacritics, "nove" is the common "nové" rather than a form of the rare "nova". */
 function selectSlovakReadings(tokens: MatchedToken[]): (TokenReading | null)[] {
-    const isUnaccented = tokens.some(({ results }) => results[0]?.matchType === "unaccented") && !hasDiacritics(tokens);
-    return tokens.map(({ results }) => {
-        const result = isUnaccented ? findEasiestResult(results) : results[0];
-        return result ? { result, pos: result.partsOfSpeech[0] } : null;
-    });
+    const isUnaccented =
+        tokens.some(({ readings }) => readings[0]?.result.matchType === "unaccented") && !hasDiacritics(tokens);
+    return tokens.map(({ readings }) => (isUnaccented ? findEasiestReading(readings) : readings[0]) ?? null);
 }
 
 /** Selects the likeliest reading of each of a clause's `tokens`; null for an unknown token. */

@@ -46,11 +46,17 @@ export function hasDiacritics(tokens: { text: string }[]): boolean {
     return tokens.some(({ text }) => text !== removeDiacritics(text));
 }
 
+/** Tests whether `token` has a hyphen or a line break. */
+export function isCompound(token: Token): boolean {
+    return COMPOUND_SEPARATOR.test(token.text);
+}
+
 /** Lists the spellings under which a hyphenated `token` may be a single word; empty for any other token. */
-export function listCompoundSpellings({ text }: Token): string[] {
-    if (!COMPOUND_SEPARATOR.test(text)) {
+export function listCompoundSpellings(token: Token): string[] {
+    if (!isCompound(token)) {
         return [];
     }
+    const { text } = token;
     const unbrokenText = text.replace(LINE_BREAK_HYPHEN, "");
     return [unbrokenText, text.replace(LINE_BREAK_HYPHEN, "-"), unbrokenText.replaceAll("-", "")];
 }

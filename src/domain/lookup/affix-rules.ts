@@ -5,8 +5,12 @@ import type { PartOfSpeech } from "@/models/part-of-speech";
 /** An affix that attaches to so many forms that it is removed from the query instead of being indexed. */
 export type AffixRule = {
     affix: RegExp;
-    kind: FormKind;
-    isNegation: boolean;
+    replacement?: string;
+    /** By default the token has the kind of its base. */
+    kind?: FormKind;
+    isNegation?: boolean;
+    /** Whether the rule applies only to a token that has no other reading. */
+    isFallback?: boolean;
     acceptsBase: (base: IndexedForm) => boolean;
 };
 
@@ -36,6 +40,8 @@ function acceptsPossessive(base: IndexedForm): boolean {
 /** When two rules give the same word, the earlier one names the form. */
 export const AFFIX_RULES: AffixRule[] = [
     { affix: /^ne(?=\S{2})/, kind: "form", isNegation: true, acceptsBase: acceptsNegation },
-    { affix: /'s$/, kind: "possessive", isNegation: false, acceptsBase: acceptsPossessive },
-    { affix: /'(s|d|ll|re|ve)$/, kind: "contraction", isNegation: false, acceptsBase: isEnglish },
+    { affix: /'s$/, kind: "possessive", acceptsBase: acceptsPossessive },
+    { affix: /'(s|d|ll|re|ve)$/, kind: "contraction", acceptsBase: isEnglish },
+    // The dropped g of "goin'" and "nothin'", whose apostrophe is not part of the token.
+    { affix: /([aeiouy].*in)$/, replacement: "$1g", isFallback: true, acceptsBase: isEnglish },
 ];

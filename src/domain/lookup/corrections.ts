@@ -1,25 +1,22 @@
-import { doubleMetaphone } from "double-metaphone";
+import { createDistanceMeasure, type DistanceMeasure, getCommonPrefix } from "@/domain/lookup/edit-distance";
+import { ENGLISH_SUFFIX, MIN_STEM_LENGTH } from "@/domain/lookup/typo-keys";
 
-import { getCommonPrefix, getSpellingDistance } from "@/domain/lookup/edit-distance";
-
-/** Words up to this frequency rank are searched more thoroughly for corrections. */
-export const MAX_COMMON_WORD_RANK = 10_000;
-
-const DELETION_PREFIX_LENGTH = 6;
-const SUFFIX_KEY_LENGTH = 6;
 const MIN_CORRECTABLE_LENGTH = 3;
 const MAX_LENGTH_DIFFERENCE = 3;
 const MAX_DISTANCE = 3.6;
 const MAX_DISTANCE_PER_LETTER = 0.45;
+const NEAR_DISTANCE_PER_LETTER = 0.18;
+const MAX_NEAR_DISTANCE = 1.7;
 const FREQUENCY_WEIGHT = 0.22;
 /** Keeps the few commonest words from outranking closer spellings. */
 const RANK_OFFSET = 100;
 const PHONETIC_FACTOR = 0.75;
-const INFLECTION_COST = 0.15;
+/** A form is several times rarer than its lemma, whose rank it has. */
+const INFLECTION_COST = 0.35;
+/** Writers seldom get the first letter wrong. */
+const FIRST_LETTER_COST = 0.4;
 const REGULARIZATION_COST = 0.5;
 const SUFFIX_LETTER_COST = 0.25;
-const MIN_STEM_LENGTH = 4;
-const ENGLISH_SUFFIX = /(ed|ing|s)$/;
 
 /** A word that shares a typo key with the query. `spellings` are the search keys of its headword and its forms. */
 type CorrectionCandidate = {
@@ -33,31 +30,9 @@ export function isCorrectable(searchKey: string): boolean {
     return searchKey.length >= MIN_CORRECTABLE_LENGTH && /[a-z]{2}/.test(searchKey);
 }
 
-/** Lists the single-letter deletions of the first letters of `searchKey`. Words one edit apart share a key. */
-export function listDeletionKeys(searchKey: string): string[] {
-    const prefix = searchKey.slice(0, DELETION_PREFIX_LENGTH);
-    const deletions = prefix.split("").map((_, index) => prefix.slice(0, index) + prefix.slice(index + 1));
-    return prefix.length < DELETION_PREFIX_LENGTH ? [prefix, ...deletions] : deletions;
-}
-
-/** Returns the uppercase key that English words of similar pronunciation share. */
-export function toPhoneticKey(searchKey: string): string {
-    return doubleMetaphone(searchKey)[0];
-}
-
-/** Lists keys that survive several errors: the outer letters, the set of consonants, and the end of a long word. */
-export function listOutlineKeys(searchKey: string): string[] {
-    const consonants = [...new Set(searchKey.replace(/[aeiouy]/g, ""))].sort().join("");
-    const keys = [`${searchKey.slice(0, 2)}*${searchKey.slice(-3)}`, `${searchKey[0]}+${consonants}`];
-    return searchKey.length > SUFFIX_KEY_LENGTH ? [...keys, `*${searchKey.slice(-SUFFIX_KEY_LENGTH)}`] : keys;
-}
-
-/** Lists the keys under which the corrections of `searchKey` may be indexed. */
-export function listTypoQueryKeys(searchKey: string): string[] {
-    const stems = [searchKey.replace(ENGLISH_SUFFIX, ""), searchKey.slice(0, MIN_STEM_LENGTH)];
-    return [
-        ...new Set([...listDeletionKeys(searchKey), ...stems, toPhoneticKey(searchKey), ...listOutlineKeys(searchKey)]),
-    ];
+/** Returns the distance within which a word is near `searchKey`: one edit, or two slight ones in a long word. */
+export function getMaxNearDistance(searchKey: string): number {
+    return Math.min(MAX_NEAR_DISTANCE, Math.max(1, searchKey.length * NEAR_DISTANCE_PER_LETTER));
 }
 
 /** Tests whether `searchKey` is `headword` with a regular ending that it does not take: "breaked", "childs". */
@@ -77,32 +52,48 @@ function measureSuffixDistance(searchKey: string, headword: string): number {
         : Infinity;
 }
 
-function measureDistance(searchKey: string, { spellings, isPhoneticMatch }: CorrectionCandidate): number {
-    const [headword, ...forms] = spellings;
-    const measureSpelling = (spelling: string): number =>
-        Math.abs(spelling.length - searchKey.length) > MAX_LENGTH_DIFFERENCE
-            ? Infinity
-            : getSpellingDistance(searchKey, spelling);
-    const formDistances = forms
-        .filter((form) => searchKey.slice(-2).includes(form.slice(-1)))
-        .map((form) => measureSpelling(form) + INFLECTION_COST);
-    const distance = Math.min(measureSpelling(headword), measureSuffixDistance(searchKey, headword), ...formDistances);
-    return isPhoneticMatch ? distance * PHONETIC_FACTOR : distance;
+function measureDistance(
+    searchKey: string,
+    spellings: string[],
+    measure: DistanceMeasure,
+    maxDistance: number,
+): number {
+    let distance = measureSuffixDistance(searchKey, spellings[0]);
+    spellings.forEach((spelling, index) => {
+        const hasSimilarEnding = index === 0 || searchKey.includes(spelling.slice(-1), searchKey.length - 2);
+        if (hasSimilarEnding && Math.abs(spelling.length - searchKey.length) <= MAX_LENGTH_DIFFERENCE) {
+            const formCost = index === 0 ? 0 : INFLECTION_COST;
+            distance = Math.min(distance, measure(spelling, Math.min(distance, maxDistance)) + formCost);
+        }
+    });
+    return distance;
 }
 
-/** Keeps the plausible corrections of `searchKey`, best first by spelling distance and frequency. */
+function getPriorCost(searchKey: string, { frequencyRank, spellings }: CorrectionCandidate): number {
+    const hasFirstLetter = spellings.some((spelling) => spelling[0] === searchKey[0]);
+    return FREQUENCY_WEIGHT * Math.log(frequencyRank + RANK_OFFSET) + (hasFirstLetter ? 0 : FIRST_LETTER_COST);
+}
+
+/** Selects at most `limit` plausible corrections of `searchKey`, best first by spelling distance and frequency. */
 export function rankCorrections<Candidate extends CorrectionCandidate>(
     searchKey: string,
     candidates: Candidate[],
+    limit: number,
     maxDistance: number = MAX_DISTANCE,
 ): Candidate[] {
-    return candidates
-        .map((candidate) => {
-            const distance = measureDistance(searchKey, candidate);
-            const rarity = Math.log(candidate.frequencyRank + RANK_OFFSET);
-            return { candidate, distance, cost: distance + FREQUENCY_WEIGHT * rarity };
-        })
-        .filter(({ distance }) => distance <= Math.min(maxDistance, searchKey.length * MAX_DISTANCE_PER_LETTER))
-        .sort((left, right) => left.cost - right.cost)
-        .map(({ candidate }) => candidate);
+    const measure = createDistanceMeasure(searchKey);
+    const corrections: { candidate: Candidate; cost: number }[] = [];
+    // Common words go first, so that their costs bound the distance computation of the rarer ones.
+    for (const candidate of [...candidates].sort((left, right) => left.frequencyRank - right.frequencyRank)) {
+        const priorCost = getPriorCost(searchKey, candidate);
+        const maxCost = corrections[limit - 1]?.cost ?? Infinity;
+        const bound = Math.min(maxDistance, searchKey.length * MAX_DISTANCE_PER_LETTER, maxCost - priorCost);
+        const factor = candidate.isPhoneticMatch ? PHONETIC_FACTOR : 1;
+        const distance = factor * measureDistance(searchKey, candidate.spellings, measure, bound / factor);
+        if (distance <= bound) {
+            corrections.push({ candidate, cost: distance + priorCost });
+            corrections.sort((left, right) => left.cost - right.cost);
+        }
+    }
+    return corrections.slice(0, limit).map(({ candidate }) => candidate);
 }

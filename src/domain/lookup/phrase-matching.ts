@@ -5,7 +5,7 @@ import type { WordMatch } from "@/domain/lookup/word-record";
 import { toSearchKey } from "@/domain/text/search-key";
 import type { MatchedForm } from "@/models/lookup";
 import { serializeWordKey } from "@/models/word";
-import { groupBy, uniqueBy } from "@/utils/collections";
+import { uniqueBy } from "@/utils/collections";
 
 /** `tokenIndexes` ascend, and skip the tokens that only interrupt the phrase, such as "it" in "look it up". */
 export type PhraseMatch = WordMatch & { tokenIndexes: number[] };
@@ -25,6 +25,11 @@ function matchWord(element: WordElement, token: AnalyzedToken, index: number): M
         return { index, form: null, isUnaccented: true };
     }
     return readings.length > 0 ? { index, form: readings[0].form, isUnaccented: true } : null;
+}
+
+/** The clitic is a word of its own, so "let's go" is "let us go" and not "let go". A negation does not interrupt. */
+function endsInClitic({ text }: AnalyzedToken, element: WordElement): boolean {
+    return text.startsWith(`${element.text}'`) && !text.endsWith("'t");
 }
 
 function matchSlot(
@@ -52,24 +57,39 @@ function matchElements(elements: PatternElement[], tokens: AnalyzedToken[], star
     if ("accepts" in element) {
         return matchSlot(element, rest, tokens, start);
     }
-    const head = start < tokens.length ? matchWord(element, tokens[start], start) : null;
+    if (start === tokens.length || (rest.length > 0 && endsInClitic(tokens[start], element))) {
+        return null;
+    }
+    const head = matchWord(element, tokens[start], start);
     const tail = head && matchElements(rest, tokens, start + 1);
     return head && tail ? [head, ...tail] : null;
 }
 
 function createMatch(pattern: PhrasePattern, matchedTokens: MatchedToken[], tokens: AnalyzedToken[]): PhraseMatch {
-    const { word } = pattern;
+    const word = pattern.getWord();
     const tokenIndexes = matchedTokens.map(({ index }) => index);
     const span = tokens.slice(tokenIndexes[0], tokenIndexes[tokenIndexes.length - 1] + 1);
     const text = span.map((token) => token.text).join(" ");
     const forms = matchedTokens.flatMap(({ form }) => form ?? []);
     const isNegated = pattern.isNegated || forms.some((form) => form.isNegated);
-    const isHeadword = toSearchKey(text) === toSearchKey(word.headword) && forms.length === 0;
+    const isHeadword = forms.length === 0 && toSearchKey(text) === toSearchKey(word.headword);
     const form = isHeadword ? null : { text, kind: forms[0]?.kind ?? "form", isNegated };
     if (matchedTokens.some(({ isUnaccented }) => isUnaccented)) {
         return { word, tokenIndexes, form, matchType: "unaccented" };
     }
     return { word, tokenIndexes, form, matchType: isHeadword ? "exact" : "inflection" };
+}
+
+function findOccurrences(pattern: PhrasePattern, tokens: AnalyzedToken[]): PhraseMatch[] {
+    const matches: PhraseMatch[] = [];
+    tokens.forEach(({ phraseKeys }, start) => {
+        const matchedTokens =
+            phraseKeys.includes(pattern.searchKeys[0]) && matchElements(pattern.elements, tokens, start);
+        if (matchedTokens) {
+            matches.push(createMatch(pattern, matchedTokens, tokens));
+        }
+    });
+    return matches;
 }
 
 function getSpanLength({ tokenIndexes }: PhraseMatch): number {
@@ -90,19 +110,17 @@ function compareMatches(left: PhraseMatch, right: PhraseMatch): number {
  * `patternsByKey` holds each pattern under its anchor key.
  */
 export function matchPhrases(tokens: AnalyzedToken[], patternsByKey: Map<string, PhrasePattern[]>): PhraseMatch[] {
-    const clauseKeys = new Set(tokens.flatMap((token) => token.phraseKeys));
-    const candidates = [...clauseKeys]
-        .flatMap((key) => patternsByKey.get(key) ?? [])
-        .filter((pattern) => pattern.searchKeys.every((key) => clauseKeys.has(key)));
-    const candidatesByFirstKey = groupBy(candidates, (pattern) => pattern.searchKeys[0]);
-    const matches = tokens.flatMap((token, start) =>
-        token.phraseKeys
-            .flatMap((key) => candidatesByFirstKey.get(key) ?? [])
-            .flatMap((pattern) => {
-                const matchedTokens = matchElements(pattern.elements, tokens, start);
-                return matchedTokens ? createMatch(pattern, matchedTokens, tokens) : [];
-            }),
-    );
+    const clauseKeys = new Set<string>();
+    tokens.forEach((token) => token.phraseKeys.forEach((key) => clauseKeys.add(key)));
+    const isInClause = (key: string): boolean => clauseKeys.has(key);
+    const matches: PhraseMatch[] = [];
+    for (const key of clauseKeys) {
+        for (const pattern of patternsByKey.get(key) ?? []) {
+            if (pattern.searchKeys.every(isInClause)) {
+                matches.push(...findOccurrences(pattern, tokens));
+            }
+        }
+    }
     return uniqueBy(
         matches.sort(compareMatches),
         (match) => `${match.tokenIndexes[0]} ${serializeWordKey(match.word)}`,

@@ -10,7 +10,8 @@ export type PatternElement = WordElement | PhraseSlot;
 
 /** One word order of a multiword expression. The first element is always a word. */
 export type PhrasePattern = {
-    word: WordRecord;
+    /** Lazy, because most patterns that are read never match. */
+    getWord: () => WordRecord;
     elements: PatternElement[];
     /** The search keys of the elements that are words. */
     searchKeys: string[];
@@ -33,17 +34,19 @@ function parseWordElement(notation: string): WordElement {
     return { text, searchKey: removeDiacritics(text), isLemma };
 }
 
-/** Returns the search keys of the elements of `notations` that are not slots. */
-export function listPatternKeys(notations: string[]): string[] {
-    return notations
-        .filter((notation) => !isSlotName(notation))
-        .map((notation) => parseWordElement(notation).searchKey);
-}
-
 /** Parses element notations such as `["~look", "<object>", "up"]`. */
 export function parsePattern(notations: string[]): Pick<PhrasePattern, "elements" | "searchKeys"> {
     const elements = notations.map((notation) =>
         isSlotName(notation) ? PHRASE_SLOTS[notation] : parseWordElement(notation),
     );
-    return { elements, searchKeys: listPatternKeys(notations) };
+    const searchKeys = elements.filter((element) => "searchKey" in element).map((element) => element.searchKey);
+    return { elements, searchKeys };
+}
+
+/** Lists a pattern without inflection or slots for each multiword member of `words`. */
+export function listLiteralPatterns(words: WordRecord[]): PhrasePattern[] {
+    return words
+        .map((word) => ({ ...parsePattern(splitPhrase(word.headword)), getWord: () => word, isNegated: false }))
+        .filter((pattern) => pattern.elements.length > 1)
+        .map((pattern) => ({ ...pattern, anchorKey: pattern.searchKeys[0] }));
 }

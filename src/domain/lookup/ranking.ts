@@ -1,3 +1,4 @@
+import { hasTypedDiacritics } from "@/domain/lookup/completions";
 import type { WordMatch, WordRecord } from "@/domain/lookup/word-record";
 import { normalizeText, removeDiacritics } from "@/domain/text/search-key";
 import type { Language } from "@/models/language";
@@ -8,15 +9,28 @@ import { uniqueBy } from "@/utils/collections";
 const SLOVAK_LETTER = /[áäčďéíĺľňóôŕšťúýž]/;
 const MATCH_TYPE_ORDER: MatchType[] = ["exact", "inflection", "unaccented", "prefix", "typo"];
 const DETECTION_ORDER: MatchType[][] = [["exact", "inflection"], ["unaccented"], ["prefix"]];
+/** A completion in the other language competes as if its frequency rank were this many times higher. */
+const OTHER_LANGUAGE_RANK_FACTOR = 3;
+
+type Criteria = (number | boolean)[];
+
+function compareCriteria(left: Criteria, right: Criteria): number {
+    for (let index = 0; index < left.length; index++) {
+        if (left[index] !== right[index]) {
+            return left[index] < right[index] ? -1 : 1;
+        }
+    }
+    return 0;
+}
 
 /** Sorts by each criterion in turn, lowest or false first, and keeps each word's best match. */
-function sortMatches(matches: WordMatch[], getCriteria: (match: WordMatch) => (number | boolean)[]): WordMatch[] {
+function sortMatches(matches: WordMatch[], getCriteria: (match: WordMatch) => Criteria): WordMatch[] {
+    if (matches.length < 2) {
+        return matches;
+    }
     const sortedMatches = matches
         .map((match) => ({ match, criteria: getCriteria(match) }))
-        .sort((left, right) => {
-            const index = left.criteria.findIndex((criterion, position) => criterion !== right.criteria[position]);
-            return index === -1 ? 0 : Number(left.criteria[index]) - Number(right.criteria[index]);
-        })
+        .sort((left, right) => compareCriteria(left.criteria, right.criteria))
         .map(({ match }) => match);
     return uniqueBy(sortedMatches, (match) => serializeWordKey(match.word));
 }
@@ -45,16 +59,21 @@ export function detectLanguage(text: string, matches: WordMatch[]): Language | n
     return null;
 }
 
-/** Orders search results by match type, then the detected language `lang`, then frequency. */
+/**
+ * Orders search results by match type, then the detected language `lang`, then frequency.
+ * Among completions `lang` is only a weight, so that its rare words do not displace the other language's common ones.
+ */
 export function rankSearchMatches(query: string, lang: Language | null, matches: WordMatch[]): WordMatch[] {
     const typedText = query.trim();
-    return sortMatches(matches, ({ word, matchType, form }) => [
-        MATCH_TYPE_ORDER.indexOf(matchType),
-        form !== null,
-        word.lang !== lang,
-        word.headword !== typedText,
-        word.frequencyRank,
-    ]);
+    const prefix = normalizeText(query);
+    return sortMatches(matches, ({ word, matchType, form }) => {
+        const typeIndex = MATCH_TYPE_ORDER.indexOf(matchType);
+        if (matchType !== "prefix") {
+            return [typeIndex, form !== null, word.lang !== lang, word.headword !== typedText, word.frequencyRank];
+        }
+        const rankFactor = word.lang === lang ? 1 : OTHER_LANGUAGE_RANK_FACTOR;
+        return [typeIndex, !hasTypedDiacritics(prefix, word.headword), word.frequencyRank * rankFactor];
+    });
 }
 
 /** Orders the matches of a token in running text, likeliest lemma first: "saw" gives "see" before "saw". */

@@ -1,5 +1,5 @@
 import type { Level } from "@/models/level";
-import type { MatchedForm, MatchType } from "@/models/lookup";
+import type { LookupResult, MatchedForm, MatchType } from "@/models/lookup";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import type { WordKey, WordSummary } from "@/models/word";
 
@@ -7,7 +7,7 @@ export const SUMMARY_MEANING_COUNT = 4;
 
 export type EntryMeanings = { pos: PartOfSpeech; meanings: string[] };
 
-/** A word as the bundled dictionary knows it, before user entries are applied. */
+/** What ranking and list rows need of a word. */
 export type WordRecord = WordKey & {
     level: Level | null;
     frequencyRank: number;
@@ -17,6 +17,9 @@ export type WordRecord = WordKey & {
 };
 
 export type WordMatch = { word: WordRecord; matchType: MatchType; form: MatchedForm | null };
+
+/** One lemma of a token in running text, with the meanings of each of its parts of speech. */
+export type TokenResult = { result: LookupResult; entries: EntryMeanings[] };
 
 /** Creates the record of a word that is not bundled. Its rank puts a user's word before bundled words. */
 export function createEmptyRecord({ lang, headword }: WordKey): WordRecord {
@@ -28,14 +31,20 @@ export function mergeEntries<Item extends { pos: PartOfSpeech }>(bundledEntries:
     return [...new Map([...bundledEntries, ...userEntries].map((entry) => [entry.pos, entry])).values()];
 }
 
-/** Builds the list-row view of `word` with its `userEntries` applied. */
-export function summarizeWord(word: WordRecord, userEntries: EntryMeanings[]): WordSummary {
-    const entries = mergeEntries(word.entries, userEntries);
-    return {
-        lang: word.lang,
-        headword: word.headword,
-        partsOfSpeech: entries.map((entry) => entry.pos),
-        meanings: [...new Set(entries.flatMap((entry) => entry.meanings))].slice(0, SUMMARY_MEANING_COUNT),
-        level: word.level,
-    };
+/** Builds the list-row view of `word`. */
+export function summarizeWord({ lang, headword, level, entries }: WordRecord): WordSummary {
+    const meanings: string[] = [];
+    for (const entry of entries) {
+        for (const meaning of entry.meanings) {
+            if (meanings.length < SUMMARY_MEANING_COUNT && !meanings.includes(meaning)) {
+                meanings.push(meaning);
+            }
+        }
+    }
+    return { lang, headword, partsOfSpeech: entries.map((entry) => entry.pos), meanings, level };
+}
+
+/** Builds the result of `match`. `word` is the matched word with its user entries applied. */
+export function toLookupResult({ matchType, form }: WordMatch, word: WordRecord): LookupResult {
+    return Object.assign(summarizeWord(word), { matchType, form });
 }

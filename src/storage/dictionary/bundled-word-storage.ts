@@ -7,10 +7,9 @@ import type { Entry, Example, Sense, WordDetail } from "@/models/word-detail";
 import type { Database } from "@/storage/database";
 import { parseList } from "@/storage/dictionary/list-column";
 import {
+    parseWordRecord,
     serializeWordKeys,
-    toWordRecord,
-    WORD_COLUMNS,
-    type WordRow,
+    WORD_RECORD,
     WORDS_BY_KEYS,
 } from "@/storage/dictionary/word-record-storage";
 
@@ -52,7 +51,7 @@ const SELECT_SENSES = `
     FROM senses LEFT JOIN definitions ON definitions.id = definition_id
     WHERE word_id = ? ORDER BY sense_index`;
 const SELECT_PHRASES = `
-    SELECT ${WORD_COLUMNS} FROM related_phrases JOIN words ON words.id = phrase_id
+    SELECT ${WORD_RECORD} AS record FROM related_phrases JOIN words ON words.id = phrase_id
     WHERE word_id = ? ORDER BY frequency_rank`;
 
 function toExample({ text, translation, headword_start: start, headword_end: end }: ExampleRow): Example {
@@ -94,7 +93,7 @@ export async function getBundledWord(dictionary: Database, wordKey: WordKey): Pr
         dictionary.getAllAsync<EntryRow>(SELECT_ENTRIES, [header.id]),
         dictionary.getAllAsync<SenseRow>(SELECT_SENSES, [header.id]),
         dictionary.getAllAsync<ExampleRow>(SELECT_EXAMPLES, [header.id]),
-        dictionary.getAllAsync<WordRow>(SELECT_PHRASES, [header.id]),
+        dictionary.getAllAsync<{ record: string }>(SELECT_PHRASES, [header.id]),
     ]);
     return {
         ipa: header.ipa,
@@ -103,6 +102,6 @@ export async function getBundledWord(dictionary: Database, wordKey: WordKey): Pr
         entries: entryRows.map((row) => toEntry(row, senseRows, exampleRows)),
         variants: header.variants === null ? [] : JSON.parse(header.variants),
         falseFriend: header.false_friend === null ? null : JSON.parse(header.false_friend),
-        phrases: phraseRows.map(toWordRecord),
+        phrases: phraseRows.map((row) => parseWordRecord(row.record)),
     };
 }

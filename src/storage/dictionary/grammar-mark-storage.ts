@@ -5,13 +5,13 @@ import type { Database } from "@/storage/database";
 import { parseList } from "@/storage/dictionary/list-column";
 import { serializeWordKeys, WORDS_BY_KEYS } from "@/storage/dictionary/word-record-storage";
 
-type EntryMarks = { headword: string; pos: PartOfSpeech; grammarMarks: GrammarMark[] };
+type EntryMarks = WordKey & { pos: PartOfSpeech; grammarMarks: GrammarMark[] };
 
 /** Lists every bundled entry of `wordKeys` with its grammar marks. */
 export async function findGrammarMarks(dictionary: Database, wordKeys: WordKey[]): Promise<EntryMarks[]> {
-    const rows = await dictionary.getAllAsync<{ headword: string; pos: PartOfSpeech; grammar_marks: string }>(
-        `SELECT headword, entries.pos, grammar_marks FROM ${WORDS_BY_KEYS} CROSS JOIN entries ON word_id = words.id`,
+    const rows = await dictionary.getAllAsync<WordKey & { pos: PartOfSpeech; grammar_marks: string }>(
+        `SELECT lang, headword, entries.pos, grammar_marks FROM ${WORDS_BY_KEYS} CROSS JOIN entries ON word_id = words.id`,
         [serializeWordKeys(wordKeys)],
     );
-    return rows.map((row) => ({ headword: row.headword, pos: row.pos, grammarMarks: parseList(row.grammar_marks) }));
+    return rows.map(({ grammar_marks: marks, ...entry }) => ({ ...entry, grammarMarks: parseList(marks) }));
 }

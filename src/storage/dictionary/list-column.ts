@@ -21,3 +21,9 @@ export function serializeGroups(groups: string[][]): string {
 export function parseGroups(column: string): string[][] {
     return column.split(GROUP_SEPARATOR).map((group) => parseList(group));
 }
+
+/** Parses the first group of `column`, which must contain a group separator. `remainder` is the text after it. */
+export function splitFirstGroup(column: string): { fields: string[]; remainder: string } {
+    const separatorIndex = column.indexOf(GROUP_SEPARATOR);
+    return { fields: parseList(column.slice(0, separatorIndex)), remainder: column.slice(separatorIndex + 1) };
+}

@@ -1,27 +1,42 @@
+import { matchPhrases, type PhraseMatch } from "@/domain/lookup/phrase-matching";
+import { addPatterns, createPhraseIndex, listMissingKeys, type PhraseIndex } from "@/domain/lookup/phrase-index";
 import { parsePattern, type PhrasePattern } from "@/domain/lookup/phrase-pattern";
+import type { AnalyzedToken } from "@/domain/lookup/token-analysis";
 import type { Database } from "@/storage/database";
-import { parseList } from "@/storage/dictionary/list-column";
-import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
-import { runPreparedQuery } from "@/storage/prepared-query";
+import { aggregateLines, queryLines } from "@/storage/dictionary/line-query";
+import { splitFirstGroup } from "@/storage/dictionary/list-column";
+import { parseWordRecord, WORD_RECORD } from "@/storage/dictionary/word-record-storage";
 
-type PatternRow = WordRow & { anchor_key: string; elements: string; is_negated: number };
+const SELECT_PATTERNS = `
+    SELECT ${aggregateLines(`format('%s;%d;%s|%s', anchor_key, is_negated, elements, ${WORD_RECORD})`)}
+    FROM json_each(?) AS phrase_key
+    CROSS JOIN phrase_patterns ON anchor_key = phrase_key.value
+    CROSS JOIN words ON words.id = word_id`;
 
-/** Finds the phrase patterns whose rarest word has one of `searchKeys`, in one query. */
-export async function findPhrasePatterns(dictionary: Database, searchKeys: string[]): Promise<PhrasePattern[]> {
-    if (searchKeys.length === 0) {
-        return [];
+function parsePatternLine(line: string): PhrasePattern {
+    const { fields, remainder: record } = splitFirstGroup(line);
+    const [anchorKey, isNegated, ...notations] = fields;
+    const { elements, searchKeys } = parsePattern(notations);
+    return {
+        elements,
+        searchKeys,
+        getWord: parseWordRecord.bind(null, record),
+        anchorKey,
+        isNegated: isNegated === "1",
+    };
+}
+
+/** Finds the phrases of each of `clauses`. One query adds the patterns that `index` lacks to it. */
+export async function findPhrases(
+    dictionary: Database,
+    clauses: AnalyzedToken[][],
+    index: PhraseIndex = createPhraseIndex(),
+): Promise<PhraseMatch[][]> {
+    const missingKeys = listMissingKeys(index, clauses);
+    if (missingKeys.length > 0) {
+        const lines = await queryLines(dictionary, SELECT_PATTERNS, [JSON.stringify(missingKeys)]);
+        addPatterns(index, lines.map(parsePatternLine));
+        missingKeys.forEach((key) => index.loadedKeys.add(key));
     }
-    const rows = await runPreparedQuery<PatternRow>(
-        dictionary,
-        `SELECT anchor_key, elements, is_negated, ${WORD_COLUMNS}
-        FROM phrase_patterns CROSS JOIN words ON words.id = word_id
-        WHERE anchor_key IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(searchKeys)],
-    );
-    return rows.map((row) => ({
-        ...parsePattern(parseList(row.elements)),
-        word: toWordRecord(row),
-        anchorKey: row.anchor_key,
-        isNegated: row.is_negated === 1,
-    }));
+    return clauses.map((clause) => matchPhrases(clause, index.patternsByKey));
 }

@@ -1,38 +1,36 @@
+import { MAX_SCANNED_COMPLETION_COUNT, PRECOMPUTED_COMPLETION_COUNT } from "@/domain/lookup/completions";
 import type { WordRecord } from "@/domain/lookup/word-record";
-import { getPrefixUpperBound } from "@/domain/text/search-key";
-import { getOtherLanguage, type Language } from "@/models/language";
+import { getPrefixUpperBound, toSearchKey } from "@/domain/text/search-key";
 import type { Database } from "@/storage/database";
-import { toWordRecord, WORD_COLUMNS, type WordRow } from "@/storage/dictionary/word-record-storage";
+import { aggregateLines, queryLines } from "@/storage/dictionary/line-query";
+import { parseWordRecord, WORD_RECORD } from "@/storage/dictionary/word-record-storage";
 import { runPreparedQuery } from "@/storage/prepared-query";
 
-/** `short_prefixes` holds the commonest `SHORT_PREFIX_WORD_COUNT` words of each prefix up to this length. */
-export const SHORT_PREFIX_LENGTH = 3;
-export const SHORT_PREFIX_WORD_COUNT = 20;
-
-// The outer loop is over the languages, so the limit ends the scan before the second one when the first fills it.
-const SELECT_BY_SHORT_PREFIX = `
-    SELECT ${WORD_COLUMNS} FROM json_each(?1) AS language
-    CROSS JOIN short_prefixes ON prefix = ?2 AND short_prefixes.lang = language.value
-    CROSS JOIN json_each(word_ids) AS word_id
+// coalesce() evaluates lazily, so the range is scanned only when there is no precomputed list.
+const SELECT_COMPLETIONS = `
+    SELECT ${aggregateLines(WORD_RECORD)}
+    FROM json_each(coalesce(
+        (SELECT word_ids FROM completions WHERE prefix = ?1 AND ?4 <= ${PRECOMPUTED_COMPLETION_COUNT}),
+        (SELECT json_group_array(id) FROM (
+            SELECT id FROM words WHERE search_key >= ?2 AND search_key < ?3 ORDER BY is_vulgar, frequency_rank, id
+        ))
+    )) AS word_id
     CROSS JOIN words ON words.id = word_id.value
-    LIMIT ?3`;
+    WHERE word_id.key < ?5`;
 
-const SELECT_BY_RANGE = `
-    SELECT ${WORD_COLUMNS} FROM json_each(?1) AS language
-    CROSS JOIN words ON lang = language.value AND search_key >= ?2 AND search_key < ?4
-    ORDER BY language.key, frequency_rank LIMIT ?3`;
+/**
+ * Finds the `limit` commonest words of both languages that start with the normalized `prefix`, ignoring diacritics and
+ * taking vulgar words last. The result is unordered. An accented prefix may get more words, for ranking to choose from.
+ */
+export async function findWordsByPrefix(dictionary: Database, prefix: string, limit: number): Promise<WordRecord[]> {
+    const searchKey = toSearchKey(prefix);
+    const scanLimit = prefix === searchKey ? limit : Math.max(limit, MAX_SCANNED_COMPLETION_COUNT);
+    const parameters = [prefix, searchKey, getPrefixUpperBound(searchKey), limit, scanLimit];
+    return (await queryLines(dictionary, SELECT_COMPLETIONS, parameters)).map(parseWordRecord);
+}
 
-/** Finds the `limit` commonest words whose search key starts with `prefix`, taking those of `preferredLang` first. */
-export async function findWordsByPrefix(
-    dictionary: Database,
-    prefix: string,
-    preferredLang: Language,
-    limit: number,
-): Promise<WordRecord[]> {
-    const parameters = [JSON.stringify([preferredLang, getOtherLanguage(preferredLang)]), prefix, limit];
-    const isPrecomputed = prefix.length <= SHORT_PREFIX_LENGTH && limit <= SHORT_PREFIX_WORD_COUNT;
-    const rows = isPrecomputed
-        ? await runPreparedQuery<WordRow>(dictionary, SELECT_BY_SHORT_PREFIX, parameters)
-        : await runPreparedQuery<WordRow>(dictionary, SELECT_BY_RANGE, [...parameters, getPrefixUpperBound(prefix)]);
-    return rows.map(toWordRecord);
+/** Tests whether the search key of any English headword starts with `searchKey`. */
+export async function hasEnglishCompletion(dictionary: Database, searchKey: string): Promise<boolean> {
+    const sql = "SELECT 1 FROM words WHERE search_key >= ? AND search_key < ? AND lang = 'en' LIMIT 1";
+    return (await runPreparedQuery(dictionary, sql, [searchKey, getPrefixUpperBound(searchKey)])).length > 0;
 }

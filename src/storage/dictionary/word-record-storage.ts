@@ -1,24 +1,16 @@
-import type { WordRecord } from "@/domain/lookup/word-record";
+import type { EntryMeanings, WordRecord } from "@/domain/lookup/word-record";
 import { toSearchKey } from "@/domain/text/search-key";
 import type { Language } from "@/models/language";
 import type { Level } from "@/models/level";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import type { WordKey } from "@/models/word";
 import type { Database } from "@/storage/database";
-import { parseGroups } from "@/storage/dictionary/list-column";
+import { aggregateLines, queryLines } from "@/storage/dictionary/line-query";
+import { parseGroups, splitFirstGroup } from "@/storage/dictionary/list-column";
 
-export type WordRow = {
-    lang: Language;
-    headword: string;
-    level: Level | null;
-    frequency_rank: number;
-    is_rare_homograph: number;
-    meanings: string;
-};
-
-/** The columns of `WordRow`. */
-export const WORD_COLUMNS =
-    "words.lang, words.headword, words.level, words.frequency_rank, words.is_rare_homograph, words.meanings";
+/** An SQL expression for a row of `words` as one text value, because each value costs a call across the native bridge. */
+export const WORD_RECORD = `format('%s;%s;%s;%d;%d|%s',
+    words.lang, words.headword, words.level, words.frequency_rank, words.is_rare_homograph, words.meanings)`;
 
 /** A FROM clause that yields the `words` rows named by one `serializeWordKeys` parameter. */
 export const WORDS_BY_KEYS = `json_each(?) AS word_key CROSS JOIN words
@@ -30,25 +22,31 @@ export function serializeWordKeys(wordKeys: WordKey[]): string {
     return JSON.stringify(wordKeys.map(({ lang, headword }) => [lang, headword, toSearchKey(headword)]));
 }
 
-/** Converts a row of `WORD_COLUMNS`. */
-export function toWordRecord(row: WordRow): WordRecord {
+/** Parses the `meanings` column. */
+export function parseEntryMeanings(column: string): EntryMeanings[] {
+    return parseGroups(column).map((group) => ({ pos: group[0] as PartOfSpeech, meanings: group.slice(1) }));
+}
+
+/** Parses a value of `WORD_RECORD`. */
+export function parseWordRecord(record: string): WordRecord {
+    const { fields, remainder } = splitFirstGroup(record);
+    const [lang, headword, level, frequencyRank, isRareHomograph] = fields;
     return {
-        lang: row.lang,
-        headword: row.headword,
-        level: row.level,
-        frequencyRank: row.frequency_rank,
-        isRareHomograph: row.is_rare_homograph === 1,
-        entries: parseGroups(row.meanings).map(([pos, ...meanings]) => ({ pos: pos as PartOfSpeech, meanings })),
+        lang: lang as Language,
+        headword,
+        level: level === "" ? null : (level as Level),
+        frequencyRank: Number(frequencyRank),
+        isRareHomograph: isRareHomograph === "1",
+        entries: parseEntryMeanings(remainder),
     };
 }
+
+const SELECT_RECORDS = `SELECT ${aggregateLines(WORD_RECORD)} FROM ${WORDS_BY_KEYS}`;
 
 /** Reads the bundled words among `wordKeys`. */
 export async function findWordRecords(dictionary: Database, wordKeys: WordKey[]): Promise<WordRecord[]> {
     if (wordKeys.length === 0) {
         return [];
     }
-    const rows = await dictionary.getAllAsync<WordRow>(`SELECT ${WORD_COLUMNS} FROM ${WORDS_BY_KEYS}`, [
-        serializeWordKeys(wordKeys),
-    ]);
-    return rows.map(toWordRecord);
+    return (await queryLines(dictionary, SELECT_RECORDS, [serializeWordKeys(wordKeys)])).map(parseWordRecord);
 }

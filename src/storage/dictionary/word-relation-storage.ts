@@ -5,10 +5,9 @@ import type { FalseFriend } from "@/models/word-detail";
 import type { Database } from "@/storage/database";
 import { parseGroups, parseList } from "@/storage/dictionary/list-column";
 import {
+    parseWordRecord,
     serializeWordKeys,
-    toWordRecord,
-    WORD_COLUMNS,
-    type WordRow,
+    WORD_RECORD,
     WORDS_BY_KEYS,
 } from "@/storage/dictionary/word-record-storage";
 
@@ -24,7 +23,9 @@ export type WordRelations = WordRecord & {
     definitionWords: string[];
 };
 
-type RelationRow = WordRow & {
+type RelationRow = {
+    key_index: number;
+    record: string;
     ipa: string | null;
     is_vulgar: number;
     false_friend: string | null;
@@ -35,7 +36,7 @@ type RelationRow = WordRow & {
 };
 
 const SELECT_RELATIONS = `
-    SELECT ${WORD_COLUMNS}, ipa, is_vulgar, false_friend,
+    SELECT word_key.key AS key_index, ${WORD_RECORD} AS record, ipa, is_vulgar, false_friend,
         (SELECT group_concat(translations, '|') FROM senses WHERE word_id = words.id) AS translations,
         (SELECT headwords FROM reverse_translations WHERE word_id = words.id) AS reverse_translations,
         (SELECT group_concat(synonyms || '|' || antonyms, '|') FROM entries WHERE word_id = words.id) AS related_words,
@@ -43,11 +44,16 @@ const SELECT_RELATIONS = `
             WHERE word_id = words.id AND sense_index < 3) AS definitions
     FROM ${WORDS_BY_KEYS}`;
 
-/** Reads the bundled words among `wordKeys` with every word that their entries point to. */
+/**
+ * Reads the bundled words among `wordKeys` with every word that their entries point to.
+ * A headword may be a summary meaning with a hint, such as "prísť (o)"; its result keeps that spelling.
+ */
 export async function findWordRelations(dictionary: Database, wordKeys: WordKey[]): Promise<WordRelations[]> {
-    const rows = await dictionary.getAllAsync<RelationRow>(SELECT_RELATIONS, [serializeWordKeys(wordKeys)]);
+    const plainKeys = wordKeys.map(({ lang, headword }) => ({ lang, headword: parseTranslation(headword).text }));
+    const rows = await dictionary.getAllAsync<RelationRow>(SELECT_RELATIONS, [serializeWordKeys(plainKeys)]);
     return rows.map((row) => ({
-        ...toWordRecord(row),
+        ...parseWordRecord(row.record),
+        headword: wordKeys[row.key_index].headword,
         ipa: row.ipa,
         isVulgar: row.is_vulgar === 1,
         falseFriend: row.false_friend === null ? null : JSON.parse(row.false_friend),

@@ -31,3 +31,8 @@ test("counts all forms of a phrase as one vocabulary item with its first sentenc
         { occurrenceCount: 2, sentence: "We gave up." },
     ]);
 });
+
+test("analyzes a token once, so its occurrences in all batches share one result", async () => {
+    const { passages } = (await listSnapshots("The house.\n".repeat(1_000))).at(-1);
+    expect(passages.at(-1).tokens[1].word).toBe(passages[0].tokens[1].word);
+});

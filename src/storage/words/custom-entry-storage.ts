@@ -1,16 +1,18 @@
 import type { UserEntry } from "@/models/user-entry";
+import { serializeWordKey } from "@/models/word";
 import type { Databases } from "@/storage/database";
+import { findGrammarMarks } from "@/storage/dictionary/grammar-mark-storage";
 import { listUserEntries } from "@/storage/user/user-entry-storage";
-import { getWordRecords } from "@/storage/words/word-summary-storage";
+import { groupBy } from "@/utils/collections";
 
 export type CustomEntry = UserEntry & { source: "user" | "override" };
 
 /** Lists every user entry alphabetically, marking those that replace a bundled entry. */
 export async function listCustomEntries({ dictionary, user }: Databases): Promise<CustomEntry[]> {
     const entries = await listUserEntries(user);
-    const records = await getWordRecords(dictionary, entries);
-    return entries.map((entry, index) => ({
-        ...entry,
-        source: records[index].entries.some(({ pos }) => pos === entry.pos) ? "override" : "user",
-    }));
+    const entriesByWord = groupBy(await findGrammarMarks(dictionary, entries), serializeWordKey);
+    return entries.map((entry) => {
+        const isOverride = entriesByWord.get(serializeWordKey(entry))?.some(({ pos }) => pos === entry.pos);
+        return { ...entry, source: isOverride ? "override" : "user" };
+    });
 }

@@ -1,71 +1,78 @@
+import { appendCorrections, mayBeMisspelled } from "@/domain/lookup/accidental-matches";
 import type { PhraseMatch } from "@/domain/lookup/phrase-matching";
 import { splitPhrase } from "@/domain/lookup/phrase-pattern";
 import { isPhraseContext } from "@/domain/lookup/phrase-slots";
 import { detectLanguage, matchHeadword, rankSearchMatches } from "@/domain/lookup/ranking";
-import type { WordMatch } from "@/domain/lookup/word-record";
+import { listWordMatches } from "@/domain/lookup/token-analysis";
+import { toLookupResult, type WordMatch, type WordRecord } from "@/domain/lookup/word-record";
 import { normalizeText, toSearchKey } from "@/domain/text/search-key";
+import type { Language } from "@/models/language";
 import type { LookupResponse } from "@/models/lookup";
-import { serializeWordKey } from "@/models/word";
 import type { Database, Databases } from "@/storage/database";
-import { matchClauses } from "@/storage/dictionary/clause-match-storage";
 import { findCorrections, findNearestCorrections } from "@/storage/dictionary/correction-storage";
-import { findWordsByPrefix } from "@/storage/dictionary/prefix-storage";
+import { analyzeTokens } from "@/storage/dictionary/form-storage";
+import { findPhrases } from "@/storage/dictionary/phrase-storage";
+import { findWordsByPrefix, hasEnglishCompletion } from "@/storage/dictionary/prefix-storage";
 import { findUserWordsByPrefix } from "@/storage/user/user-entry-storage";
-import { getWordRecords, loadSummarizer } from "@/storage/words/word-summary-storage";
-import { uniqueBy } from "@/utils/collections";
+import { getWordRecords, loadUserEntryMerger } from "@/storage/words/word-summary-storage";
 
 /** No form of any headword is longer, so a longer query has no results. */
 const MAX_QUERY_LENGTH = 200;
-const SUFFICIENT_MATCH_COUNT = 5;
 const LEADING_MARKER = /^\s*(to|a|an|the)\s+(?=\S)/i;
 
 async function matchWholeQuery(dictionary: Database, query: string): Promise<WordMatch[]> {
     const tokens = splitPhrase(query);
-    const clauses = tokens.length > 1 ? [[query], tokens] : [[query]];
-    const { matchesByToken, phrasesByClause } = await matchClauses(dictionary, clauses, []);
+    if (tokens.length < 2) {
+        return listWordMatches((await analyzeTokens(dictionary, [query]))[0]);
+    }
+    const [analyzedQuery, ...clause] = await analyzeTokens(dictionary, [query, ...tokens]);
     const coversQuery = ({ tokenIndexes, word }: PhraseMatch): boolean =>
         [...tokens.slice(0, tokenIndexes[0]), ...tokens.slice(Math.max(...tokenIndexes) + 1)].every(
             (token) => word.lang === "en" && isPhraseContext(token),
         );
-    const phrases = phrasesByClause.flat().filter(coversQuery);
+    const phrases = (await findPhrases(dictionary, [clause]))[0].filter(coversQuery);
     const longestPhrases = phrases.filter(({ tokenIndexes }) => tokenIndexes.length === phrases[0].tokenIndexes.length);
-    return [...(matchesByToken.get(query) ?? []), ...longestPhrases];
+    return [...listWordMatches(analyzedQuery), ...longestPhrases];
 }
 
 async function findMatches({ dictionary, user }: Databases, query: string, limit: number): Promise<WordMatch[]> {
     const text = normalizeText(query);
-    const searchKey = toSearchKey(query);
-    const [wholeMatches, userWordKeys] = await Promise.all([
+    const [wholeMatches, bundledWords, userWordKeys] = await Promise.all([
         matchWholeQuery(dictionary, query),
-        findUserWordsByPrefix(user, searchKey, limit),
+        findWordsByPrefix(dictionary, text, limit),
+        findUserWordsByPrefix(user, toSearchKey(query), limit),
     ]);
-    const [bundledWords, userWords] = await Promise.all([
-        findWordsByPrefix(dictionary, searchKey, detectLanguage(text, wholeMatches) ?? "en", limit),
-        getWordRecords(dictionary, userWordKeys),
-    ]);
+    const userWords = await getWordRecords(dictionary, userWordKeys);
     return [...wholeMatches, ...[...bundledWords, ...userWords].map((word) => matchHeadword(text, word))];
 }
 
-/**
- * A misspelling can match by accident, as "beautifull" is a prefix of "beautifully". So a query that is no known word
- * and has few matches gets its nearest corrections after them.
- */
-async function appendCorrections(
+/** `matches` holds only the commonest completions, whereas any English completion makes a prefix English. */
+async function detectQueryLanguage(dictionary: Database, text: string, matches: WordMatch[]): Promise<Language | null> {
+    const lang = detectLanguage(text, matches);
+    const isUndecided =
+        lang === "sk" && text === toSearchKey(text) && matches.every(({ matchType }) => matchType === "prefix");
+    return isUndecided && (await hasEnglishCompletion(dictionary, text)) ? "en" : lang;
+}
+
+function toCorrection(word: WordRecord): WordMatch {
+    return { word, matchType: "typo", form: null };
+}
+
+async function addCorrections(
     dictionary: Database,
-    searchKey: string,
+    text: string,
     matches: WordMatch[],
     limit: number,
 ): Promise<WordMatch[]> {
-    const isKnownWord = matches.some(({ matchType }) => matchType === "exact" || matchType === "inflection");
-    if (isKnownWord || matches.length >= Math.min(limit, SUFFICIENT_MATCH_COUNT)) {
+    const searchKey = toSearchKey(text);
+    if (matches.length === 0) {
+        return (await findCorrections(dictionary, searchKey, limit)).map(toCorrection);
+    }
+    if (!mayBeMisspelled(text, matches)) {
         return matches;
     }
-    const words =
-        matches.length === 0
-            ? await findCorrections(dictionary, searchKey, limit)
-            : await findNearestCorrections(dictionary, searchKey);
-    const corrections = words.map((word): WordMatch => ({ word, matchType: "typo", form: null }));
-    return uniqueBy([...matches, ...corrections], (match) => serializeWordKey(match.word));
+    const corrections = await findNearestCorrections(dictionary, searchKey, limit);
+    return appendCorrections(matches, corrections.map(toCorrection), limit);
 }
 
 /**
@@ -81,13 +88,11 @@ export async function lookupWord(databases: Databases, query: string, limit: num
     if (matches.length === 0 && LEADING_MARKER.test(query)) {
         return lookupWord(databases, query.replace(LEADING_MARKER, ""), limit);
     }
-    const lang = detectLanguage(normalizeText(query), matches);
-    const rankedMatches = rankSearchMatches(query, lang, matches);
-    const bestMatches = (await appendCorrections(databases.dictionary, searchKey, rankedMatches, limit)).slice(
-        0,
-        limit,
-    );
+    const text = normalizeText(query);
+    const lang = await detectQueryLanguage(databases.dictionary, text, matches);
+    const rankedMatches = rankSearchMatches(query, lang, matches).slice(0, limit);
+    const bestMatches = await addCorrections(databases.dictionary, text, rankedMatches, limit);
     const words = bestMatches.map((match) => match.word);
-    const summarize = await loadSummarizer(databases.user, words);
-    return { lang, results: bestMatches.map(({ word, matchType, form }) => ({ ...summarize(word), matchType, form })) };
+    const mergeUserEntries = await loadUserEntryMerger(databases.user, words);
+    return { lang, results: bestMatches.map((match) => toLookupResult(match, mergeUserEntries(match.word))) };
 }

@@ -1,3 +1,4 @@
+import { parseTranslation } from "@/domain/text/translation-text";
 import { getOtherLanguage } from "@/models/language";
 import type { Settings } from "@/models/settings";
 import type { WordKey, WordSummary } from "@/models/word";
@@ -35,7 +36,8 @@ async function sampleImportantWords(dictionary: Database, now: Date): Promise<Wo
 
 function listVisibleWords(word: WordSummary): WordKey[] {
     const lang = getOtherLanguage(word.lang);
-    return [word, ...word.meanings.slice(0, MAX_MEANING_COUNT).map((headword) => ({ lang, headword }))];
+    const translations = word.meanings.slice(0, MAX_MEANING_COUNT).map(parseTranslation);
+    return [word, ...translations.map(({ text }) => ({ lang, headword: text }))];
 }
 
 /** Leaves out a word that has no meaning, is vulgar, or would be shown with a vulgar meaning. */

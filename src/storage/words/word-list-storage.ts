@@ -2,7 +2,7 @@ import { getPrefixUpperBound, toSearchKey } from "@/domain/text/search-key";
 import { sortAlphabetically, toSortKey } from "@/domain/text/sort-key";
 import type { Language } from "@/models/language";
 import { serializeWordKey, type WordKey, type WordSummary } from "@/models/word";
-import type { Databases } from "@/storage/database";
+import type { Database, Databases } from "@/storage/database";
 import { getWordSummaries } from "@/storage/words/word-summary-storage";
 import { uniqueBy } from "@/utils/collections";
 
@@ -14,10 +14,9 @@ export type WordPageRequest = {
     limit: number;
 };
 
-const BUNDLED_WORDS: Record<Language, string> = {
-    en: "(SELECT lang, headword, search_key AS sort_key FROM words)",
-    sk: "(SELECT words.lang, headword, sort_key FROM sort_keys CROSS JOIN words ON words.id = word_id)",
-};
+const WORDS_BY_SEARCH_KEY = "(SELECT lang, headword, search_key AS sort_key FROM words WHERE NOT has_sort_key)";
+const WORDS_BY_SORT_KEY =
+    "(SELECT words.lang, headword, sort_key FROM sort_keys CROSS JOIN words ON words.id = word_id)";
 
 const KEYSET_CLAUSES = {
     from: "sort_key >= ?2 AND (sort_key > ?2 OR headword >= ?3) ORDER BY sort_key, headword",
@@ -36,18 +35,16 @@ async function listWordKeys(
 ): Promise<WordKey[]> {
     const { lang, anchor, direction, limit } = request;
     const parameters = [lang, toSortKey({ lang, headword: anchor }), boundaryHeadword, limit];
+    const readPage = (database: Database, source: string): Promise<WordKey[]> =>
+        database.getAllAsync(
+            `SELECT DISTINCT lang, headword FROM ${source} WHERE lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
+            parameters,
+        );
     const wordKeys = mergeWordKeys(
         await Promise.all([
-            dictionary.getAllAsync<WordKey>(
-                `SELECT lang, headword FROM ${BUNDLED_WORDS[lang]}
-                WHERE lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
-                parameters,
-            ),
-            user.getAllAsync<WordKey>(
-                `SELECT DISTINCT lang, headword FROM user_entries
-                WHERE lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
-                parameters,
-            ),
+            readPage(dictionary, WORDS_BY_SEARCH_KEY),
+            lang === "sk" ? readPage(dictionary, WORDS_BY_SORT_KEY) : [],
+            readPage(user, "user_entries"),
         ]),
     );
     return direction === "before" ? wordKeys.slice(-limit) : wordKeys.slice(0, limit);

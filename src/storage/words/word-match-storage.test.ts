@@ -20,7 +20,7 @@ test.each([
     ["pekne", "pekne"],
 ])("the likeliest lemma of %s is %s", async (token, headword) => {
     const { resultsByToken } = await matchWords(await openTestDatabases(), [[token]]);
-    expect(resultsByToken.get(token)[0].headword).toBe(headword);
+    expect(resultsByToken.get(token)[0].result.headword).toBe(headword);
 });
 
 test.each([

@@ -1,14 +1,26 @@
-import { createEmptyRecord, summarizeWord, type WordRecord } from "@/domain/lookup/word-record";
+import { createEmptyRecord, mergeEntries, summarizeWord, type WordRecord } from "@/domain/lookup/word-record";
 import { serializeWordKey, type WordKey, type WordSummary } from "@/models/word";
 import type { Database, Databases } from "@/storage/database";
 import { findWordRecords } from "@/storage/dictionary/word-record-storage";
 import { findUserEntries } from "@/storage/user/user-entry-storage";
-import { groupBy, uniqueBy } from "@/utils/collections";
+import { groupBy } from "@/utils/collections";
+
+/** Reads the user entries of `words` in one query, and returns a function that applies them to any of those words. */
+export async function loadUserEntryMerger(user: Database, words: WordKey[]): Promise<(word: WordRecord) => WordRecord> {
+    const entriesByWord = groupBy(await findUserEntries(user, words), serializeWordKey);
+    if (entriesByWord.size === 0) {
+        return (word) => word;
+    }
+    return (word) => ({
+        ...word,
+        entries: mergeEntries(word.entries, entriesByWord.get(serializeWordKey(word)) ?? []),
+    });
+}
 
 /** Reads the user entries of `words` in one query, and returns a function that summarizes any of those words. */
 export async function loadSummarizer(user: Database, words: WordKey[]): Promise<(word: WordRecord) => WordSummary> {
-    const entriesByWord = groupBy(await findUserEntries(user, uniqueBy(words, serializeWordKey)), serializeWordKey);
-    return (word) => summarizeWord(word, entriesByWord.get(serializeWordKey(word)) ?? []);
+    const mergeUserEntries = await loadUserEntryMerger(user, words);
+    return (word) => summarizeWord(mergeUserEntries(word));
 }
 
 /** Returns one record for each of `wordKeys`, in the same order; a word that is not bundled has an empty record. */

@@ -1,0 +1,28 @@
+import { type EntryMeanings, SUMMARY_MEANING_COUNT } from "@/domain/lookup/word-record";
+import { formatSummaryMeaning, parseTranslation, type TranslationText } from "@/domain/text/translation-text";
+import { uniqueBy } from "@/utils/collections";
+
+import { type CompiledSense, type CompiledWord, isVulgarSense } from "./compiled-word";
+
+/** Paraphrases go last, except that of a main sense without a real translation, which no other sense may replace. */
+function listMeanings(senses: CompiledSense[]): string[] {
+    const translationLists = senses.map((sense) => sense.translations.map(parseTranslation));
+    const [mainTranslations] = translationLists;
+    const mainParaphrase = mainTranslations.every(({ isParaphrase }) => isParaphrase) ? mainTranslations[0] : null;
+    const isDeferred = (translation: TranslationText): boolean =>
+        translation.isParaphrase && translation !== mainParaphrase;
+    const translations = translationLists
+        .flat()
+        .sort((left, right) => Number(isDeferred(left)) - Number(isDeferred(right)));
+    return uniqueBy(translations, ({ text }) => text)
+        .slice(0, SUMMARY_MEANING_COUNT)
+        .map(formatSummaryMeaning);
+}
+
+/** Lists the first meanings of each entry, for rows, glosses and games. Only a vulgar word shows vulgar senses. */
+export function summarizeEntries({ entries, isVulgar }: CompiledWord): EntryMeanings[] {
+    return entries.flatMap(({ pos, senses }) => {
+        const visibleSenses = senses.filter((sense) => isVulgar || !isVulgarSense(sense));
+        return visibleSenses.length > 0 ? { pos, meanings: listMeanings(visibleSenses) } : [];
+    });
+}
