@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import LanguageSwitch from "@/components/home/LanguageSwitch";
+import LanguageSwitch from "@/components/controls/LanguageSwitch";
 import WordWindowList from "@/components/home/WordWindowList";
 import WordListSkeleton from "@/components/skeletons/WordListSkeleton";
 import QueryView from "@/components/ui/QueryView";

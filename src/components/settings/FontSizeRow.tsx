@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import SettingsRow from "@/components/controls/SettingsRow";
 import DisplayPreview from "@/components/settings/DisplayPreview";
 import SettingSheet from "@/components/settings/SettingSheet";
-import SliderRow from "@/components/settings/SliderRow";
+import SliderRow from "@/components/controls/SliderRow";
 import RowGroup from "@/components/ui/RowGroup";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { DEFAULT_FONT_SIZE, MAX_FONT_SIZE, MIN_FONT_SIZE } from "@/models/settings";

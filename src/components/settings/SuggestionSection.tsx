@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import SwitchRow from "@/components/controls/SwitchRow";
-import SliderRow from "@/components/settings/SliderRow";
+import SliderRow from "@/components/controls/SliderRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import SelectRow from "@/components/controls/SelectRow";
 import ColorRow from "@/components/settings/ColorRow";
-import SliderRow from "@/components/settings/SliderRow";
+import SliderRow from "@/components/controls/SliderRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import SliderRow from "@/components/settings/SliderRow";
+import SliderRow from "@/components/controls/SliderRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { useSourceWordCounts } from "@/hooks/learn/use-source-word-counts";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import Button from "@/components/controls/Button";
 import LessonArticle from "@/components/grammar/LessonArticle";
-import LanguageSwitch from "@/components/home/LanguageSwitch";
+import LanguageSwitch from "@/components/controls/LanguageSwitch";
 import CardsSkeleton from "@/components/skeletons/CardsSkeleton";
 import QueryView from "@/components/ui/QueryView";
 import Screen from "@/components/ui/Screen";
