@@ -25,7 +25,7 @@ export default function RatedCardList({ rating, cards }: RatedCardListProps): Re
                 {cards.map((card) => (
                     <WordRow
                         key={serializeWordKey(card)}
-                        word={summarizeWord(createEmptyRecord(card), card.entries)}
+                        word={summarizeWord({ ...createEmptyRecord(card), entries: card.entries })}
                         onPress={() => openWord(card)}
                     />
                 ))}

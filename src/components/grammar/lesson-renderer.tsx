@@ -9,6 +9,8 @@ import LessonTable from "@/components/grammar/LessonTable";
 import AppText from "@/components/ui/AppText";
 import type { FontFamily } from "@/styles/typography";
 
+const WORD_JOINER = "\u2060";
+
 /**
  * Renders a lesson's Markdown with the app's themed components. A block quote holds an example and its translation;
  * a list item holds a mistake, its correction and the reason. Inline text inherits the size and color of its block.
@@ -53,7 +55,9 @@ export class LessonRenderer extends Renderer {
     }
 
     override em(children: ReactNode): ReactNode {
-        return this.renderSpan(children, { fontFamily: "InterItalic" });
+        // Prevents a line break inside a suffix such as "-ing".
+        const content = typeof children === "string" ? children.replace(/^-/, `-${WORD_JOINER}`) : children;
+        return this.renderSpan(content, { fontFamily: "InterItalic" });
     }
 
     override del(children: ReactNode): ReactNode {

@@ -70,22 +70,27 @@ export default function QuestionView({
             <ScrollView
                 key={run.questionIndex}
                 ref={scrollViewRef}
-                contentContainerClassName="gap-3 px-4 pb-2"
+                contentContainerClassName="grow px-4 pb-2"
                 onContentSizeChange={handleContentSizeChange}
             >
-                <View testID="question-prompt" className="min-h-40 items-center justify-center gap-1 py-4">
+                {/* The two spacers collapse before the feedback makes the content scroll. */}
+                <View className="max-h-8 grow" />
+                <View testID="question-prompt" className="min-h-32 items-center justify-center gap-1 pb-3 pt-1">
                     {prompt}
                 </View>
-                {options.map((option, optionIndex) => (
-                    <AnswerOption
-                        key={option}
-                        label={option}
-                        grade={getGrade(optionIndex)}
-                        isDisabled={isAnswered}
-                        onPress={() => handleSelect(optionIndex)}
-                    />
-                ))}
-                {isAnswered && feedback}
+                <View className="max-h-8 grow" />
+                <View className="gap-2.5">
+                    {options.map((option, optionIndex) => (
+                        <AnswerOption
+                            key={option}
+                            label={option}
+                            grade={getGrade(optionIndex)}
+                            isDisabled={isAnswered}
+                            onPress={() => handleSelect(optionIndex)}
+                        />
+                    ))}
+                    {isAnswered && feedback}
+                </View>
             </ScrollView>
             <ScreenFooter>
                 <Button

@@ -46,6 +46,14 @@ test("an accessibility action rates the card like a swipe", async () => {
     expect(within(await screen.findByTestId("unknown-cards")).getByText("house")).toBeOnTheScreen();
 });
 
+test("the summary lists a rated word with its meanings", async () => {
+    await startRound();
+    await pressButton("Show answer");
+    await pressButton("Knew it");
+
+    expect(within(await screen.findByTestId("known-cards")).getByText(/^dom\b/)).toBeOnTheScreen();
+});
+
 test("the last rating can be undone from the summary", async () => {
     const { databases } = await startRound();
     await pressButton("Show answer");
