@@ -1,8 +1,8 @@
-import type { UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
+import { invalidateTables } from "@/context/query-client";
 import type { Runtime } from "@/context/runtime";
 import { useRuntime } from "@/context/runtime-context";
-import { useWriteMutation } from "@/hooks/use-write-mutation";
 import type { BackupFile, SectionChange } from "@/models/backup-file";
 import { USER_TABLES } from "@/models/user-table";
 import { restoreBackupData } from "@/storage/backup/restore-storage";
@@ -32,15 +32,21 @@ async function resumeBackups(runtime: Runtime, restoredBackup: BackupFile): Prom
     await runScheduledBackup(runtime);
 }
 
-/** Restores `backup`. Settings are stored outside the database, so they are written after its transaction commits. */
+/** Settings are stored outside the database, so they are written after its transaction commits. */
+async function restoreBackup(runtime: Runtime, backup: BackupFile, options: RestoreOptions): Promise<RestoreResult> {
+    const changes = await restoreBackupData(runtime.databases.user, backup);
+    const settingsStatus = options.shouldRestoreSettings ? await restoreSettings(runtime, backup) : "skipped";
+    // The restore is complete, so its report neither waits for an upload nor fails with one.
+    resumeBackups(runtime, backup).catch((error: unknown) => console.info("resumeBackups failed:", String(error)));
+    return { changes, settingsStatus };
+}
+
+/** Restores `backup`. Unlike with `useWriteMutation`, the caller shows a failure, because a toast would cover its sheet. */
 export function useRestore(backup: BackupFile): UseMutationResult<RestoreResult, Error, RestoreOptions> {
     const runtime = useRuntime();
 
-    return useWriteMutation<RestoreOptions, RestoreResult>(USER_TABLES, async ({ shouldRestoreSettings }) => {
-        const changes = await restoreBackupData(runtime.databases.user, backup);
-        const settingsStatus = shouldRestoreSettings ? await restoreSettings(runtime, backup) : "skipped";
-        // The restore is complete, so its report neither waits for an upload nor fails with one.
-        resumeBackups(runtime, backup).catch((error: unknown) => console.info("resumeBackups failed:", String(error)));
-        return { changes, settingsStatus };
+    return useMutation({
+        mutationFn: (options) => restoreBackup(runtime, backup, options),
+        onSuccess: () => invalidateTables(runtime.queryClient, USER_TABLES),
     });
 }

@@ -16,7 +16,7 @@ export default {
             offline: "Offline – skúste to neskôr",
             conflict:
                 "V cloude je záloha so slovami, ktoré v tomto telefóne možno chýbajú. Ak si ich chcete nechať, ťuknite nižšie na „Obnoviť z cloudu“.",
-            directoryFailed: "Do priečinka sa nedá zapisovať. Skontrolujte voľné miesto alebo ho vyberte znova.",
+            directoryFailed: "Do priečinka sa nedá zapisovať. Vyberte ho znova alebo skontrolujte voľné miesto.",
             failed: "Posledný pokus zlyhal. Slovko to skúsi znova.",
         },
         backUpNow: "Zálohovať teraz",
