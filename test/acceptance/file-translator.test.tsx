@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 
-import * as batchMatchStorage from "@/storage/glossing/batch-match-storage";
+import * as glossStorage from "@/storage/glossing/gloss-storage";
 import { getFavorite } from "@/storage/user/favorite-storage";
 
 import { SAMPLE_SUBTITLES, SAMPLE_WINDOWS_1250_BYTES } from "../../dev/fakes/sample-subtitles";
@@ -33,7 +33,7 @@ describe("subtitles", () => {
 
     test("show their timing, direction and encoding", () => {
         expect(screen.getByText("00:01:12,400 --> 00:01:15,100")).toBeOnTheScreen();
-        expect(screen.getByText("English → Slovak · UTF-8")).toBeOnTheScreen();
+        expect(screen.getByText("English → Slovak\nUTF-8")).toBeOnTheScreen();
     });
 
     test("gloss easy words only when the switch is off", async () => {
@@ -89,7 +89,7 @@ describe("subtitles", () => {
 
 test("opens UTF-16 with a byte order mark directly", async () => {
     await startWithFile("episode.srt", Uint8Array.from(Buffer.from(`\ufeff${SAMPLE_SUBTITLES}`, "utf16le")));
-    expect(await screen.findByText("English → Slovak · UTF-16LE")).toBeOnTheScreen();
+    expect(await screen.findByText("English → Slovak\nUTF-16LE")).toBeOnTheScreen();
 });
 
 describe("an unreadable file", () => {
@@ -98,7 +98,7 @@ describe("an unreadable file", () => {
         expect(await screen.findByText("Unreadable file")).toBeOnTheScreen();
 
         await pressButton(/Windows-1250.*Prosíme nefajčiť/);
-        expect(await screen.findByText("Slovak → English · WINDOWS-1250")).toBeOnTheScreen();
+        expect(await screen.findByText("Slovak → English\nWINDOWS-1250")).toBeOnTheScreen();
     });
 
     test("offers no encoding when it is binary", async () => {
@@ -119,16 +119,16 @@ describe("an unreadable file", () => {
 });
 
 describe("glossing in progress", () => {
-    const { matchBatch } = batchMatchStorage;
+    const { glossTexts } = glossStorage;
 
     test("shows the first lines, stops on Cancel and continues to the end", async () => {
         let releaseSecondBatch = () => {};
-        const matchBatchSpy = jest
-            .spyOn(batchMatchStorage, "matchBatch")
-            .mockImplementationOnce(matchBatch)
+        const glossTextsSpy = jest
+            .spyOn(glossStorage, "glossTexts")
+            .mockImplementationOnce(glossTexts)
             .mockImplementationOnce(async (...parameters) => {
                 await new Promise<void>((resolve) => (releaseSecondBatch = resolve));
-                return matchBatch(...parameters);
+                return glossTexts(...parameters);
             });
         await startWithFile("season.srt", SAMPLE_SUBTITLES.repeat(30));
         await screen.findAllByLabelText(/^testify: /);
@@ -137,7 +137,7 @@ describe("glossing in progress", () => {
         await act(async () => releaseSecondBatch());
         expect(screen.getByText(/^Stopped at \d+%$/)).toBeOnTheScreen();
         expect(screen.getByRole("button", { name: "Export" })).toBeDisabled();
-        expect(matchBatchSpy).toHaveBeenCalledTimes(2);
+        expect(glossTextsSpy).toHaveBeenCalledTimes(2);
 
         await pressButton("Continue");
         expect(await screen.findByText("Lines 150")).toBeOnTheScreen();
@@ -145,7 +145,7 @@ describe("glossing in progress", () => {
     });
 
     test("can be retried after a database error", async () => {
-        jest.spyOn(batchMatchStorage, "matchBatch").mockRejectedValueOnce(new Error("disk I/O error"));
+        jest.spyOn(glossStorage, "glossTexts").mockRejectedValueOnce(new Error("disk I/O error"));
         await startWithFile("episode.srt", SAMPLE_SUBTITLES);
         await pressButton("Try again");
         expect(await findGloss(/^testify: /)).toBeOnTheScreen();

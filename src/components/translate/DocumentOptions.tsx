@@ -19,7 +19,7 @@ export default function DocumentOptions({ lang, encoding }: DocumentOptionsProps
     return (
         <View className="flex-row items-center gap-3 px-4 pb-1">
             <AppText variant="caption" color="muted" className="flex-1">
-                {encoding === undefined ? direction : `${direction} · ${encoding.toUpperCase()}`}
+                {encoding === undefined ? direction : `${direction}\n${encoding.toUpperCase()}`}
             </AppText>
             <Pressable
                 role="switch"

@@ -23,7 +23,7 @@ test("previews each legacy encoding on a line where they differ", async () => {
         status: "unknownEncoding",
         options: [
             { encoding: "windows-1250", preview: "Prosíme nefajčiť. Ďakujeme." },
-            { encoding: "windows-1252", preview: expect.stringContaining("nefajèi") },
+            { encoding: "windows-1252", preview: expect.stringContaining("nefajèi?.") },
         ],
     });
 });

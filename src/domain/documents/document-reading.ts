@@ -5,6 +5,8 @@ export const MAX_DOCUMENT_SIZE = 2 * 1024 * 1024;
 /** The encodings that the user chooses from when a file is not Unicode. */
 const LEGACY_ENCODINGS = ["windows-1250", "windows-1252"] as const;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
+/** A byte that a legacy encoding leaves undefined decodes to one of these, which no font draws. */
+const C1_CONTROL_CHARACTER = /[\u0080-\u009f]/g;
 const PREVIEW_RADIUS = 40;
 
 /** The whole file in a legacy encoding, with a `preview` line by which the user can judge it. */
@@ -33,7 +35,7 @@ function findPreviewOffset([firstText, ...otherTexts]: string[]): number {
 function slicePreview(text: string, offset: number): string {
     const linesBefore = text.slice(Math.max(0, offset - PREVIEW_RADIUS), offset).split(/[\r\n]/);
     const [lineEnd] = text.slice(offset, offset + PREVIEW_RADIUS).split(/[\r\n]/);
-    return `${linesBefore.at(-1)}${lineEnd}`.trim();
+    return `${linesBefore.at(-1)}${lineEnd}`.trim().replace(C1_CONTROL_CHARACTER, "?");
 }
 
 function diagnoseInvalidBytes(bytes: Uint8Array): DocumentReadResult {

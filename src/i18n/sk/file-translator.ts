@@ -52,7 +52,8 @@ export default {
         },
         unknownEncoding: {
             title: "Nečitateľný súbor",
-            message: "Súbor „{{name}}“ nie je uložený v UTF-8, takže diakritiku možno prečítať viacerými spôsobmi.",
+            message:
+                "Súbor „{{name}}“ nie je uložený v UTF\u20118, takže diakritiku možno prečítať viacerými spôsobmi.",
         },
     },
     encodings: {
