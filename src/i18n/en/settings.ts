@@ -193,7 +193,7 @@ export default {
             },
             online: {
                 title: "Online translation",
-                text: "A line is sent to our server when you tap Translate, and so is a search you submit that matches no word.",
+                text: "A line is sent to our server when you tap Translate. A word that the dictionary lacks is sent when you submit it as a search or ask for its language.",
             },
         },
         dataTitle: "Data sources",

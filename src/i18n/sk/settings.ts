@@ -196,7 +196,7 @@ export default {
             },
             online: {
                 title: "Online preklad",
-                text: "Na náš server sa odošle riadok, pri ktorom ťuknete na Preložiť, a potvrdené hľadanie, ktorému nezodpovedá žiadne slovo.",
+                text: "Na náš server sa odošle riadok, pri ktorom ťuknete na Preložiť. Slovo, ktoré v slovníku chýba, sa odošle, keď potvrdíte hľadanie alebo dáte zistiť jeho jazyk.",
             },
         },
         dataTitle: "Zdroje údajov",
