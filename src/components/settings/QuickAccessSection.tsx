@@ -10,14 +10,12 @@ import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { useBubbleSwitch } from "@/hooks/settings/use-bubble-switch";
 import { useSystemSettingsAction } from "@/hooks/settings/use-system-settings-action";
-import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { useRootNavigation } from "@/navigation/use-root-navigation";
 
 /** The keyboard at start, the floating bubble and the link to the tab order. */
 export default function QuickAccessSection(): ReactNode {
     const { t } = useTranslation("settings");
     const navigation = useRootNavigation();
-    const updateSettings = useUpdateSettings();
     const bubbleSwitch = useBubbleSwitch();
     const systemSettingsAction = useSystemSettingsAction();
 
