@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
 
 import IconButton from "@/components/controls/IconButton";
 import SentenceWord, { LINE_GAP } from "@/components/instant-window/SentenceWord";
@@ -34,21 +34,24 @@ export default function SentenceBar({ context, onSelect, onSearch }: SentenceBar
         }
     }
 
-    function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
-        const isNearEnd = contentSize.height - contentOffset.y < 2 * maxHeight;
-        if (isNearEnd && mountedWordCount < tokens.length) {
+    function mountWordsNearEnd(remainingHeight: number): void {
+        if (remainingHeight < 2 * maxHeight && mountedWordCount < tokens.length) {
             setMountedWordCount(mountedWordCount + WORD_BATCH_SIZE);
         }
     }
 
     return (
-        <View className="flex-row items-start px-4">
+        <View className="mx-4 flex-row items-start border-b border-border">
             <ScrollView
                 ref={scrollRef}
                 testID="instant-sentence"
                 persistentScrollbar
                 scrollEventThrottle={16}
-                onScroll={(event) => handleScroll(event.nativeEvent)}
+                onScroll={({ nativeEvent: { contentSize, contentOffset } }) =>
+                    mountWordsNearEnd(contentSize.height - contentOffset.y)
+                }
+                // On a tablet the first batch is too short to scroll.
+                onContentSizeChange={(_width, contentHeight) => mountWordsNearEnd(contentHeight)}
                 style={{ flex: 1, maxHeight, marginLeft: -2 }}
                 contentContainerClassName="min-h-12 flex-row flex-wrap content-center"
             >
