@@ -11,7 +11,8 @@ export default function ScaledImage({ image, scale, children }: ScaledImageProps
 
     return (
         <View style={size}>
-            <Image aria-hidden source={{ uri: image.uri }} style={size} />
+            {/* Android decodes a local file at the first size of its view, so a zoom would stay blurred. */}
+            <Image key={scale} aria-hidden source={{ uri: image.uri }} style={size} />
             {children}
         </View>
     );
