@@ -1,4 +1,5 @@
 import { createSampleBackup } from "../../dev/fakes/sample-backup";
+import { setDatabaseMode } from "../support/database-failures";
 import { pickFile } from "../support/pick-file";
 import { defineScenario } from "../support/screenshot-scenario";
 
@@ -31,6 +32,13 @@ defineScenario("backup", async ({ page, strings: { backup, common, settings }, o
     await pickFile(page, backup.restore.fromFile, "backup.json", BACKUP_JSON);
     await page.getByRole("switch", { name: backup.restore.includeSettings }).click();
     await captureScreenshot("backup-preview-full");
+    await setDatabaseMode(page, "pending");
+    await clickButton(backup.restore.confirm);
+    await captureScreenshot("backup-restoring");
+    await setDatabaseMode(page, "failing");
+    await page.getByText(backup.restore.failed).scrollIntoViewIfNeeded();
+    await captureScreenshot("backup-restore-error");
+    await setDatabaseMode(page, "normal");
     await clickButton(backup.restore.confirm);
     await page.getByText(backup.restore.reportTitle).waitFor();
     await captureScreenshot("backup-report");

@@ -1,11 +1,13 @@
 import { MAX_DOCUMENT_SIZE } from "@/domain/documents/document-reading";
 
 import { SAMPLE_SUBTITLES, SAMPLE_WINDOWS_1250_BYTES } from "../../dev/fakes/sample-subtitles";
+import { captureLoadStates } from "../support/load-states";
 import { pickFile } from "../support/pick-file";
 import { defineScenario } from "../support/screenshot-scenario";
 
-defineScenario("file translator", async ({ page, strings, openApp, captureScreenshot }) => {
-    const { common, fileTranslator } = strings;
+defineScenario("file translator", async (scenario) => {
+    const { page, openApp, captureScreenshot } = scenario;
+    const { common, fileTranslator } = scenario.strings;
     const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).first().click();
     await openApp();
     await page.getByRole("tab", { name: common.tabs.Translate }).click();
@@ -44,7 +46,7 @@ defineScenario("file translator", async ({ page, strings, openApp, captureScreen
     await clickButton(fileTranslator.paste.submit);
     await captureScreenshot("paste-text-error");
     await page.getByRole("textbox", { name: fileTranslator.paste.field, exact: true }).fill("qzx qzx");
-    await clickButton(fileTranslator.paste.submit);
+    await captureLoadStates(scenario, "file", () => clickButton(fileTranslator.paste.submit));
     await page.getByRole("tab", { name: fileTranslator.views.vocabulary.split(" ")[0] }).click();
     await captureScreenshot("file-vocabulary-empty");
 });

@@ -7,6 +7,7 @@ import {
     openPanel,
     sendText,
 } from "../support/device-page";
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 
 const REQUESTS = {
@@ -21,7 +22,8 @@ const REQUESTS = {
     empty: null,
 };
 
-defineScenario("instant window", async ({ page, strings, openApp, captureScreenshot }) => {
+defineScenario("instant window", async (scenario) => {
+    const { page, strings, openApp, captureScreenshot } = scenario;
     await openApp({ path: DEVICE_PAGE_PATH });
     const instantWindow = page.getByTestId("instant-window");
     for (const [name, text] of Object.entries(REQUESTS)) {
@@ -34,6 +36,7 @@ defineScenario("instant window", async ({ page, strings, openApp, captureScreens
     await instantWindow.getByLabel(strings.dictionary.search.label).fill("hou");
     await instantWindow.getByTestId("suggestions").waitFor();
     await captureScreenshot("instant-suggestions");
+    await captureLoadStates(scenario, "instant", () => sendText(page, "river"));
 
     await page.keyboard.press("Escape");
     await captureScreenshot("device-reader");

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 
 /** A row's accessible name continues with its value. */
@@ -78,6 +79,8 @@ defineScenario("other settings", async ({ page, strings: { common, settings }, o
 
     await clickButton(page, settings.about.title);
     await captureScreenshot("about");
+    await scrollToText(page, settings.about.privacyTitle);
+    await captureScreenshot("about-privacy");
     await scrollToText(page, settings.about.dataTitle);
     await captureScreenshot("about-credits");
     await clickButton(page, "WordNet 3.1");
@@ -87,10 +90,20 @@ defineScenario("other settings", async ({ page, strings: { common, settings }, o
     await captureScreenshot("licenses");
 });
 
-defineScenario("custom word list", async ({ page, strings: { common, settings }, openApp, captureScreenshot }) => {
+defineScenario("settings with queries", async (scenario) => {
+    const { page, openApp, captureScreenshot } = scenario;
+    const { common, settings } = scenario.strings;
     await openApp({ path: "/?sample=heavy" });
+    // The start-up sync logs a warning if it meets the failing database.
+    await page.waitForFunction("fakeServices.wallpaper.content !== null");
     await page.getByRole("tab", { name: common.tabs.More }).click();
-    await clickButton(page, settings.customWords.title);
+    await captureLoadStates(scenario, "custom-words", () => clickButton(page, settings.customWords.title));
     await page.getByTestId("custom-entries").waitFor();
     await captureScreenshot("custom-words");
+    await page.getByLabel(settings.customWords.search).fill("qzx");
+    await captureScreenshot("custom-words-no-match");
+    await clickButton(page, common.actions.back);
+
+    await captureLoadStates(scenario, "wallpaper", () => clickButton(page, settings.wallpaper.title));
+    await page.getByText(settings.wallpaper.previewHint).waitFor();
 });
