@@ -6,7 +6,7 @@ import { compileEnglishWords } from "./english/english-words";
 import { createEnglishInflector } from "./english/inflection";
 import { rankWords } from "./frequency";
 import type { Lexicon } from "./lexicon/lexicon";
-import { gradeEnglishPhrases, gradeSlovakPhrases } from "./phrase-levels";
+import { assignPhraseLevels } from "./phrase-levels";
 import { type CompiledPhrase, compilePhrases } from "./phrases";
 import { createGrammarMarker } from "./slovak/grammar-marks";
 import { createSlovakInflector } from "./slovak/inflection";
@@ -50,9 +50,11 @@ export function createBuildContext(dataDirectory: string, lexicon: Lexicon, sour
     );
 
     const importantLevels = new Map(lexicon.importantWords.map((row) => [row.headword, row.level]));
-    const gradedEnglishWords = gradeEnglishPhrases(rankWords(englishWords, 1, importantLevels), lexicon.phraseLevels);
-    const rankedSlovakWords = rankWords(slovakWords, englishWords.length + 1, new Map());
-    const words = [...gradedEnglishWords, ...gradeSlovakPhrases(rankedSlovakWords, gradedEnglishWords)];
+    const words = [
+        ...rankWords(englishWords, 1, importantLevels),
+        ...rankWords(slovakWords, englishWords.length + 1, new Map()),
+    ];
+    assignPhraseLevels(words, lexicon.phraseLevels);
     const wordsByHeadword = { en: new Map<string, CompiledWord>(), sk: new Map<string, CompiledWord>() };
     words.forEach((word) => wordsByHeadword[word.lang].set(word.headword, word));
     return {

@@ -29,6 +29,7 @@ export type WeightedWord = UnrankedWord & { frequency: number; isRareHomograph: 
 
 export type CompiledWord = WeightedWord & {
     id: number;
+    searchKey: string;
     frequencyRank: number;
     level: Level | null;
     isImportant: boolean;

@@ -1,4 +1,4 @@
-import { normalizeText } from "@/domain/text/search-key";
+import { normalizeText, toSearchKey } from "@/domain/text/search-key";
 import { compareText, sortAlphabetically } from "@/domain/text/sort-key";
 import type { Level } from "@/models/level";
 import { sum } from "@/utils/collections";
@@ -36,7 +36,8 @@ export function distributeFrequencies(
             text,
             share: weight / (totalWeights.get(text) ?? weight),
         }));
-        const headwordShares = shares.filter(({ text }) => text === word.headword.toLowerCase());
+        const headword = word.headword.toLowerCase();
+        const headwordShares = shares.filter(({ text }) => text === headword);
         return {
             frequency: sum(shares.map(({ text, share }) => share * (tokenFrequencies.get(text) ?? 0))),
             isRareHomograph: sum(headwordShares.map(({ share }) => share)) < RARE_HOMOGRAPH_SHARE,
@@ -57,9 +58,14 @@ function getBandLevel(headword: string, frequencyRank: number): Level | null {
 export function rankWords(words: WeightedWord[], firstId: number, importantLevels: Map<string, Level>): CompiledWord[] {
     // The spreads come last because V8 gives each object that adds properties after a spread its own hidden class.
     return sortAlphabetically(words)
-        .map((word, index) => ({ id: firstId + index, ...word }))
-        .sort((left, right) => right.frequency - left.frequency || compareText(left.headword, right.headword))
-        .map((word, index) => ({
+        .map((word, index) => ({ word, id: firstId + index }))
+        .sort(
+            ({ word: left }, { word: right }) =>
+                right.frequency - left.frequency || compareText(left.headword, right.headword),
+        )
+        .map(({ word, id }, index) => ({
+            id,
+            searchKey: toSearchKey(word.headword),
             frequencyRank: index + 1,
             level: importantLevels.get(word.headword) ?? getBandLevel(word.headword, index + 1),
             isImportant: importantLevels.has(word.headword),

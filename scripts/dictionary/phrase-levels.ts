@@ -28,18 +28,12 @@ function mapTokenLevels(words: CompiledWord[]): Map<string, Level> {
 }
 
 /** Gives each word without a level that of its hardest token, and at least the result of `getMinLevel`. */
-function estimateLevels(words: CompiledWord[], getMinLevel: (word: CompiledWord) => Level): CompiledWord[] {
+function estimateLevels(words: CompiledWord[], getMinLevel: (word: CompiledWord) => Level): void {
     const tokenLevels = mapTokenLevels(words);
-    return words.map((word) => {
-        if (word.level !== null) {
-            return word;
-        }
-        const levels = [
-            getMinLevel(word),
-            ...listTokens(word).map((token) => tokenLevels.get(token) ?? UNKNOWN_WORD_LEVEL),
-        ];
-        return { ...word, level: LEVELS[Math.max(...levels.map((level) => LEVELS.indexOf(level)))] };
-    });
+    for (const word of words.filter(({ level }) => level === null)) {
+        const levels = listTokens(word).map((token) => tokenLevels.get(token) ?? UNKNOWN_WORD_LEVEL);
+        word.level = LEVELS[Math.max(...[getMinLevel(word), ...levels].map((level) => LEVELS.indexOf(level)))];
+    }
 }
 
 /** Easy words do not make an easy phrase: "put off", "come off it". */
@@ -47,18 +41,21 @@ function getDefaultLevel({ entries }: CompiledWord): Level {
     return entries[0].pos === "idiom" ? DEFAULT_IDIOM_LEVEL : DEFAULT_PHRASE_LEVEL;
 }
 
-/** Gives a level to each phrase among the ranked English `words`. Only one in `listedLevels` can become easy. */
-export function gradeEnglishPhrases(words: CompiledWord[], listedLevels: Lexicon["phraseLevels"]): CompiledWord[] {
+/**
+ * Sets the level of each ranked word that has none. An English phrase is easy only if `listedLevels` says so, and a
+ * Slovak one is at least as hard as its main translation.
+ */
+export function assignPhraseLevels(words: CompiledWord[], listedLevels: Lexicon["phraseLevels"]): void {
+    const englishWords = words.filter(({ lang }) => lang === "en");
+    const slovakWords = words.filter(({ lang }) => lang === "sk");
     const levels = new Map(listedLevels.map((row) => [row.headword, row.level]));
-    const applyListedLevel = (word: CompiledWord): CompiledWord =>
-        word.level === null ? { ...word, level: levels.get(word.headword) ?? null } : word;
-    return estimateLevels(words.map(applyListedLevel), getDefaultLevel);
-}
+    for (const word of englishWords) {
+        word.level ??= levels.get(word.headword) ?? null;
+    }
+    estimateLevels(englishWords, getDefaultLevel);
 
-/** Gives a level to each phrase among the ranked Slovak `words`, at least that of its main English translation. */
-export function gradeSlovakPhrases(words: CompiledWord[], englishWords: CompiledWord[]): CompiledWord[] {
     const englishLevels = new Map(englishWords.map((word) => [word.headword, word.level]));
-    return estimateLevels(words, (word) => {
+    estimateLevels(slovakWords, (word) => {
         const { text } = parseTranslation(word.entries[0].senses[0].translations[0]);
         return englishLevels.get(text) ?? getDefaultLevel(word);
     });

@@ -52,8 +52,8 @@ function createFlagApplier({ substitutionsForRegExps }: SuffixGroup): (root: str
     };
 }
 
-function createSuffixApplier(suffixGroups: Map<string, SuffixGroup> | undefined): SlovakSpelling["applySuffixes"] {
-    const appliers = new Map(Array.from(suffixGroups ?? [], ([flag, group]) => [flag, createFlagApplier(group)]));
+function createSuffixApplier(suffixGroups: Map<string, SuffixGroup>): SlovakSpelling["applySuffixes"] {
+    const appliers = new Map(Array.from(suffixGroups, ([flag, group]) => [flag, createFlagApplier(group)]));
     return (root, flags) => {
         const forms: string[] = [];
         for (const flag of flags) {
@@ -63,18 +63,41 @@ function createSuffixApplier(suffixGroups: Map<string, SuffixGroup> | undefined)
     };
 }
 
+function getMaxRemovedLength({ substitutionsForRegExps }: SuffixGroup): number {
+    return Math.max(
+        ...substitutionsForRegExps.flatMap(({ substitutions }) => substitutions.map(({ remove }) => remove.length)),
+    );
+}
+
+function listPossibleStems(word: string): string[] {
+    const bases = PREFIX_FLAGS.flatMap(({ prefix }) => (word.startsWith(prefix) ? word.slice(prefix.length) : []));
+    return [word, ...bases].flatMap((base) =>
+        Array.from({ length: base.length + 1 }, (_, length) => base.slice(0, length)),
+    );
+}
+
 /** Loads the sk-spell Hunspell dictionary from the dictionary-sk package. */
 export async function loadSlovakSpelling(): Promise<SlovakSpelling> {
     const { readAffFile } = await import("hunspell-reader");
-    const applySuffixes = createSuffixApplier((await readAffFile(path.join(PACKAGE_DIRECTORY, "index.aff"))).SFX);
+    const { SFX: suffixGroups = new Map<string, SuffixGroup>() } = await readAffFile(
+        path.join(PACKAGE_DIRECTORY, "index.aff"),
+    );
+    const applySuffixes = createSuffixApplier(suffixGroups);
+    const removedLengths = new Map(Array.from(suffixGroups, ([flag, group]) => [flag, getMaxRemovedLength(group)]));
     const flagsByRoot = readRoots();
 
     const findUnknownWords: SlovakSpelling["findUnknownWords"] = (words) => {
         const spellings = [...new Set(words)].flatMap((word) => [word, word.toLowerCase()]);
         const unseenSpellings = new Set(spellings.filter((spelling) => !flagsByRoot.has(spelling)));
+        const possibleStems = new Set([...unseenSpellings].flatMap(listPossibleStems));
         for (const [root, flags] of flagsByRoot) {
+            // Every form starts with `stem`, so most roots need no expansion.
+            const stem = root.slice(0, -Math.max(1, ...Array.from(flags, (flag) => removedLengths.get(flag) ?? 0)));
+            if (flags === "" || !possibleStems.has(stem)) {
+                continue;
+            }
             const prefixes = PREFIX_FLAGS.filter(({ flag }) => flags.includes(flag));
-            for (const form of flags === "" ? [] : [root, ...applySuffixes(root, flags)]) {
+            for (const form of [root, ...applySuffixes(root, flags)]) {
                 unseenSpellings.delete(form);
                 prefixes.forEach(({ prefix }) => unseenSpellings.delete(prefix + form));
             }

@@ -3,7 +3,7 @@ import {
     MAX_SCANNED_COMPLETION_COUNT,
     PRECOMPUTED_COMPLETION_COUNT,
 } from "@/domain/lookup/completions";
-import { normalizeText, toSearchKey } from "@/domain/text/search-key";
+import { normalizeText } from "@/domain/text/search-key";
 import { groupBy } from "@/utils/collections";
 
 import { insertRows, type TableWriter } from "./table-writer";
@@ -46,7 +46,7 @@ export const writeCompletionTables: TableWriter = (connection, { words }) => {
         .sort(
             (left, right) => Number(left.isVulgar) - Number(right.isVulgar) || left.frequencyRank - right.frequencyRank,
         )
-        .map(({ id, headword }) => ({ id, text: normalizeText(headword), searchKey: toSearchKey(headword) }));
+        .map(({ id, headword, searchKey }) => ({ id, text: normalizeText(headword), searchKey }));
     connection.exec(SCHEMA);
     insertRows(connection, "completions", listRows(completions, 1));
 };

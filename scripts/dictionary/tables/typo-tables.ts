@@ -1,6 +1,5 @@
 import { listDeletionKeys, listOutlineKeys, MAX_COMMON_WORD_RANK, toPhoneticKey } from "@/domain/lookup/typo-keys";
 import { toSearchKey } from "@/domain/text/search-key";
-import { compareText } from "@/domain/text/sort-key";
 
 import { type CompiledWord, sortById } from "../compiled-word";
 import { removeReflexivePronoun } from "../slovak/phrase-structure";
@@ -13,7 +12,7 @@ const SCHEMA = "CREATE TABLE typo_keys (typo_key TEXT PRIMARY KEY, word_ids TEXT
 
 /** To save space, a rare word has fewer keys: it is found only by its headword and with the right first letter. */
 function listTypoKeys(word: CompiledWord): string[] {
-    const searchKey = toSearchKey(word.headword);
+    const { searchKey } = word;
     if (word.isVulgar || searchKey.split(" ").length > 2) {
         return [];
     }
@@ -45,9 +44,10 @@ export const writeTypoTables: TableWriter = (connection, { words }) => {
             wordIdsByKey.set(key, wordIds);
         }
     }
-    const rows = [...wordIdsByKey]
-        .sort(([left], [right]) => compareText(left, right))
-        .map(([key, wordIds]) => [key, JSON.stringify(wordIds.length === 1 ? wordIds[0] : wordIds)]);
+    const rows = [...wordIdsByKey.keys()].sort().map((key) => {
+        const wordIds = wordIdsByKey.get(key) ?? [];
+        return [key, JSON.stringify(wordIds.length === 1 ? wordIds[0] : wordIds)];
+    });
     connection.exec(SCHEMA);
     insertRows(connection, "typo_keys", rows);
 };

@@ -1,6 +1,5 @@
 import type { JSValue } from "node-sqlite3-wasm";
 
-import { toSearchKey } from "@/domain/text/search-key";
 import { toSortKey } from "@/domain/text/sort-key";
 import { serializeWordKey } from "@/models/word";
 import type { FalseFriend } from "@/models/word-detail";
@@ -51,7 +50,7 @@ function mapFalseFriends(rows: Lexicon["falseFriends"]): Map<string, FalseFriend
 }
 
 function hasSortKey(word: CompiledWord): boolean {
-    return word.lang === "sk" && toSortKey(word) !== toSearchKey(word.headword);
+    return word.lang === "sk" && toSortKey(word) !== word.searchKey;
 }
 
 function toWordRow(word: CompiledWord, falseFriend: FalseFriend | undefined): JSValue[] {
@@ -59,7 +58,7 @@ function toWordRow(word: CompiledWord, falseFriend: FalseFriend | undefined): JS
         word.id,
         word.lang,
         word.headword,
-        toSearchKey(word.headword),
+        word.searchKey,
         word.frequencyRank,
         word.level,
         hasSortKey(word),

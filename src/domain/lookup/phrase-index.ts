@@ -20,13 +20,15 @@ export function addPatterns({ patternsByKey }: PhraseIndex, patterns: PhrasePatt
 
 /** Lists the keys that may anchor a phrase of `clauses` and are not loaded yet. */
 export function listMissingKeys({ loadedKeys }: PhraseIndex, clauses: AnalyzedToken[][]): string[] {
-    const keys = new Set<string>();
+    const missingKeys = new Set<string>();
     for (const clause of clauses.filter((tokens) => tokens.length > 1)) {
         for (const { phraseKeys } of clause) {
             for (const key of phraseKeys) {
-                keys.add(key);
+                if (!loadedKeys.has(key)) {
+                    missingKeys.add(key);
+                }
             }
         }
     }
-    return [...keys].filter((key) => !loadedKeys.has(key));
+    return [...missingKeys];
 }

@@ -112,14 +112,16 @@ function compareMatches(left: PhraseMatch, right: PhraseMatch): number {
 export function matchPhrases(tokens: AnalyzedToken[], patternsByKey: Map<string, PhrasePattern[]>): PhraseMatch[] {
     const clauseKeys = new Set<string>();
     tokens.forEach((token) => token.phraseKeys.forEach((key) => clauseKeys.add(key)));
-    const isInClause = (key: string): boolean => clauseKeys.has(key);
     const matches: PhraseMatch[] = [];
     for (const key of clauseKeys) {
         for (const pattern of patternsByKey.get(key) ?? []) {
-            if (pattern.searchKeys.every(isInClause)) {
+            if (pattern.searchKeys.every((searchKey) => clauseKeys.has(searchKey))) {
                 matches.push(...findOccurrences(pattern, tokens));
             }
         }
+    }
+    if (matches.length < 2) {
+        return matches;
     }
     return uniqueBy(
         matches.sort(compareMatches),

@@ -3,7 +3,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const APOSTROPHES = /[\u2018\u2019\u02bc\u00b4`]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NON_ASCII = /[^ -~]/;
-const LOWERCASE_WORD = /^[a-záäčďéíĺľňóôŕšťúýž]+$/;
+const LOWERCASE_WORDS = /^[a-záäčďéíĺľňóôŕšťúýž]+(?: [a-záäčďéíĺľňóôŕšťúýž]+)*$/;
 const WORD = /[\p{L}\p{N}]+(?:'[\p{L}\p{N}]+)*/gu;
 
 /**
@@ -11,7 +11,7 @@ const WORD = /[\p{L}\p{N}]+(?:'[\p{L}\p{N}]+)*/gu;
  * Text without a letter or digit keeps its symbols, so that only blank text normalizes to the empty string.
  */
 export function normalizeText(text: string): string {
-    if (LOWERCASE_WORD.test(text)) {
+    if (LOWERCASE_WORDS.test(text)) {
         return text;
     }
     const lowercaseText = text
