@@ -5,6 +5,7 @@ import CollectionList from "@/components/home/CollectionList";
 import FavoriteList from "@/components/home/FavoriteList";
 import HistoryList from "@/components/home/HistoryList";
 import HomeTabBar from "@/components/home/HomeTabBar";
+import TabSearchProvider from "@/components/home/TabSearchProvider";
 import WordBrowser from "@/components/home/WordBrowser";
 import { useSetting } from "@/hooks/use-settings";
 import type { HomeTab } from "@/models/settings";
@@ -30,6 +31,7 @@ export default function HomeTabNavigator(): ReactNode {
         <Tabs.Navigator
             backBehavior="none"
             tabBar={(props) => <HomeTabBar {...props} />}
+            screenLayout={({ children }) => <TabSearchProvider>{children}</TabSearchProvider>}
             screenOptions={{ headerShown: false, tabBarPosition: "top" }}
         >
             {tabOrder.map((name) => (

@@ -1,84 +1,41 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Keyboard, View } from "react-native";
 
+import SectionedList, { type SectionedListProps } from "@/components/home/SectionedList";
 import WordListSkeleton from "@/components/skeletons/WordListSkeleton";
 import EmptyState from "@/components/ui/EmptyState";
-import ListSeparator from "@/components/ui/ListSeparator";
 import QueryView from "@/components/ui/QueryView";
-import SectionLabel from "@/components/ui/SectionLabel";
 import { useHomeSearch } from "@/context/home-search-context";
-import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
+import type { FilteredItems } from "@/hooks/dictionary/use-home-list";
 
-type PagedListProps<Item> = {
-    testID: string;
-    query: UseInfiniteQueryResult<Item[]>;
-    getKey: (item: Item, index: number) => string;
-    renderRow: (item: Item) => ReactNode;
-    /** Consecutive items with the same title form a section. */
-    getSectionTitle?: (item: Item) => string;
-    /** Shown beside the first section's title. */
-    headerAction?: ReactNode;
+type PagedListProps<Item> = Omit<SectionedListProps<Item>, "items" | "onEndReached"> & {
+    query: UseInfiniteQueryResult<FilteredItems<Item>>;
     /** Shown when the list is empty although nothing is typed. */
     emptyState: ReactNode;
 };
 
 /** One of Home's filtered lists, with its loading, error and empty states. */
-export default function PagedList<Item>({
-    testID,
-    query,
-    getKey,
-    renderRow,
-    getSectionTitle,
-    headerAction,
-    emptyState,
-}: PagedListProps<Item>): ReactNode {
+export default function PagedList<Item>({ query, emptyState, ...listProps }: PagedListProps<Item>): ReactNode {
     const { t } = useTranslation("dictionary");
-    const search = useHomeSearch();
-    const reportScroll = useListScrollReport();
+    const { clearSearchField } = useHomeSearch();
+    const { hasNextPage, fetchNextPage } = query;
 
-    function renderDivider(items: Item[], index: number): ReactNode {
-        const title = getSectionTitle?.(items[index]);
-        if (title === undefined || (index > 0 && title === getSectionTitle?.(items[index - 1]))) {
-            return index > 0 && <ListSeparator />;
+    function handleEndReached(): void {
+        if (hasNextPage) {
+            void fetchNextPage({ cancelRefetch: false });
         }
-        return (
-            <View className="min-h-10 flex-row items-center justify-between pl-4">
-                <SectionLabel className="shrink">{title}</SectionLabel>
-                {index === 0 && headerAction}
-            </View>
-        );
     }
 
-    function renderItems(items: Item[]): ReactNode {
-        if (items.length === 0 && search.query === "") {
+    function renderItems({ filter, items }: FilteredItems<Item>): ReactNode {
+        if (items.length === 0 && filter === "") {
             return emptyState;
         }
         if (items.length === 0) {
-            const action = { label: t("noListMatch.action"), onPress: search.clearSearchField };
+            const action = { label: t("noListMatch.action"), onPress: clearSearchField };
             return <EmptyState icon="search-outline" title={t("noListMatch.title")} action={action} />;
         }
-        return (
-            <FlatList
-                key={search.query}
-                testID={testID}
-                data={items}
-                keyExtractor={getKey}
-                renderItem={({ item, index }) => (
-                    <>
-                        {renderDivider(items, index)}
-                        {renderRow(item)}
-                    </>
-                )}
-                windowSize={7}
-                onScroll={reportScroll}
-                scrollEventThrottle={16}
-                onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-                keyboardShouldPersistTaps="handled"
-                onScrollBeginDrag={Keyboard.dismiss}
-            />
-        );
+        return <SectionedList key={filter} {...listProps} items={items} onEndReached={handleEndReached} />;
     }
 
     return (

@@ -7,14 +7,19 @@ import {
     useWindowDimensions,
 } from "react-native";
 
+import MemoizedRow from "@/components/home/MemoizedRow";
 import ListSeparator, { SEPARATOR_HEIGHT } from "@/components/ui/ListSeparator";
 import WordRow from "@/components/word/WordRow";
 import { useTheme } from "@/context/theme-context";
+import { useDeferredWindowSize } from "@/hooks/dictionary/use-deferred-window-size";
 import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
+import type { WordSummary } from "@/models/word";
 import type { WordWindow } from "@/storage/words/word-window-storage";
 
 const ROW_PADDING = 16;
+/** About as many rows as fit below the suggestions. */
+const SEARCH_INITIAL_ROW_COUNT = 5;
 const SCROLL_IDLE_DELAY_MS = 120;
 
 type WordWindowListProps = {
@@ -26,11 +31,12 @@ type WordWindowListProps = {
 
 /** Shows a word window from its anchor, and keeps the visible rows still when rows above them come or go. */
 export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle }: WordWindowListProps): ReactNode {
-    const { words, anchorIndex } = wordWindow;
+    const { words, anchor, anchorIndex } = wordWindow;
     const { headword, detail } = useTheme().typography;
     const { fontScale } = useWindowDimensions();
     const openWord = useOpenWord();
     const reportScroll = useListScrollReport();
+    const windowSize = useDeferredWindowSize(9);
     const rowHeight = Math.ceil((headword.lineHeight + detail.lineHeight) * fontScale) + ROW_PADDING;
     const itemHeight = rowHeight + SEPARATOR_HEIGHT;
 
@@ -59,17 +65,22 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
         idleTimeoutRef.current = setTimeout(() => onScrollIdle(firstVisibleIndex), SCROLL_IDLE_DELAY_MS);
     }
 
+    function renderRow(word: WordSummary): ReactNode {
+        return <WordRow word={word} height={rowHeight} onPress={() => openWord(word)} />;
+    }
+
     return (
         <FlatList
             ref={listRef}
             testID="word-list"
             data={words}
             keyExtractor={(word) => word.headword}
-            renderItem={({ item }) => <WordRow word={item} height={rowHeight} onPress={() => openWord(item)} />}
+            renderItem={({ item }) => <MemoizedRow item={item} renderRow={renderRow} />}
             ItemSeparatorComponent={ListSeparator}
             getItemLayout={(_, index) => ({ index, length: itemHeight, offset: index * itemHeight })}
             initialScrollIndex={initialScrollIndex}
-            windowSize={9}
+            initialNumToRender={anchor === "" ? undefined : SEARCH_INITIAL_ROW_COUNT}
+            windowSize={windowSize}
             onEndReached={onEndReached}
             onEndReachedThreshold={3}
             onScroll={handleScroll}

@@ -6,7 +6,6 @@ import RowGroup from "@/components/ui/RowGroup";
 import { describeForm } from "@/components/word/describe-form";
 import WordRow from "@/components/word/WordRow";
 import type { LookupResult } from "@/models/lookup";
-import { serializeWordKey } from "@/models/word";
 
 type SuggestionListProps = { results: LookupResult[]; onSelect: (result: LookupResult) => void };
 
@@ -16,9 +15,10 @@ export default function SuggestionList({ results, onSelect }: SuggestionListProp
 
     return (
         <RowGroup testID="suggestions">
-            {results.map((result) => (
+            {results.map((result, index) => (
                 <WordRow
-                    key={serializeWordKey(result)}
+                    // With the index as its key, a keystroke updates the row instead of remounting it.
+                    key={index}
                     word={result}
                     note={result.form && describeForm(t, result.form, result.headword)}
                     badge={<Badge label={result.lang.toUpperCase()} />}

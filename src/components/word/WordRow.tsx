@@ -25,6 +25,17 @@ export default function WordRow({ word, onPress, note, badge, action, height }: 
     const meanings = word.meanings.length > 0 ? word.meanings.join(", ") : t("missing.title");
     const isFixedHeight = height !== undefined;
 
+    const heading = (
+        <View className="max-w-full flex-row items-center gap-1.5">
+            <AppText variant="headword" numberOfLines={isFixedHeight ? 1 : 3} className="shrink">
+                {word.headword}
+            </AppText>
+            {word.partsOfSpeech.map((pos) => (
+                <PartOfSpeechDot key={pos} pos={pos} />
+            ))}
+        </View>
+    );
+
     return (
         <View className="flex-row items-center" style={{ height }}>
             <Pressable
@@ -34,21 +45,16 @@ export default function WordRow({ word, onPress, note, badge, action, height }: 
                 className="flex-1 flex-row items-center gap-3 self-stretch px-4 py-2 active:bg-border"
             >
                 <View className="flex-1">
-                    <View className="flex-row flex-wrap items-center gap-x-2">
-                        <View className="max-w-full flex-row items-center gap-1.5">
-                            <AppText variant="headword" numberOfLines={isFixedHeight ? 1 : 3} className="shrink">
-                                {word.headword}
-                            </AppText>
-                            {word.partsOfSpeech.map((pos) => (
-                                <PartOfSpeechDot key={pos} pos={pos} />
-                            ))}
-                        </View>
-                        {Boolean(note) && (
+                    {note ? (
+                        <View className="flex-row flex-wrap items-center gap-x-2">
+                            {heading}
                             <AppText variant="caption" color="muted" className="max-w-full">
                                 {note}
                             </AppText>
-                        )}
-                    </View>
+                        </View>
+                    ) : (
+                        heading
+                    )}
                     <AppText variant="detail" color="muted" numberOfLines={isFixedHeight ? 1 : 2}>
                         {meanings}
                     </AppText>

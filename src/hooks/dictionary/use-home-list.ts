@@ -20,8 +20,11 @@ type HomeListOptions<Item> = {
     listPage: (databases: Databases, request: PageRequest) => Promise<Item[]>;
 };
 
-function flattenPages<Item>({ pages }: InfiniteData<Item[]>): Item[] {
-    return pages.flat();
+/** `filter` is the text that `items` match. It lags behind the search field while the next items load. */
+export type FilteredItems<Item> = { filter: string; items: Item[] };
+
+function flattenPages<Item>({ pages }: InfiniteData<FilteredItems<Item>>): FilteredItems<Item> {
+    return { filter: pages[0].filter, items: pages.flatMap((page) => page.items) };
 }
 
 /** Pages through one of Home's lists, filtered by the search field. A hidden tab runs no query. */
@@ -29,16 +32,19 @@ export function useHomeList<Item>({
     queryKey,
     tables,
     listPage,
-}: HomeListOptions<Item>): UseInfiniteQueryResult<Item[]> {
+}: HomeListOptions<Item>): UseInfiniteQueryResult<FilteredItems<Item>> {
     const databases = useDatabases();
     const { query: filter } = useHomeSearch();
     const isFocused = useIsFocused();
 
     return useInfiniteQuery({
         queryKey: [...queryKey, filter],
-        queryFn: ({ pageParam: offset }) => listPage(databases, { filter, offset, limit: PAGE_SIZE }),
+        queryFn: async ({ pageParam: offset }) => ({
+            filter,
+            items: await listPage(databases, { filter, offset, limit: PAGE_SIZE }),
+        }),
         initialPageParam: 0,
-        getNextPageParam: (lastPage, pages) => (lastPage.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE),
+        getNextPageParam: ({ items }, pages) => (items.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE),
         select: flattenPages,
         meta: { tables },
         placeholderData: keepPreviousData,

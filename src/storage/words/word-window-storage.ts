@@ -20,6 +20,9 @@ export type WordWindow = {
 /** Loads the words on both sides of the entry nearest to `anchor`. */
 export async function loadWordWindow(databases: Databases, lang: Language, anchor: string): Promise<WordWindow> {
     const followingWords = await listWordPage(databases, { lang, anchor, direction: "from", limit: PAGE_SIZE });
+    if (anchor === "") {
+        return { lang, anchor, words: followingWords, anchorIndex: 0 };
+    }
     const precedingWords = await listWordPage(databases, {
         lang,
         anchor: followingWords[0]?.headword ?? anchor,
