@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,6 +14,8 @@ import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import type { MatchedForm } from "@/models/lookup";
 import type { WordDetail } from "@/models/word-detail";
 
+const INITIAL_ENTRY_COUNT = 2;
+
 type WordDetailContentProps = { word: WordDetail; form?: MatchedForm | null };
 
 /** A whole dictionary entry. Showing it adds the word to the history. */
@@ -21,17 +23,20 @@ export default function WordDetailContent({ word, form }: WordDetailContentProps
     const { t } = useTranslation("word");
     const openWord = useOpenWord();
     useRecordWordView(word);
+    // The top of a long entry is shown first, and the rest renders at a lower priority.
+    const isComplete = useDeferredValue(true, false);
+    const entries = isComplete ? word.entries : word.entries.slice(0, INITIAL_ENTRY_COUNT);
 
     return (
         <ScreenScrollView>
             <View className="gap-3">
                 <WordHeading word={word} form={form} />
                 {word.falseFriend && <FalseFriendCard falseFriend={word.falseFriend} />}
-                {word.entries.map((entry) => (
+                {entries.map((entry) => (
                     <EntryCard key={entry.pos} entry={entry} lang={word.lang} onOpenWord={openWord} />
                 ))}
             </View>
-            {word.phrases.length > 0 && (
+            {isComplete && word.phrases.length > 0 && (
                 <Section title={t("phrases")}>
                     <RowGroup>
                         {word.phrases.map((phrase) => (
