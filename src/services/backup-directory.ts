@@ -4,7 +4,7 @@ import type { ReadableFile } from "@/services/file-picker";
 import { nativePackages } from "@/services/native-packages";
 import type { TextFile } from "@/services/sharing";
 
-export type DirectoryFile = ReadableFile & { uri: string };
+type DirectoryFile = ReadableFile & { uri: string };
 
 /** File access in a directory that the user picked. Calls reject once the directory or its grant is gone. */
 export type BackupDirectory = {
