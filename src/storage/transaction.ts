@@ -1,6 +1,7 @@
 import type { Database } from "@/storage/database";
+import { createSerialQueue } from "@/utils/serial-queue";
 
-const lastTransactions = new WeakMap<Database, Promise<unknown>>();
+const enqueueTransaction = createSerialQueue();
 
 async function executeTransaction<Result>(database: Database, task: () => Promise<Result>): Promise<Result> {
     await database.execAsync("BEGIN IMMEDIATE");
@@ -20,8 +21,5 @@ async function executeTransaction<Result>(database: Database, task: () => Promis
  * Every write goes through this function, because the connection is shared. Nested calls deadlock.
  */
 export function runInTransaction<Result>(database: Database, task: () => Promise<Result>): Promise<Result> {
-    const start = (): Promise<Result> => executeTransaction(database, task);
-    const transaction = (lastTransactions.get(database) ?? Promise.resolve()).then(start, start);
-    lastTransactions.set(database, transaction);
-    return transaction;
+    return enqueueTransaction(database, () => executeTransaction(database, task));
 }
