@@ -36,6 +36,7 @@ module.exports = {
             testMatch: ["<rootDir>/**/*.test.tsx"],
             moduleNameMapper,
             setupFilesAfterEnv: [
+                "<rootDir>/test/support/set-up-cleanup.ts",
                 "<rootDir>/test/support/set-up-native-mocks.ts",
                 "<rootDir>/test/support/set-up-text-decoding.ts",
             ],
