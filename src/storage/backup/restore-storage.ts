@@ -3,7 +3,7 @@ import { BACKUP_SECTIONS, type BackupData, type BackupSection } from "@/models/b
 import { TABLE_MAPPINGS, type TableMapping } from "@/storage/backup/table-mappings";
 import type { Database, SqlValue } from "@/storage/database";
 import { runInTransaction } from "@/storage/transaction";
-import { MAX_HISTORY_ROW_COUNT } from "@/storage/user/history-storage";
+import { trimHistory } from "@/storage/user/history-storage";
 
 // Values are bound one by one, because SQLite's JSON parser may round a REAL. A statement takes 32,766 of them.
 const ROWS_PER_STATEMENT = 250;
@@ -59,11 +59,7 @@ async function mergeSection<Section extends BackupSection>(
 async function mergeHistory(user: Database, data: BackupData): Promise<SectionChange> {
     const previousMaxId = await queryNumber(user, "SELECT max(id) FROM history");
     const change = await mergeSection(user, data, "history");
-    // Unlike in trimHistory, a tie keeps the lower id. Otherwise each repeated restore would swap the tied rows.
-    await user.runAsync(
-        "DELETE FROM history WHERE id IN (SELECT id FROM history ORDER BY viewed_at DESC, id LIMIT -1 OFFSET ?)",
-        [MAX_HISTORY_ROW_COUNT],
-    );
+    await trimHistory(user);
     const addedCount = await queryNumber(user, "SELECT count(*) FROM history WHERE id > ?", [previousMaxId]);
     return { ...change, addedCount };
 }

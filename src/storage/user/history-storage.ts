@@ -13,8 +13,9 @@ export type HistoryItem = HistoryRow & WordSummary;
 
 /** Deletes the oldest rows above `MAX_HISTORY_ROW_COUNT`. The caller holds the transaction. */
 export async function trimHistory(user: Database): Promise<void> {
+    // A tie keeps the lower id. Otherwise each repeated restore would swap the tied rows.
     await user.runAsync(
-        "DELETE FROM history WHERE id IN (SELECT id FROM history ORDER BY viewed_at DESC, id DESC LIMIT -1 OFFSET ?)",
+        "DELETE FROM history WHERE id IN (SELECT id FROM history ORDER BY viewed_at DESC, id LIMIT -1 OFFSET ?)",
         [MAX_HISTORY_ROW_COUNT],
     );
 }

@@ -27,7 +27,7 @@ CREATE TABLE history (
     viewed_at TEXT NOT NULL,
     UNIQUE (lang, headword, viewed_at)
 );
-CREATE INDEX history_by_viewed_at ON history (viewed_at);
+CREATE INDEX history_by_viewed_at ON history (viewed_at DESC);
 
 CREATE TABLE favorites (
     lang TEXT NOT NULL,
