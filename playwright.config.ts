@@ -23,6 +23,7 @@ export default defineConfig({
     projects: [
         { name: "flows", testDir: "e2e/flows" },
         { name: "screenshots", testDir: "e2e/screenshots" },
+        { name: "performance", testDir: "e2e/performance", timeout: 1_800_000 },
     ],
     webServer:
         previewUrl === undefined
