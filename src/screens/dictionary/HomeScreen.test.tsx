@@ -79,6 +79,19 @@ test("filters the Verbs tab by an irregular form", async () => {
     await waitFor(() => expect(within(screen.getByTestId("verbs-list")).getByText("go")).toBeOnTheScreen());
 });
 
+test("filters a tab by the text that was typed while it was hidden", async () => {
+    await renderHome({ suggestApp: { on: false, max: 8 } });
+    await pressControl("tab", "Verbs");
+    await screen.findByTestId("verbs-list");
+    await pressControl("tab", "Words");
+    await enterText(SEARCH_LABEL, "write");
+    await screen.findByText("write");
+
+    await pressControl("tab", "Verbs");
+
+    await waitFor(() => expect(within(screen.getByTestId("verbs-list")).getByText("write")).toBeOnTheScreen());
+});
+
 test("clears the history after a confirmation", async () => {
     await renderHome();
     await openEntry("house");
