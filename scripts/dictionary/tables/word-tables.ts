@@ -11,7 +11,7 @@ import { summarizeEntries } from "../summary-meanings";
 import { insertRows, type TableWriter } from "./table-writer";
 
 // `meanings` holds one group for each entry: its part of speech, then its meanings.
-// `sort_keys` holds only the Slovak words whose sort key differs from their search key; they have `has_sort_key`.
+// `sort_keys` holds only the words whose sort key differs from their search key; they have `has_sort_key`.
 const SCHEMA = `
 CREATE TABLE words (
     id INTEGER PRIMARY KEY,
@@ -50,7 +50,7 @@ function mapFalseFriends(rows: Lexicon["falseFriends"]): Map<string, FalseFriend
 }
 
 function hasSortKey(word: CompiledWord): boolean {
-    return word.lang === "sk" && toSortKey(word) !== word.searchKey;
+    return toSortKey(word) !== word.searchKey;
 }
 
 function toWordRow(word: CompiledWord, falseFriend: FalseFriend | undefined): JSValue[] {

@@ -6,7 +6,7 @@ type ContextRule = { expected: PartOfSpeech[]; matchesContext: (context: Context
 
 const CLAUSE_BOUNDARY: MatchedToken = { text: "", readings: [], pos: undefined };
 
-const DETERMINER = /^(an?|the|my|your|his|its|our|their|every|another)$/i;
+export const DETERMINER = /^(an?|the|my|your|his|its|our|their|every|another)$/i;
 const SUBJECT_PRONOUN = /^(i|he|she|we|they|who)$/i;
 const OBJECT_PRONOUN = /^(me|you|him|her|it|us|them)$/i;
 const AUXILIARY =

@@ -1,3 +1,4 @@
+import { DETERMINER } from "@/domain/glossing/english-context";
 import { type Clause, hasDiacritics } from "@/domain/glossing/tokenization";
 import type { LookupResult } from "@/models/lookup";
 
@@ -13,6 +14,14 @@ function isUtterance({ lang, headword, partsOfSpeech }: LookupResult): boolean {
 function isPlausiblePhrase({ result, tokenIndexes }: PhraseCandidate, clause: Clause): boolean {
     if (isUtterance(result)) {
         return tokenIndexes.length === clause.length;
+    }
+    // After a determiner the first word is a noun: "call the strike off".
+    if (
+        result.lang === "en" &&
+        result.partsOfSpeech.every((pos) => pos === "verb") &&
+        DETERMINER.test(clause[tokenIndexes[0] - 1]?.text ?? "")
+    ) {
+        return false;
     }
     // In a clause that is written with diacritics, "ma" does not stand for "má".
     return result.matchType !== "unaccented" || !hasDiacritics(clause);

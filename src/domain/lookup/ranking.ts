@@ -1,4 +1,5 @@
 import { hasTypedDiacritics } from "@/domain/lookup/completions";
+import { isSlovakVerb, removeRedundantMatches } from "@/domain/lookup/slovak-derivation";
 import type { WordMatch, WordRecord } from "@/domain/lookup/word-record";
 import { normalizeText, removeDiacritics } from "@/domain/text/search-key";
 import type { Language } from "@/models/language";
@@ -11,6 +12,8 @@ const MATCH_TYPE_ORDER: MatchType[] = ["exact", "inflection", "unaccented", "pre
 const DETECTION_ORDER: MatchType[][] = [["exact", "inflection"], ["unaccented"], ["prefix"]];
 /** A completion in the other language competes as if its frequency rank were this many times higher. */
 const OTHER_LANGUAGE_RANK_FACTOR = 3;
+/** The occurrences of a Slovak verb are divided among far more forms than those of a noun. */
+const SLOVAK_VERB_FORM_RANK_FACTOR = 2;
 
 type Criteria = (number | boolean)[];
 
@@ -79,11 +82,11 @@ export function rankSearchMatches(query: string, lang: Language | null, matches:
 /** Orders the matches of a token in running text, likeliest lemma first: "saw" gives "see" before "saw". */
 export function rankTokenMatches(token: string, matches: WordMatch[]): WordMatch[] {
     const isLowercase = token === token.toLowerCase();
-    return sortMatches(matches, ({ word, matchType }) => [
+    return sortMatches(removeRedundantMatches(matches), ({ word, matchType, form }) => [
         matchType === "unaccented",
         isLowercase && word.headword !== word.headword.toLowerCase() && word.headword !== "I",
         matchType !== "exact" || word.isRareHomograph,
         matchType === "exact",
-        word.frequencyRank,
+        word.frequencyRank * (form !== null && isSlovakVerb(word) ? SLOVAK_VERB_FORM_RANK_FACTOR : 1),
     ]);
 }

@@ -4,13 +4,17 @@ import type { WordKey } from "@/models/word";
 // "~" sorts after "z", which puts each of these letters after every word with the preceding letter.
 const SLOVAK_LETTER_KEYS: Record<string, string> = { ä: "a~", č: "c~", ch: "h~", ô: "o~", š: "s~", ž: "z~" };
 const SLOVAK_LETTERS = new RegExp(Object.keys(SLOVAK_LETTER_KEYS).join("|"), "g");
+const LEADING_ARTICLE = /^(an?|the) /;
 
-/** Returns a key whose binary order is the alphabetical order of the word's language. */
+/** Returns a key whose binary order is the word's alphabetical order. A leading article is ignored; digits go last. */
 export function toSortKey({ lang, headword }: WordKey): string {
     const text = normalizeText(headword);
-    return removeDiacritics(
-        lang === "sk" ? text.replace(SLOVAK_LETTERS, (letter) => SLOVAK_LETTER_KEYS[letter]) : text,
+    const key = removeDiacritics(
+        lang === "sk"
+            ? text.replace(SLOVAK_LETTERS, (letter) => SLOVAK_LETTER_KEYS[letter])
+            : text.replace(LEADING_ARTICLE, ""),
     );
+    return /^\d/.test(key) ? `~${key}` : key;
 }
 
 /** Compares by code unit, independently of the locale. */

@@ -57,6 +57,11 @@ test.each([
     ["Veľmi sa ho *bojím.", "báť sa"],
     ["*Všimol som si to.", "všimnúť si"],
     ["*Mám ťa zobudiť?", "mať"],
+    ["They called the strike *off.", "call off"],
+    ["*Vazeny sused, dakujeme.", "vážený"],
+    ["Ziadam o *ukoncenie zmluvy.", "ukončenie"],
+    ["Podla *vykazu mate dlh.", "výkaz"],
+    ["Máte *nedoplatok.", "nedoplatok"],
     ["Kupil *nove topanky.", "nový"],
 ])("glosses %j as %j", async (markedText, expectedHeadword) => {
     expect((await glossMarkedWord(markedText)).headword).toBe(expectedHeadword);

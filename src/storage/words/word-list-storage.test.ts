@@ -9,6 +9,8 @@ async function listHeadwords(lang, direction, anchor, limit) {
 
 test.each([
     ["en", "House", "house"],
+    ["en", "", "a"],
+    ["en", "a lot", "a lot"],
     ["sk", "stastie", "šťastie"],
     ["sk", "súd", "súd"],
     ["sk", "chlieb", "chlieb"],
@@ -26,7 +28,7 @@ test.each([
 });
 
 test("text beyond the alphabet gives the last word", async () => {
-    const page = await listHeadwords("en", "from", "zzzzzz", 5);
+    const page = await listHeadwords("en", "from", "99999", 5);
     expect(page).toHaveLength(1);
     expect(await listHeadwords("en", "after", page[0], 5)).toEqual([]);
 });

@@ -43,7 +43,7 @@ async function listWordKeys(
     const wordKeys = mergeWordKeys(
         await Promise.all([
             readPage(dictionary, WORDS_BY_SEARCH_KEY),
-            lang === "sk" ? readPage(dictionary, WORDS_BY_SORT_KEY) : [],
+            readPage(dictionary, WORDS_BY_SORT_KEY),
             readPage(user, "user_entries"),
         ]),
     );
