@@ -1,22 +1,32 @@
+import { notifyManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, within } from "@testing-library/react-native";
+
+import type { Services } from "@/services/services";
 
 import { pressButton, pressControl } from "./interactions";
 import { createTestDevice, renderApp } from "./render-app";
 import { SAMPLE_BOARD } from "./sample-board";
 import { addEnglishFavorites } from "./study-words";
 
+/** Starts the app and opens the Learn tab. */
+export async function renderLearnTab(services: Services) {
+    // With the default timer, the result of a save would be rendered after the `act` scope of its press has ended.
+    notifyManager.setScheduler(queueMicrotask);
+    await renderApp(services);
+    await pressControl("tab", "Learn");
+}
+
 /** Starts the app on a device that has only the English `favorites`, and opens the Learn tab. */
-export async function renderLearnTab(favorites: string[]) {
+export async function renderWithFavorites(favorites: string[]) {
     const device = await createTestDevice();
     await addEnglishFavorites(device.databases, favorites);
-    await renderApp(device.services);
-    await pressControl("tab", "Learn");
+    await renderLearnTab(device.services);
     return device;
 }
 
-/** Calls `renderLearnTab`, and opens the activity whose tile has `title`. */
+/** Calls `renderWithFavorites`, and opens the activity whose tile has `title`. */
 export async function renderActivity(title: string, favorites: string[] = []) {
-    const device = await renderLearnTab(favorites);
+    const device = await renderWithFavorites(favorites);
     await pressButton(new RegExp(`^${title}, `));
     return device;
 }

@@ -5,7 +5,8 @@ import { listScheduledWords } from "@/storage/user/card-schedule-storage";
 import { addFavorites } from "@/storage/user/favorite-storage";
 
 import { pressButton, pressControl } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderLearnTab } from "../../../test/support/learn-interactions";
+import { createTestDevice } from "../../../test/support/render-app";
 
 const SENTENCE = "They sold both houses.";
 
@@ -13,8 +14,7 @@ async function startRound(settings?: Partial<Settings>) {
     const device = await createTestDevice(settings);
     const favorite = { lang: "en", headword: "house", sentence: SENTENCE } as const;
     await addFavorites(device.databases.user, [favorite], device.services.clock.getNow());
-    await renderApp(device.services);
-    await fireEventAsync.press(screen.getByLabelText("Learn"));
+    await renderLearnTab(device.services);
     await pressButton("Start learning");
     await pressControl("radio", /^Favorites/);
     await pressButton("Start round");

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
 import { pressButton, pressControl } from "../../../test/support/interactions";
-import { renderLearnTab } from "../../../test/support/learn-interactions";
+import { renderWithFavorites } from "../../../test/support/learn-interactions";
 import { mockAppState } from "../../../test/support/settings-interactions";
 
 const FAVORITES = ["house", "dog", "cat", "tree"];
@@ -31,7 +31,7 @@ async function finishRound(cardCount: number, unknownHeadword?: string) {
 }
 
 test("a new user starts with the important words", async () => {
-    await renderLearnTab([]);
+    await renderWithFavorites([]);
     await pressButton("Start learning");
     await screen.findByRole("radio", { name: "Favorites, 0 words" });
 
@@ -39,7 +39,7 @@ test("a new user starts with the important words", async () => {
 });
 
 test("the due count, the streak and the stats follow a week of studying the favorites", async () => {
-    const { clock } = (await renderLearnTab(FAVORITES)).services;
+    const { clock } = (await renderWithFavorites(FAVORITES)).services;
     await pressButton("Start learning");
     await pressButton("Start round");
     await finishRound(FAVORITES.length, "dog");

@@ -64,6 +64,20 @@ beforeAll(async () => {
     translationGraph = await readTranslationGraph();
 });
 
+/** A meaning can carry a hint, as in "túžiť (po)", which is not part of its headword. */
+async function createTestWithoutHints(options: TestOptions) {
+    const stripHint = <Item extends { text: string }>(item: Item) => ({
+        ...item,
+        text: parseTranslation(item.text).text,
+    });
+    const questions = await createTest(databases, options);
+    return questions.map((question) => ({
+        ...question,
+        prompt: stripHint(question.prompt),
+        options: question.options.map(stripHint),
+    }));
+}
+
 async function listEntries(lang: Language, headword: string) {
     return (await getBundledWord(databases.dictionary, { lang, headword }))?.entries ?? [];
 }
@@ -116,7 +130,7 @@ async function checkQuestion(question: Question) {
 
 test("every question has four distinct, inoffensive options of which exactly one is right", async () => {
     const property = fc.asyncProperty(optionsArbitrary, async (options) => {
-        const questions = await createTest(databases, options);
+        const questions = await createTestWithoutHints(options);
 
         expect(questions).toHaveLength(options.questionCount);
         for (const question of questions) {
@@ -129,7 +143,7 @@ test("every question has four distinct, inoffensive options of which exactly one
 
 test("no distractor shares a translation with the correct option", async () => {
     const property = fc.asyncProperty(optionsArbitrary, async (options) => {
-        const questions = await createTest(databases, { ...options, types: ["meaning", "synonym", "antonym"] });
+        const questions = await createTestWithoutHints({ ...options, types: ["meaning", "synonym", "antonym"] });
         const nearSynonyms = questions.flatMap(({ kind, prompt, options, correctIndex }) => {
             const lang = kind === "meaning" ? getOtherLanguage(prompt.lang) : prompt.lang;
             const answer = options[correctIndex].text;
