@@ -1,8 +1,8 @@
 import type { WordKey } from "@/models/word";
 import type { Database } from "@/storage/database";
 
-export type SavedWordSource = "history" | "favorites";
-export type SavedWordCounts = Record<SavedWordSource, number>;
+type SavedWordSource = "history" | "favorites";
+type SavedWordCounts = Record<SavedWordSource, number>;
 
 const SELECT_WORDS: Record<SavedWordSource, string> = {
     history: "SELECT DISTINCT lang, headword FROM history",
