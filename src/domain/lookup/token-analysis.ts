@@ -4,7 +4,7 @@ import type { WordMatch, WordRecord } from "@/domain/lookup/word-record";
 import { normalizeText, removeDiacritics } from "@/domain/text/search-key";
 
 /** One interpretation of a token as a form of `lemma`. */
-export type Reading = Omit<WordMatch, "word"> & { lemma: string; word: WordRecord | null };
+type Reading = Omit<WordMatch, "word"> & { lemma: string; word: WordRecord | null };
 
 export type AnalyzedToken = {
     text: string;
