@@ -1,6 +1,5 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import Button from "@/components/controls/Button";
 import TextField from "@/components/controls/TextField";
@@ -14,13 +13,6 @@ type GuessFieldProps = { run: CircleRun; letterCount: number };
 export default function GuessField({ run, letterCount }: GuessFieldProps): ReactNode {
     const { t } = useTranslation("games");
     const error = run.incorrectGuess === null ? undefined : t("circle.incorrectGuess", { guess: run.incorrectGuess });
-
-    // The focus stays in the input, so a screen reader would not reach `error`.
-    useEffect(() => {
-        if (error !== undefined) {
-            AccessibilityInfo.announceForAccessibility(error);
-        }
-    }, [error]);
 
     return (
         <TextField

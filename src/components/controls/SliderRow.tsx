@@ -39,7 +39,7 @@ export default function SliderRow({
             <View className="flex-row items-center gap-3 px-4">
                 <Icon name={icon} />
                 <AppText className="flex-1">{label}</AppText>
-                <AppText aria-live="polite" variant="bodyStrong" color="accent">
+                <AppText accessibilityLiveRegion="polite" variant="bodyStrong" color="accent">
                     {value}
                 </AppText>
             </View>

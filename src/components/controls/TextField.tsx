@@ -4,6 +4,7 @@ import { View } from "react-native";
 import ThemedTextInput, { type ThemedTextInputProps } from "@/components/controls/ThemedTextInput";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 type TextFieldProps = Omit<ThemedTextInputProps, "onFocus" | "onBlur"> & {
     label: string;
@@ -25,6 +26,8 @@ export default function TextField({
     const [isFocused, setIsFocused] = useState(false);
     const validBorderClassName = isFocused ? "border-accent" : "border-border";
     const borderClassName = error === undefined ? validBorderClassName : "border-error";
+    // The focus stays in the input, so a screen reader would not reach `error`.
+    useAnnouncement(error);
 
     return (
         <Section title={label} footnote={error === undefined ? hint : undefined}>
@@ -42,7 +45,7 @@ export default function TextField({
                     {accessory}
                 </View>
                 {error !== undefined && (
-                    <AppText role="alert" aria-live="polite" variant="detail" color="error">
+                    <AppText role="alert" variant="detail" color="error">
                         {error}
                     </AppText>
                 )}

@@ -33,7 +33,7 @@ export default function NoMatchCard({ query, lang, onlineDetection }: NoMatchCar
                 {t("noMatch.title", { query })}
             </AppText>
             {onlineDetection !== null && (
-                <AppText variant="detail" color="muted" aria-live="polite">
+                <AppText variant="detail" color="muted" accessibilityLiveRegion="polite">
                     {onlineDetection === "offline" ? t("common:offline") : t(`noMatch.detected.${onlineDetection}`)}
                 </AppText>
             )}

@@ -50,7 +50,7 @@ export default function InstantNoMatch({ lookup, onSelectLemma, onOpenInApp }: I
                     <AppText role="heading" variant="title" numberOfLines={2}>
                         {t("dictionary:noMatch.title", { query })}
                     </AppText>
-                    <AppText variant="detail" color="muted" aria-live="polite">
+                    <AppText variant="detail" color="muted" accessibilityLiveRegion="polite">
                         {getMessage()}
                     </AppText>
                 </View>
