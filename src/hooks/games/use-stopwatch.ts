@@ -8,7 +8,7 @@ const TICK_INTERVAL_MS = 100;
 
 /** Returns the whole seconds for which `isEnabled` held with the screen focused and the app in the foreground. */
 export function useStopwatch(isEnabled: boolean): number {
-    const { clock } = useServices();
+    const { clock, instantWindow } = useServices();
     const isFocused = useIsFocused();
     const isAppActive = useIsAppActive();
     const isRunning = isEnabled && isFocused && isAppActive;
@@ -22,8 +22,11 @@ export function useStopwatch(isEnabled: boolean): number {
             let lastTickMs = clock.getNow().getTime();
             const handleTick = (): void => {
                 const nowMs = clock.getNow().getTime();
-                // The device clock can be set back during a game.
-                elapsedMsRef.current += Math.max(0, nowMs - lastTickMs);
+                // The Instant Window makes the whole app active although the game stays in the background.
+                if (!instantWindow.isInFront()) {
+                    // The device clock can be set back during a game.
+                    elapsedMsRef.current += Math.max(0, nowMs - lastTickMs);
+                }
                 lastTickMs = nowMs;
                 listener();
             };
@@ -33,7 +36,7 @@ export function useStopwatch(isEnabled: boolean): number {
                 handleTick();
             };
         },
-        [clock, isRunning],
+        [clock, instantWindow, isRunning],
     );
 
     return useSyncExternalStore(subscribeToTicks, () => Math.floor(elapsedMsRef.current / 1000));
