@@ -1,4 +1,3 @@
-import { notifyManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import type { Services } from "@/services/services";
@@ -10,8 +9,6 @@ import { addEnglishFavorites } from "./study-words";
 
 /** Starts the app and opens the Learn tab. */
 export async function renderLearnTab(services: Services) {
-    // With the default timer, the result of a save would be rendered after the `act` scope of its press has ended.
-    notifyManager.setScheduler(queueMicrotask);
     await renderApp(services);
     await pressControl("tab", "Learn");
 }

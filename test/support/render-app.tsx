@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { render, screen } from "@testing-library/react-native";
 
 import App from "@/App";
@@ -8,6 +9,9 @@ import { writeSettings } from "@/storage/settings/settings-storage";
 
 import { createFakeServices } from "../../dev/fakes/create-fake-services";
 import { openTestDatabases } from "./test-databases";
+
+// With the default timer, the result of a save would be rendered after the `act` scope of its press has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 const startedServices = new Set<Services>();
 
