@@ -1,3 +1,4 @@
+import { formatSummaryMeaning } from "@/domain/text/translation-text";
 import { findWordRange } from "@/domain/text/word-range";
 import type { FlashCard } from "@/models/flash-card";
 import type { Language } from "@/models/language";
@@ -7,21 +8,27 @@ const MAX_ENTRY_COUNT = 2;
 const MAX_MEANING_COUNT = 3;
 
 /** A later sense with a usage label is too marginal for a card. */
-function listMainSenses({ senses }: Entry): Sense[] {
-    return senses.filter((sense, index) => index === 0 || sense.labels.length === 0);
+function listMainEntries({ entries }: WordDetail): Entry[] {
+    const isMainSense = (sense: Sense): boolean => sense === entries[0].senses[0] || sense.labels.length === 0;
+    return entries
+        .map((entry) => ({ ...entry, senses: entry.senses.filter(isMainSense) }))
+        .filter((entry) => entry.senses.length > 0);
 }
 
 function listMainMeanings(entry: Entry): string[] {
-    const meanings = listMainSenses(entry).flatMap((sense) => sense.translations.map(({ text }) => text));
+    const meanings = entry.senses.flatMap((sense) => sense.translations.map(formatSummaryMeaning));
     return [...new Set(meanings)].slice(0, MAX_MEANING_COUNT);
 }
 
-function selectExample({ headword, entries }: WordDetail, savedSentence: string | null): FlashCard["example"] {
+function selectExample(word: WordDetail, savedSentence: string | null): FlashCard["example"] {
     if (savedSentence !== null) {
-        const headwordRange = findWordRange(savedSentence, [headword, ...entries.flatMap((entry) => entry.forms)]);
+        const headwordRange = findWordRange(savedSentence, [
+            word.headword,
+            ...word.entries.flatMap((entry) => entry.forms),
+        ]);
         return { text: savedSentence, translation: null, headwordRange, isSaved: true };
     }
-    const examples = entries.flatMap(listMainSenses).flatMap((sense) => sense.examples);
+    const examples = listMainEntries(word).flatMap((entry) => entry.senses.flatMap((sense) => sense.examples));
     const example = examples.find(({ translation }) => translation !== null) ?? examples[0];
     return example ? { ...example, isSaved: false } : null;
 }
@@ -33,7 +40,7 @@ export function buildFlashCard(word: WordDetail, savedSentence: string | null, f
         headword: word.headword,
         frontLang,
         ipa: word.ipa,
-        entries: word.entries
+        entries: listMainEntries(word)
             .slice(0, MAX_ENTRY_COUNT)
             .map((entry) => ({ pos: entry.pos, meanings: listMainMeanings(entry) })),
         example: selectExample(word, savedSentence),
