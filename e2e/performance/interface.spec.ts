@@ -1,4 +1,4 @@
-import { type BrowserContext, type Locator, test } from "@playwright/test";
+import { type BrowserContext, type Locator, type Page, test } from "@playwright/test";
 
 import { getPercentile } from "../../scripts/benchmarks/benchmark";
 import { DEVICE_PAGE_PATH, getBoundingBox } from "../support/device-page";
@@ -71,15 +71,18 @@ async function measureInstantWindow(context: BrowserContext, recordSamples: Reco
     await target.page.close();
 }
 
-/** Stores the data that `path` names, and one favorite, so that History and Favorites are lists in both data sets. */
-async function storeUserData(context: BrowserContext, path: string) {
-    const page = await context.newPage();
-    await openApp(page, { path });
+/** Stores one lookup and one favorite, so that History, Favorites and Stats have content to wait for. */
+async function storeNewData(page: Page) {
+    await openApp(page);
     await page.getByLabel("Search the dictionary").fill(TYPED_WORD);
     await page.keyboard.press("Enter");
+    await page.getByRole("heading", { name: TYPED_WORD, exact: true }).waitFor();
     await page.getByRole("button", { name: "Add to favorites" }).click();
     await page.getByRole("button", { name: "Remove from favorites" }).waitFor();
-    await page.close();
+}
+
+function storeHeavyData(page: Page) {
+    return openApp(page, { path: "/?sample=heavy" });
 }
 
 function getMedian(samples: Sample[], field: keyof Sample) {
@@ -101,9 +104,11 @@ function summarizeSamples(newSamples: Sample[], heavySamples: Sample[]) {
 
 test("prints the response times with new and with heavy user data", async ({ browser }) => {
     const dataSets = [];
-    for (const path of ["/", "/?sample=heavy"]) {
+    for (const storeData of [storeNewData, storeHeavyData]) {
         const context = await browser.newContext();
-        await storeUserData(context, path);
+        const page = await context.newPage();
+        await storeData(page);
+        await page.close();
         dataSets.push({ context, samplesByAction: {} as Record<string, Sample[]> });
     }
 
