@@ -93,6 +93,7 @@ test("a scheduled notification opens its entry after a restart", async ({ page }
     await openPanel(page, "Fakes");
     await getButton(page, "Restart Slovko").click();
     await page.getByTestId("home-tabs").waitFor();
+    await page.waitForFunction("fakeServices.notifications.schedule.length > 0");
 
     await openPanel(page, "Alerts");
     await page.getByTestId("scheduled-notifications").getByRole("button").first().click();
