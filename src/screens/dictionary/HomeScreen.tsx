@@ -30,10 +30,16 @@ export default function HomeScreen(): ReactNode {
     // The lists below follow at a lower priority than the typed text and its suggestions.
     const listLookup = useDeferredValue(lookupQuery.data);
 
+    function focusSearchField(): void {
+        // Android's Back key hides the keyboard without a blur, and `focus` is a no-op on a focused input.
+        inputRef.current?.blur();
+        inputRef.current?.focus();
+    }
+
     const homeSearch = {
         query: listLookup?.query ?? "",
         lang: listLookup?.lang ?? null,
-        focusSearchField: () => inputRef.current?.focus(),
+        focusSearchField,
         clearSearchField: () => setText(""),
         setIsListScrolled,
     };
