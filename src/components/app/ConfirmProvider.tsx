@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,6 +19,9 @@ export default function ConfirmProvider({ children }: ConfirmProviderProps): Rea
         (confirmation: Confirmation) => new Promise<boolean>((resolve) => setPending({ ...confirmation, resolve })),
         [],
     );
+
+    // A request that a newer one replaces resolves to false, so that its caller does not stay pending.
+    useEffect(() => () => pending?.resolve(false), [pending]);
 
     function handleAnswer(isConfirmed: boolean): void {
         pending?.resolve(isConfirmed);
