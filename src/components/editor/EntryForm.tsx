@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/controls/Button";
 import SelectRow from "@/components/controls/SelectRow";
 import EntryTextField from "@/components/editor/EntryTextField";
+import FormFooter from "@/components/ui/FormFooter";
 import FormScrollView from "@/components/ui/FormScrollView";
 import RowGroup from "@/components/ui/RowGroup";
-import ScreenFooter from "@/components/ui/ScreenFooter";
 import { createFormValues, type EntryDraft, entryFormSchema, LIST_FIELDS } from "@/domain/editor/entry-form";
 import { detectLanguage } from "@/domain/lookup/ranking";
 import { normalizeText } from "@/domain/text/search-key";
@@ -102,13 +102,7 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
                     />
                 )}
             </FormScrollView>
-            <ScreenFooter>
-                <Button
-                    label={t("common:actions.save")}
-                    isBusy={saveMutation.isPending}
-                    onPress={handleSubmit(handleSave)}
-                />
-            </ScreenFooter>
+            <FormFooter isSaving={saveMutation.isPending} onSave={handleSubmit(handleSave)} />
         </>
     );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-/** Leaves room for the error line under the focused field. */
-const KEYBOARD_OFFSET = 56;
+/** Leaves room under the focused field for its error line and for `FormFooter`. */
+const KEYBOARD_OFFSET = 112;
 
 type FormScrollViewProps = { children: ReactNode };
 

@@ -16,7 +16,9 @@ const SKELETON_ROWS = [{ height: 72 }, { height: 104 }, { height: 120 }, { heigh
 export default function WordEditorScreen({ route, navigation }: RootScreenProps<"WordEditor">): ReactNode {
     const { t } = useTranslation("editor");
     const { lang = "en", headword = "", pos } = route.params ?? {};
-    const query = useWordDetail({ lang, headword });
+    const { data, isLoadingError, refetch } = useWordDetail({ lang, headword });
+    // A failed refresh must not replace the form, which holds unsaved text.
+    const query = { data, isError: isLoadingError, refetch };
 
     function isOpenedFromDetail(): boolean {
         return navigation.getState().routes.at(-2)?.name === "WordDetail";

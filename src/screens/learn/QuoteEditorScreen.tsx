@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/controls/Button";
 import DeleteQuoteButton from "@/components/quotes/DeleteQuoteButton";
 import QuoteTextField from "@/components/quotes/QuoteTextField";
+import FormFooter from "@/components/ui/FormFooter";
 import FormScrollView from "@/components/ui/FormScrollView";
 import Screen from "@/components/ui/Screen";
-import ScreenFooter from "@/components/ui/ScreenFooter";
 import { type QuoteDraft, quoteFormSchema } from "@/domain/quotes/quote-form";
 import { useSaveQuote } from "@/hooks/quotes/use-quotes";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
@@ -45,13 +45,7 @@ export default function QuoteEditorScreen({ route, navigation }: RootScreenProps
                 <QuoteTextField control={control} name="author" onSubmit={handleSubmit(handleSave)} />
                 {quote && <DeleteQuoteButton quoteId={quote.id} onDeleted={closeEditor} />}
             </FormScrollView>
-            <ScreenFooter>
-                <Button
-                    label={t("common:actions.save")}
-                    isBusy={saveMutation.isPending}
-                    onPress={handleSubmit(handleSave)}
-                />
-            </ScreenFooter>
+            <FormFooter isSaving={saveMutation.isPending} onSave={handleSubmit(handleSave)} />
         </Screen>
     );
 }
