@@ -6,12 +6,11 @@ import PagedList from "@/components/home/PagedList";
 import EmptyState from "@/components/ui/EmptyState";
 import WordRow from "@/components/word/WordRow";
 import { useHomeSearch } from "@/context/home-search-context";
-import { useShowToast } from "@/context/toast-context";
-import { useRemoveFavorite, useRestoreFavorite } from "@/hooks/dictionary/use-favorites";
+import { useRemoveFavorite } from "@/hooks/dictionary/use-favorites";
 import { useHomeList } from "@/hooks/dictionary/use-home-list";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import { serializeWordKey } from "@/models/word";
-import { type Favorite, listFavorites } from "@/storage/user/favorite-storage";
+import { listFavorites } from "@/storage/user/favorite-storage";
 
 /** The starred words, newest first. Removing one can be undone. */
 export default function FavoriteList(): ReactNode {
@@ -23,17 +22,7 @@ export default function FavoriteList(): ReactNode {
     });
     const { focusSearchField } = useHomeSearch();
     const openWord = useOpenWord();
-    const showToast = useShowToast();
-    const { mutate: removeFavorite } = useRemoveFavorite();
-    const { mutate: restoreFavorite } = useRestoreFavorite();
-
-    function handleRemove(favorite: Favorite): void {
-        const toast = {
-            message: t("favorites.removed", { headword: favorite.headword }),
-            action: { label: t("favorites.undo"), onPress: () => restoreFavorite(favorite) },
-        };
-        removeFavorite(favorite, { onSuccess: () => showToast(toast) });
-    }
+    const removeFavorite = useRemoveFavorite();
 
     return (
         <PagedList
@@ -50,7 +39,7 @@ export default function FavoriteList(): ReactNode {
                             color="star"
                             size={20}
                             label={t("favorites.remove", { headword: item.headword })}
-                            onPress={() => handleRemove(item)}
+                            onPress={() => removeFavorite(item)}
                         />
                     }
                 />

@@ -1,6 +1,8 @@
 import { type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "@/context/runtime-context";
+import { useShowToast } from "@/context/toast-context";
 import { useWriteMutation } from "@/hooks/use-write-mutation";
 import type { WordKey } from "@/models/word";
 import {
@@ -28,18 +30,22 @@ export function useAddFavorites(): UseMutationResult<number, Error, NewFavorite[
     );
 }
 
-/** Removes a word from the favorites. */
-export function useRemoveFavorite(): UseMutationResult<void, Error, WordKey> {
+/** Returns a function that removes a favorite, and offers to put it back with its sentence and date. */
+export function useRemoveFavorite(): (favorite: Favorite) => void {
+    const { t } = useTranslation("dictionary");
     const { databases } = useRuntime();
-    return useWriteMutation(["favorites"], (word: WordKey) => removeFavorite(databases.user, word));
-}
-
-/** Puts a removed favorite back with its sentence and date. */
-export function useRestoreFavorite(): UseMutationResult<number, Error, Favorite> {
-    const { databases } = useRuntime();
-    return useWriteMutation(["favorites"], (favorite: Favorite) =>
+    const showToast = useShowToast();
+    const { mutate: restoreFavorite } = useWriteMutation(["favorites"], (favorite: Favorite) =>
         addFavorites(databases.user, [favorite], new Date(favorite.addedAt)),
     );
+
+    return useWriteMutation(["favorites"], async (favorite: Favorite) => {
+        await removeFavorite(databases.user, favorite);
+        showToast({
+            message: t("favorites.removed", { headword: favorite.headword }),
+            action: { label: t("favorites.undo"), onPress: () => restoreFavorite(favorite) },
+        });
+    }).mutate;
 }
 
 /** Returns the star of `word`. `sentence` is saved with it when the star is set. */
@@ -47,17 +53,17 @@ export function useFavoriteToggle(
     word: WordKey,
     sentence: string | null = null,
 ): { isFavorite: boolean; toggleFavorite: () => void } {
-    const isFavorite = Boolean(useFavorite(word).data);
+    const { data: favorite } = useFavorite(word);
     const addMutation = useAddFavorites();
-    const removeMutation = useRemoveFavorite();
+    const removeWithUndo = useRemoveFavorite();
 
     function toggleFavorite(): void {
-        if (isFavorite) {
-            removeMutation.mutate(word);
+        if (favorite) {
+            removeWithUndo(favorite);
         } else {
             addMutation.mutate([{ ...word, sentence }]);
         }
     }
 
-    return { isFavorite, toggleFavorite };
+    return { isFavorite: Boolean(favorite), toggleFavorite };
 }

@@ -45,3 +45,13 @@ test("says so when no voice is installed", async () => {
 test("shows a labelled ad", () => {
     expect(screen.getByRole("link", { name: /^Ad: / })).toBeOnTheScreen();
 });
+
+test("restores a removed star with Undo", async () => {
+    await pressButton("Add to favorites");
+    await pressButton("Remove from favorites");
+    await screen.findByRole("button", { name: "Add to favorites" });
+
+    await pressButton("Undo");
+
+    expect(await screen.findByRole("button", { name: "Remove from favorites" })).toBeOnTheScreen();
+});
