@@ -28,7 +28,8 @@ export default defineConfig({
     webServer:
         previewUrl === undefined
             ? {
-                  command: `expo export dev --platform web && expo serve dev --port ${EXPORT_PORT}`,
+                  // Given a relative directory as its argument, `expo serve` answers 404 to every request.
+                  command: `expo export dev --platform web && cd dev && expo serve --port ${EXPORT_PORT}`,
                   port: EXPORT_PORT,
                   timeout: 900_000,
                   env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
