@@ -6,6 +6,7 @@ import { useShowToast } from "@/context/toast-context";
 import type { GlossedPassage } from "@/domain/documents/document";
 import { describeExportFile, type ExportFormat, formatExport } from "@/domain/documents/document-export";
 import { useSetting } from "@/hooks/use-settings";
+import { yieldToEventLoop } from "@/utils/event-loop";
 
 const CHUNKS_PER_TASK = 300;
 
@@ -15,7 +16,7 @@ async function joinChunks(chunks: Iterable<string>): Promise<string> {
     for (const chunk of chunks) {
         formattedChunks.push(chunk);
         if (formattedChunks.length % CHUNKS_PER_TASK === 0) {
-            await new Promise((resolve) => setTimeout(resolve, 0));
+            await yieldToEventLoop();
         }
     }
     return formattedChunks.join("");

@@ -36,3 +36,15 @@ test("analyzes a token once, so its occurrences in all batches share one result"
     const { passages } = (await listSnapshots("The house.\n".repeat(1_000))).at(-1);
     expect(passages.at(-1).tokens[1].word).toBe(passages[0].tokens[1].word);
 });
+
+test("lets a pending timer run between batches that need no query", async () => {
+    const snapshots = glossDocument(await openTestDatabases(), "".padEnd(100_000, "the house "));
+    await snapshots.next();
+    await snapshots.next();
+    const handleTimeout = jest.fn();
+    setTimeout(handleTimeout, 0);
+
+    await snapshots.next();
+
+    expect(handleTimeout).toHaveBeenCalled();
+});

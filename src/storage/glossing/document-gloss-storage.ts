@@ -6,8 +6,9 @@ import { listGlosses } from "@/domain/glossing/gloss-format";
 import { sampleText } from "@/domain/glossing/text-language";
 import type { Databases } from "@/storage/database";
 import { createGlossCache, detectTextLanguage, glossTexts } from "@/storage/glossing/gloss-storage";
+import { yieldToEventLoop } from "@/utils/event-loop";
 
-/** In characters. The JavaScript thread is free only between queries, so a batch bounds how long a tap can wait. */
+/** In characters. A batch bounds how long a tap can wait. */
 const BATCH_LENGTH = 2_000;
 /** Exceeds the vocabulary of a novel, and bounds the memory for a file in which no token repeats. */
 const MAX_CACHED_TOKEN_COUNT = 40_000;
@@ -38,6 +39,8 @@ export async function* glossDocument(databases: Databases, text: string): AsyncG
             reportedPercent = progressPercent;
             yield { lang, passages: [...passages], vocabulary: [...vocabulary.values()], progressPercent };
         }
+        // A batch whose tokens are all cached runs no query, so nothing else would free the thread.
+        await yieldToEventLoop();
     }
     yield { lang, passages, vocabulary: [...vocabulary.values()], progressPercent: 100 };
 }
