@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { InteractionManager } from "react-native";
 
 import App from "@/App";
 
@@ -7,6 +8,8 @@ import { createPreviewServices } from "./create-preview-services";
 import { connectDatabaseControl } from "./database-control";
 import { startDevicePage } from "./device/start-device-page";
 import { insertSampleData, SAMPLE_SIZES } from "./sample-data";
+
+const INTERACTION_DEADLINE_MS = 16;
 
 function connectSampleData(services: FakeServices): void {
     const sizeName = new URLSearchParams(location.search).get("sample");
@@ -23,6 +26,8 @@ function connectSampleData(services: FakeServices): void {
 
 /** Starts the app in a browser. The globals `fakeServices` and `databaseControl` serve the console and browser tests. */
 export function startPreview(): void {
+    // Without a deadline, react-native-web renders list rows in idle callbacks, which a busy Chromium may never run.
+    InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
     const services = createPreviewServices();
     connectSampleData(services);
     Object.assign(globalThis, { fakeServices: services, databaseControl: connectDatabaseControl(services) });
