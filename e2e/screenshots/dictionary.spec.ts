@@ -1,4 +1,4 @@
-import { setDatabaseMode } from "../support/database-failures";
+import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 
 defineScenario("search and entries", async ({ page, strings, openApp, captureScreenshot }) => {
@@ -37,24 +37,20 @@ defineScenario("search and entries", async ({ page, strings, openApp, captureScr
     await captureScreenshot("home-filter-sheet");
 });
 
-defineScenario("list states and the editor", async ({ page, strings, openApp, captureScreenshot }) => {
+defineScenario("list states and the editor", async (scenario) => {
+    const { page, strings, openApp, captureScreenshot } = scenario;
     await openApp();
-    await page.getByRole("button", { name: strings.word.addFavorite }).waitFor();
-    await setDatabaseMode(page, "pending");
-    await page.getByRole("tab", { name: strings.dictionary.tabs.history }).click();
-    await captureScreenshot("home-loading");
-    await page.getByRole("button", { name: strings.dictionary.wordOfDay }).click();
-    await captureScreenshot("entry-loading");
-    await setDatabaseMode(page, "failing");
-    await captureScreenshot("entry-error");
-    await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
-    await captureScreenshot("home-error");
-    await setDatabaseMode(page, "normal");
-    await page.getByRole("button", { name: strings.common.actions.retry }).click();
+    await captureLoadStates(scenario, "home", () =>
+        page.getByRole("tab", { name: strings.dictionary.tabs.history }).click(),
+    );
     await captureScreenshot("home-history-empty");
     await page.getByRole("button", { name: strings.word.addFavorite }).click();
     await page.getByRole("tab", { name: strings.dictionary.tabs.favorites }).click();
     await captureScreenshot("home-favorites-full");
+
+    await page.getByRole("tab", { name: strings.dictionary.tabs.words, exact: true }).click();
+    await captureLoadStates(scenario, "entry", () => page.getByTestId("word-list").getByRole("button").first().click());
+    await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
 
     await page.getByRole("button", { name: strings.dictionary.addWord }).click();
     await page.getByRole("textbox", { name: strings.editor.fields.headword, exact: true }).fill("brblať");
