@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import Button from "@/components/controls/Button";
 import DeleteQuoteButton from "@/components/quotes/DeleteQuoteButton";
 import QuoteTextField from "@/components/quotes/QuoteTextField";
 import FormFooter from "@/components/ui/FormFooter";
