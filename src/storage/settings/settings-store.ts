@@ -1,5 +1,6 @@
 import type { Settings } from "@/models/settings";
 import { type KeyValueStore, readSettings, writeSettings } from "@/storage/settings/settings-storage";
+import { createSerialQueue } from "@/utils/serial-queue";
 
 export type SettingsStore = {
     getSettings(): Settings;
@@ -13,7 +14,7 @@ export type SettingsStore = {
 export async function loadSettingsStore(keyValueStore: KeyValueStore): Promise<SettingsStore> {
     let storedSettings = await readSettings(keyValueStore);
     let visibleSettings = storedSettings;
-    let lastWrite: Promise<void> = Promise.resolve();
+    const enqueueWrite = createSerialQueue();
     const pendingPatches: Partial<Settings>[] = [];
     const listeners = new Set<() => void>();
 
@@ -38,8 +39,7 @@ export async function loadSettingsStore(keyValueStore: KeyValueStore): Promise<S
         updateSettings(patch) {
             pendingPatches.push(patch);
             publishSettings();
-            lastWrite = lastWrite.then(writeNextPatch, writeNextPatch);
-            return lastWrite;
+            return enqueueWrite(keyValueStore, writeNextPatch);
         },
         subscribe(listener) {
             listeners.add(listener);
