@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import en from "@/i18n/en/namespaces";
 import sk from "@/i18n/sk/namespaces";
 
+import { auditControls } from "./control-audit";
 import { openApp, type StartOptions, test } from "./fixtures";
 
 const SMALL = { width: 360, height: 640 };
@@ -39,6 +40,7 @@ export function defineScenario(title: string, runScenario: (scenario: Scenario) 
                     captureScreenshot: async (name) => {
                         await page.waitForTimeout(TRANSITION_DURATION_MS);
                         await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+                        await auditControls(page, name);
                     },
                 }),
             );
