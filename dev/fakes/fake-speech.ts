@@ -4,7 +4,6 @@ import type { Speech } from "@/services/speech";
 export type FakeSpeech = Speech & {
     installedLanguages: Language[];
     utterances: { text: string; lang: Language }[];
-    stopCount: number;
     voiceSettingsOpenCount: number;
 };
 
@@ -13,7 +12,6 @@ export function createFakeSpeech(): FakeSpeech {
     const fake: FakeSpeech = {
         installedLanguages: ["en", "sk"],
         utterances: [],
-        stopCount: 0,
         voiceSettingsOpenCount: 0,
         async speak(text, lang) {
             if (!fake.installedLanguages.includes(lang)) {
@@ -21,9 +19,6 @@ export function createFakeSpeech(): FakeSpeech {
             }
             fake.utterances.push({ text, lang });
             return "started";
-        },
-        async stop() {
-            fake.stopCount += 1;
         },
         async openVoiceSettings() {
             fake.voiceSettingsOpenCount += 1;

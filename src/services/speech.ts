@@ -6,7 +6,6 @@ import { nativePackages } from "@/services/native-packages";
 export type Speech = {
     /** Interrupts any current utterance. Never falls back to the voice of another language. */
     speak(text: string, lang: Language): Promise<"started" | "noVoice">;
-    stop(): Promise<void>;
     /** Opens the system screen on which voices are installed. */
     openVoiceSettings(): Promise<void>;
 };
@@ -17,7 +16,6 @@ type SpeechModule = {
     releaseEngine(): Promise<void>;
     /** Resolves to false when no voice for `languageTag` is installed. */
     speak(text: string, languageTag: string): Promise<boolean>;
-    stop(): Promise<void>;
 };
 
 const ENGINE_TIMEOUT_MS = 5_000;
@@ -64,7 +62,6 @@ export function createSpeech(): Speech {
 
     return {
         speak,
-        stop: () => nativeModule.stop(),
         openVoiceSettings: () => sendIntent("com.android.settings.TTS_SETTINGS"),
     };
 }
