@@ -24,10 +24,14 @@ async function openDictionary(): Promise<Database> {
     return nativePackages.loadSqlite().openDatabaseAsync(fileName, {}, directory.uri);
 }
 
-/** Opens the device's copy of the bundled dictionary and the user database. */
-export async function openDatabases(): Promise<Databases> {
-    const dictionary = await openDictionary();
+async function openUserDatabase(): Promise<Database> {
     const user = await nativePackages.loadSqlite().openDatabaseAsync("user.db");
     await user.execAsync("PRAGMA journal_mode = WAL");
+    return user;
+}
+
+/** Opens the device's copy of the bundled dictionary and the user database. */
+export async function openDatabases(): Promise<Databases> {
+    const [dictionary, user] = await Promise.all([openDictionary(), openUserDatabase()]);
     return { dictionary, user };
 }
