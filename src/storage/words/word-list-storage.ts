@@ -3,6 +3,7 @@ import { sortAlphabetically, toSortKey } from "@/domain/text/sort-key";
 import type { Language } from "@/models/language";
 import { serializeWordKey, type WordKey, type WordSummary } from "@/models/word";
 import type { Database, Databases } from "@/storage/database";
+import { runPreparedQuery } from "@/storage/prepared-query";
 import { getWordSummaries } from "@/storage/words/word-summary-storage";
 import { uniqueBy } from "@/utils/collections";
 
@@ -36,7 +37,8 @@ async function listWordKeys(
     const { lang, anchor, direction, limit } = request;
     const parameters = [lang, toSortKey({ lang, headword: anchor }), boundaryHeadword, limit];
     const readPage = (database: Database, source: string): Promise<WordKey[]> =>
-        database.getAllAsync(
+        runPreparedQuery(
+            database,
             `SELECT DISTINCT lang, headword FROM ${source} WHERE lang = ?1 AND ${KEYSET_CLAUSES[direction]} LIMIT ?4`,
             parameters,
         );

@@ -27,7 +27,8 @@ export async function loadWordWindow(databases: Databases, lang: Language, ancho
         lang,
         anchor: followingWords[0]?.headword ?? anchor,
         direction: "before",
-        limit: PAGE_SIZE,
+        // Android clamps the offset that follows a prepend to the old content, so a short window would jump.
+        limit: 2 * PAGE_SIZE - followingWords.length,
     });
     const words = [...precedingWords, ...followingWords];
     return { lang, anchor, words, anchorIndex: Math.min(precedingWords.length, words.length - 1) };
