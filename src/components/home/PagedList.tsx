@@ -8,6 +8,7 @@ import EmptyState from "@/components/ui/EmptyState";
 import QueryView from "@/components/ui/QueryView";
 import { useHomeSearch } from "@/context/home-search-context";
 import type { FilteredItems } from "@/hooks/dictionary/use-home-list";
+import { useDeferredQuery } from "@/hooks/use-deferred-query";
 
 type PagedListProps<Item> = Omit<SectionedListProps<Item>, "items" | "onEndReached"> & {
     query: UseInfiniteQueryResult<FilteredItems<Item>>;
@@ -20,6 +21,7 @@ export default function PagedList<Item>({ query, emptyState, ...listProps }: Pag
     const { t } = useTranslation("dictionary");
     const { clearSearchField } = useHomeSearch();
     const { hasNextPage, fetchNextPage } = query;
+    const deferredQuery = useDeferredQuery(query);
 
     function handleEndReached(): void {
         if (hasNextPage) {
@@ -39,7 +41,7 @@ export default function PagedList<Item>({ query, emptyState, ...listProps }: Pag
     }
 
     return (
-        <QueryView query={query} skeleton={<WordListSkeleton />}>
+        <QueryView query={deferredQuery} skeleton={<WordListSkeleton />}>
             {renderItems}
         </QueryView>
     );

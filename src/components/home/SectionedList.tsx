@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { FlatList, Keyboard, View } from "react-native";
+import { FlatList } from "react-native";
 
 import MemoizedRow from "@/components/home/MemoizedRow";
-import ListSeparator from "@/components/ui/ListSeparator";
-import SectionLabel from "@/components/ui/SectionLabel";
-import { useDeferredWindowSize } from "@/hooks/dictionary/use-deferred-window-size";
+import RowDivider from "@/components/home/RowDivider";
+import { useHomeListProps } from "@/hooks/dictionary/use-home-list-props";
 import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 
 export type SectionedListProps<Item> = {
@@ -30,38 +29,27 @@ export default function SectionedList<Item>({
     onEndReached,
 }: SectionedListProps<Item>): ReactNode {
     const reportScroll = useListScrollReport();
-    const windowSize = useDeferredWindowSize(7);
-
-    function renderDivider(index: number): ReactNode {
-        const title = getSectionTitle?.(items[index]);
-        if (title === undefined || (index > 0 && title === getSectionTitle?.(items[index - 1]))) {
-            return index > 0 && <ListSeparator />;
-        }
-        return (
-            <View className="min-h-10 flex-row items-center justify-between pl-4">
-                <SectionLabel className="shrink">{title}</SectionLabel>
-                {index === 0 && headerAction}
-            </View>
-        );
-    }
+    const listProps = useHomeListProps();
 
     return (
         <FlatList
+            {...listProps}
             testID={testID}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) => (
                 <>
-                    {renderDivider(index)}
+                    <RowDivider
+                        item={item}
+                        previousItem={items[index - 1]}
+                        getSectionTitle={getSectionTitle}
+                        action={index === 0 && headerAction}
+                    />
                     <MemoizedRow item={item} renderRow={renderRow} />
                 </>
             )}
-            windowSize={windowSize}
             onScroll={reportScroll}
-            scrollEventThrottle={16}
             onEndReached={onEndReached}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
         />
     );
 }

@@ -7,6 +7,7 @@ import WordListSkeleton from "@/components/skeletons/WordListSkeleton";
 import QueryView from "@/components/ui/QueryView";
 import { useHomeSearch } from "@/context/home-search-context";
 import { useWordWindow } from "@/hooks/dictionary/use-word-window";
+import { useDeferredQuery } from "@/hooks/use-deferred-query";
 import type { Language } from "@/models/language";
 
 /** The full word list, which follows the search field. */
@@ -16,10 +17,11 @@ export default function WordBrowser(): ReactNode {
     const [selection, setSelection] = useState<{ lang: Language; query: string }>({ lang: "en", query: "" });
     const lang = selection.query === search.query ? selection.lang : (search.lang ?? selection.lang);
     const { query, extendWindow, recenterWindow } = useWordWindow(lang, search.query);
+    const deferredQuery = useDeferredQuery(query);
 
     return (
         <View className="flex-1">
-            <QueryView query={query} skeleton={<WordListSkeleton />}>
+            <QueryView query={deferredQuery} skeleton={<WordListSkeleton />}>
                 {(wordWindow) => (
                     <WordWindowList
                         key={`${wordWindow.lang}:${wordWindow.anchor}`}

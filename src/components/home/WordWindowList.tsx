@@ -1,25 +1,17 @@
 import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
-import {
-    FlatList,
-    Keyboard,
-    type NativeScrollEvent,
-    type NativeSyntheticEvent,
-    useWindowDimensions,
-} from "react-native";
+import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, useWindowDimensions } from "react-native";
 
 import MemoizedRow from "@/components/home/MemoizedRow";
 import ListSeparator, { SEPARATOR_HEIGHT } from "@/components/ui/ListSeparator";
 import WordRow from "@/components/word/WordRow";
 import { useTheme } from "@/context/theme-context";
-import { useDeferredWindowSize } from "@/hooks/dictionary/use-deferred-window-size";
+import { useHomeListProps } from "@/hooks/dictionary/use-home-list-props";
 import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import type { WordSummary } from "@/models/word";
 import type { WordWindow } from "@/storage/words/word-window-storage";
 
 const ROW_PADDING = 16;
-/** About as many rows as fit below the suggestions. */
-const SEARCH_INITIAL_ROW_COUNT = 5;
 const SCROLL_IDLE_DELAY_MS = 120;
 
 type WordWindowListProps = {
@@ -31,12 +23,12 @@ type WordWindowListProps = {
 
 /** Shows a word window from its anchor, and keeps the visible rows still when rows above them come or go. */
 export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle }: WordWindowListProps): ReactNode {
-    const { words, anchor, anchorIndex } = wordWindow;
+    const { words, anchorIndex } = wordWindow;
     const { headword, detail } = useTheme().typography;
     const { fontScale } = useWindowDimensions();
     const openWord = useOpenWord();
     const reportScroll = useListScrollReport();
-    const windowSize = useDeferredWindowSize(9);
+    const listProps = useHomeListProps();
     const rowHeight = Math.ceil((headword.lineHeight + detail.lineHeight) * fontScale) + ROW_PADDING;
     const itemHeight = rowHeight + SEPARATOR_HEIGHT;
 
@@ -71,6 +63,7 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
 
     return (
         <FlatList
+            {...listProps}
             ref={listRef}
             testID="word-list"
             data={words}
@@ -79,15 +72,10 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
             ItemSeparatorComponent={ListSeparator}
             getItemLayout={(_, index) => ({ index, length: itemHeight, offset: index * itemHeight })}
             initialScrollIndex={initialScrollIndex}
-            initialNumToRender={anchor === "" ? undefined : SEARCH_INITIAL_ROW_COUNT}
-            windowSize={windowSize}
             onEndReached={onEndReached}
             onEndReachedThreshold={3}
             onScroll={handleScroll}
-            scrollEventThrottle={16}
             showsVerticalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
             contentContainerClassName="pb-16"
         />
     );

@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/ui/EmptyState";
+import type { QueryState } from "@/hooks/use-deferred-query";
 
 type QueryViewProps<Data> = {
-    query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+    query: QueryState<Data>;
     skeleton: ReactNode;
     children: (data: Data) => ReactNode;
 };
