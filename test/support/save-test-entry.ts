@@ -8,5 +8,5 @@ export function saveTestEntry(
     fields: Pick<UserEntry, "lang" | "headword" | "meanings"> & Partial<UserEntry>,
 ) {
     const updatedAt = "2026-03-01T00:00:00.000Z";
-    return saveUserEntry(user, { pos: "noun", synonyms: [], antonyms: [], examples: [], updatedAt, ...fields }, null);
+    return saveUserEntry(user, { pos: "noun", synonyms: [], antonyms: [], examples: [], updatedAt, ...fields });
 }

@@ -8,7 +8,7 @@ import { useWriteMutation } from "@/hooks/use-write-mutation";
 import type { UserEntryKey } from "@/models/user-entry";
 import { deleteUserEntry, saveUserEntry } from "@/storage/user/user-entry-storage";
 import { type CustomEntry, listCustomEntries } from "@/storage/words/custom-entry-storage";
-import { moveWordReferences, WORD_REFERENCE_TABLES } from "@/storage/user/word-reference-storage";
+import { replaceUserEntry, WORD_REFERENCE_TABLES } from "@/storage/words/entry-replacement-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 
 type EntryRemoval = { key: UserEntryKey; source: "user" | "override" };
@@ -40,11 +40,8 @@ export function useSaveEntry(editedKey: UserEntryKey | null): UseMutationResult<
             return false;
         }
         const savedDraft = duplicate ? mergeEntryDraft(duplicate, draft) : draft;
-        const updatedAt = services.clock.getNow().toISOString();
-        await saveUserEntry(databases.user, { ...savedDraft, updatedAt }, editedKey);
-        if (editedKey !== null) {
-            await moveWordReferences(databases, editedKey, draft);
-        }
+        const entry = { ...savedDraft, updatedAt: services.clock.getNow().toISOString() };
+        await (editedKey ? replaceUserEntry(databases, editedKey, entry) : saveUserEntry(databases.user, entry));
         return true;
     });
 }

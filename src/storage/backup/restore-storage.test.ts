@@ -29,7 +29,7 @@ test("the backup covers every column of every table, apart from row ids", async 
 test("stores an entry with the same search and sort keys as the editor", async () => {
     const backup = createSampleBackup(1);
     const editedDatabase = await createRestoredDatabase();
-    await saveUserEntry(editedDatabase, backup.userEntries[0], null);
+    await saveUserEntry(editedDatabase, backup.userEntries[0]);
     const expectedRows = await editedDatabase.getAllAsync("SELECT * FROM user_entries", []);
 
     const user = await createRestoredDatabase(backup);

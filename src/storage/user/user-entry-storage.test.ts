@@ -1,4 +1,4 @@
-import { deleteUserEntry, listUserEntries, saveUserEntry } from "@/storage/user/user-entry-storage";
+import { deleteUserEntry, saveUserEntry } from "@/storage/user/user-entry-storage";
 import { lookupWord } from "@/storage/words/lookup-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 import { listWordPage } from "@/storage/words/word-list-storage";
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 test("an override replaces only the entry with its part of speech", async () => {
-    await saveUserEntry(databases.user, HOUSE, null);
+    await saveUserEntry(databases.user, HOUSE);
     expect((await getWordDetail(databases, HOUSE)).entries).toMatchObject([
         { pos: "noun", source: "override", senses: [{ translations: [{ text: "barak" }] }] },
         { pos: "verb", source: "bundled" },
@@ -33,18 +33,18 @@ test("an override replaces only the entry with its part of speech", async () => 
 });
 
 test("an override shows when an inflected form is looked up", async () => {
-    await saveUserEntry(databases.user, HOUSE, null);
+    await saveUserEntry(databases.user, HOUSE);
     expect((await lookupWord(databases, "houses", 1)).results[0].meanings[0]).toBe("barak");
 });
 
 test("deleting an override restores the bundled entry", async () => {
-    await saveUserEntry(databases.user, HOUSE, null);
+    await saveUserEntry(databases.user, HOUSE);
     await deleteUserEntry(databases.user, HOUSE);
     expect((await getWordSummaries(databases, [HOUSE]))[0].meanings[0]).toBe("dom");
 });
 
 test("a user word appears in lookup, the word list and running text", async () => {
-    await saveUserEntry(databases.user, NEW_WORD, null);
+    await saveUserEntry(databases.user, NEW_WORD);
     const expected = { headword: NEW_WORD.headword, meanings: NEW_WORD.meanings };
     expect((await lookupWord(databases, "zblnkot v", 8)).results[0]).toMatchObject(expected);
     expect(
@@ -58,16 +58,4 @@ test("summaries keep the order of their keys, and an unknown word has no meaning
         { headword: NEW_WORD.headword, meanings: [] },
         { headword: "house" },
     ]);
-});
-
-test("renaming an entry deletes the replaced key", async () => {
-    await saveUserEntry(databases.user, HOUSE, null);
-    await saveUserEntry(databases.user, NEW_WORD, HOUSE);
-    expect(await listUserEntries(databases.user)).toEqual([NEW_WORD]);
-});
-
-test("a rejected entry leaves the replaced entry in place", async () => {
-    await saveUserEntry(databases.user, HOUSE, null);
-    await expect(saveUserEntry(databases.user, { ...NEW_WORD, meanings: [] }, HOUSE)).rejects.toThrow("meaningMissing");
-    expect(await listUserEntries(databases.user)).toEqual([HOUSE]);
 });

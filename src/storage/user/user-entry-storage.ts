@@ -22,7 +22,8 @@ async function queryEntries(user: Database, sql: string, parameters: SqlValue[])
     }));
 }
 
-async function deleteRow(user: Database, { lang, headword, pos }: UserEntryKey): Promise<void> {
+/** Deletes the entry with the given key. The caller holds the transaction. */
+export async function deleteEntryRow(user: Database, { lang, headword, pos }: UserEntryKey): Promise<void> {
     await user.runAsync("DELETE FROM user_entries WHERE lang = ? AND headword = ? AND pos = ?", [lang, headword, pos]);
 }
 
@@ -64,8 +65,9 @@ export function findUserWordsByFirstWord(user: Database, searchKeys: string[]): 
     );
 }
 
-/** Inserts `entry`, or replaces the entry with the same key. The caller provides the transaction. */
-export async function upsertUserEntry(user: Database, entry: UserEntry): Promise<void> {
+/** Validates `input` and inserts it, or replaces the entry with its key. The caller holds the transaction. */
+export async function upsertUserEntry(user: Database, input: UserEntry): Promise<void> {
+    const entry = userEntrySchema.parse(input);
     const lists = [entry.meanings, entry.synonyms, entry.antonyms, entry.examples].map((list) => JSON.stringify(list));
     await user.runAsync(
         `INSERT OR REPLACE INTO user_entries
@@ -83,17 +85,12 @@ export async function upsertUserEntry(user: Database, entry: UserEntry): Promise
     );
 }
 
-/** Validates and saves `entry`, and deletes the entry at `replacedKey`, in one transaction. */
-export function saveUserEntry(user: Database, entry: UserEntry, replacedKey: UserEntryKey | null): Promise<void> {
-    return runInTransaction(user, async () => {
-        if (replacedKey !== null) {
-            await deleteRow(user, replacedKey);
-        }
-        await upsertUserEntry(user, userEntrySchema.parse(entry));
-    });
+/** Runs `upsertUserEntry` in a transaction of its own. */
+export function saveUserEntry(user: Database, entry: UserEntry): Promise<void> {
+    return runInTransaction(user, () => upsertUserEntry(user, entry));
 }
 
 /** Deletes a user entry; a bundled entry that it replaced shows again. */
 export function deleteUserEntry(user: Database, key: UserEntryKey): Promise<void> {
-    return runInTransaction(user, () => deleteRow(user, key));
+    return runInTransaction(user, () => deleteEntryRow(user, key));
 }
