@@ -5,7 +5,7 @@ import Button from "@/components/controls/Button";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
-import type { OnlineDetection } from "@/hooks/dictionary/use-search-submission";
+import type { OnlineDetection } from "@/services/online-detection";
 import { type Language, languageSchema } from "@/models/language";
 import { MAX_HEADWORD_LENGTH } from "@/models/user-entry";
 import { useRootNavigation } from "@/navigation/use-root-navigation";

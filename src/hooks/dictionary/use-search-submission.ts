@@ -2,12 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useRuntime } from "@/context/runtime-context";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
-import type { Language } from "@/models/language";
 import { MAX_HEADWORD_LENGTH } from "@/models/user-entry";
-import type { Services } from "@/services/services";
+import { detectLanguageOnline, type OnlineDetection } from "@/services/online-detection";
 import { lookupWord } from "@/storage/words/lookup-storage";
-
-export type OnlineDetection = Language | "other" | "offline";
 
 export type SearchSubmission = {
     isSubmitted: boolean;
@@ -15,21 +12,6 @@ export type SearchSubmission = {
     onlineDetection: OnlineDetection | null;
     submitSearch: () => void;
 };
-
-/** Asks the online detector about `text`. Resolves to null when no endpoint is configured. */
-export async function detectLanguageOnline(
-    { online, network }: Services,
-    text: string,
-): Promise<OnlineDetection | null> {
-    if (online === null) {
-        return null;
-    }
-    try {
-        return (await network.isOnline()) ? ((await online.detectLanguage(text)) ?? "other") : "offline";
-    } catch {
-        return "offline";
-    }
-}
 
 /** Handles the search key: opens a whole-word match, or asks the online detector when no local rule decides. */
 export function useSearchSubmission(query: string): SearchSubmission {
