@@ -33,13 +33,13 @@ export default function ToastViewport(): ReactNode {
     return (
         <View
             role="alert"
-            className="absolute inset-x-4 min-h-12 flex-row items-center rounded-button bg-foreground"
+            className="absolute inset-x-4 min-h-12 flex-row flex-wrap items-center justify-end rounded-button bg-foreground"
             style={{
                 bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
                 pointerEvents: toast.action ? "auto" : "none",
             }}
         >
-            <AppText variant="detail" color="background" className="flex-1 px-4 py-3">
+            <AppText variant="detail" color="background" className="grow basis-3/5 px-4 py-3.5">
                 {toast.message}
             </AppText>
             {toast.action && (
