@@ -30,6 +30,8 @@ export type Sense = {
     definition: string | null;
     labels: UsageLabel[];
     examples: Example[];
+    /** Set only in a heteronym, a word whose senses are not all pronounced alike. */
+    ipa?: string;
 };
 
 /** One part of speech of a word. */
@@ -49,6 +51,7 @@ export type Entry = {
 export type FalseFriend = { englishWord: string; slovakWord: string; slovakWordMeanings: string[] };
 
 export type WordDetail = WordKey & {
+    /** The pronunciation of the first sense. */
     ipa: string | null;
     level: Level | null;
     isImportant: boolean;

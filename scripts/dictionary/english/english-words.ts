@@ -14,7 +14,7 @@ import { type Lexicon, type LexiconRow, parseSenseNumber } from "../lexicon/lexi
 import { hasTranslation } from "../lexicon/validation";
 import type { Sources } from "../sources/sources";
 import type { WordNet } from "../sources/wordnet";
-import { transcribeHeadword } from "./pronunciation";
+import { createTranscriber, type Transcriber } from "./pronunciation";
 import { extractDefinition, extractExamples, listRelatedWords } from "./wordnet-sense";
 
 type SenseRow = LexiconRow<"englishSenses"> & { pos: PartOfSpeech; examples: Lexicon["examples"] };
@@ -75,16 +75,32 @@ function compileEntries(headword: string, rows: SenseRow[], wordNet: WordNet, in
     );
 }
 
+/** A word takes the IPA of its first sense. Its senses keep their own only if they differ. */
+function transcribeEntries(
+    entries: CompiledEntry[],
+    headword: string,
+    mainSpelling: string,
+    transcribe: Transcriber,
+): Pick<UnrankedWord, "ipa" | "entries"> {
+    const transcribedEntries = entries.map((entry) => ({
+        ...entry,
+        senses: entry.senses.map((sense) => {
+            const usage = { pos: entry.pos, translations: sense.translations };
+            return { ...sense, ipa: transcribe(headword, usage) ?? transcribe(mainSpelling, usage) ?? undefined };
+        }),
+    }));
+    const transcriptions = new Set(transcribedEntries.flatMap(({ senses }) => senses.flatMap(({ ipa }) => ipa ?? [])));
+    const [ipa = null] = transcriptions;
+    return { ipa, entries: transcriptions.size > 1 ? transcribedEntries : entries };
+}
+
 /** Joins the English senses with WordNet, pronunciations, forms and examples. */
 export function compileEnglishWords(lexicon: Lexicon, sources: Sources, inflect: Inflector): UnrankedWord[] {
     const senseRows = groupSenseRows(lexicon);
     const variantRows = lexicon.englishSenses.filter((row) => row.pos === "variant");
     const mainSpellings = new Map(variantRows.map((row) => [row.headword, row.translations[0]]));
     const variantsByMainSpelling = groupBy(variantRows, (row) => row.translations[0]);
-    const pronunciationSources = {
-        pronunciations: sources.pronunciations,
-        overrides: new Map(lexicon.pronunciations.map((row) => [row.headword, row])),
-    };
+    const transcribe = createTranscriber(lexicon, sources);
 
     return [...new Set([...senseRows.keys(), ...mainSpellings.keys()])].map((headword) => {
         const mainSpelling = mainSpellings.get(headword);
@@ -98,10 +114,13 @@ export function compileEnglishWords(lexicon: Lexicon, sources: Sources, inflect:
                 labels: row.labels,
             })),
         ];
-        const partsOfSpeech = entries.map((entry) => entry.pos);
-        const ipa =
-            transcribeHeadword(headword, partsOfSpeech, pronunciationSources) ??
-            transcribeHeadword(rows[0].headword, partsOfSpeech, pronunciationSources);
-        return { lang: "en", headword, ipa, variants, isVariant: !senseRows.has(headword), entries };
+        const isVariant = !senseRows.has(headword);
+        return {
+            lang: "en",
+            headword,
+            variants,
+            isVariant,
+            ...transcribeEntries(entries, headword, rows[0].headword, transcribe),
+        };
     });
 }

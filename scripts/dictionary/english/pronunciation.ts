@@ -1,63 +1,64 @@
 import type { PartOfSpeech } from "@/models/part-of-speech";
+import { groupBy } from "@/utils/collections";
 
-import type { LexiconRow } from "../lexicon/lexicon";
+import type { Lexicon, LexiconRow } from "../lexicon/lexicon";
+import { hasTranslation } from "../lexicon/validation";
 import type { Sources } from "../sources/sources";
+import { selectHeteronym } from "./heteronyms";
 import { convertToIpa } from "./ipa";
 
-type PronunciationSources = Pick<Sources, "pronunciations"> & { overrides: Map<string, LexiconRow<"pronunciations">> };
+/** The sense in which a word is pronounced. */
+type Usage = { pos: PartOfSpeech; translations: string[] };
+/** Returns the IPA of `headword` in `usage`; null when one of its words is unknown. */
+export type Transcriber = (headword: string, usage: Usage) => string | null;
 
 const ALTERNATIVE_SUFFIXES = ["", "(2)", "(3)", "(4)"];
 const WORD_SEPARATOR = ", ";
-/** The full vowel of "to estimate" and the voiced s of "to excuse". */
-const VERB_ENDING = /(EY[02] T|UW1 Z)$/;
+const VERB_PHRASE_FILE = "prepositions/verbs.txt";
 
-function getStressedSyllableIndex(arpabet: string): number {
-    return Math.max(0, arpabet.replace(/\D/g, "").lastIndexOf("1"));
+/** Selects the most specific of `rows`: that of the sense, of the part of speech, or of the whole word. */
+function selectOverride(rows: LexiconRow<"pronunciations">[], usage: Usage): string | undefined {
+    const entryRows = rows.filter(({ pos }) => pos === usage.pos);
+    const row =
+        entryRows.find(({ translations }) => translations?.some((text) => hasTranslation(usage, text))) ??
+        entryRows.find(({ translations }) => translations === undefined) ??
+        rows.find(({ pos }) => pos === undefined);
+    return row?.arpabet;
 }
 
-/** A verb differs from its noun or adjective by a later stress, as "record" does, or by its ending. */
-function selectHeteronym(alternatives: string[], isVerb: boolean): string {
-    const scores = alternatives.map(
-        (arpabet) => 2 * getStressedSyllableIndex(arpabet) + Number(VERB_ENDING.test(arpabet)),
-    );
-    return alternatives[scores.indexOf(isVerb ? Math.max(...scores) : Math.min(...scores))];
-}
+/** Creates a transcriber that prefers the lexicon's pronunciations to those of the pronouncing dictionary. */
+export function createTranscriber(lexicon: Lexicon, { pronunciations }: Pick<Sources, "pronunciations">): Transcriber {
+    const overrides = groupBy(lexicon.pronunciations, (row) => row.headword);
+    const senseRows = groupBy(lexicon.englishSenses, (row) => row.headword);
 
-function selectTranscription(
-    word: string,
-    partsOfSpeech: PartOfSpeech[],
-    sources: PronunciationSources,
-): string | undefined {
-    const isVerb = partsOfSpeech[0] === "verb";
-    const override = sources.overrides.get(word);
-    if (override) {
-        return (isVerb && override.verbArpabet) || override.arpabet;
+    function selectArpabet(spelling: string, usage: Usage): string | undefined {
+        const word = spelling.toLowerCase();
+        const alternatives = ALTERNATIVE_SUFFIXES.map((suffix) => word + suffix)
+            .filter((key) => Object.hasOwn(pronunciations, key))
+            .map((key) => pronunciations[key].replace(/ #.*/, ""));
+        const partsOfSpeech = (senseRows.get(word) ?? []).flatMap(({ pos }) => (pos === "variant" ? [] : pos));
+        return (
+            selectOverride(overrides.get(spelling) ?? overrides.get(word) ?? [], usage) ??
+            selectHeteronym({ word, partsOfSpeech, alternatives }, usage.pos === "verb")
+        );
     }
-    const alternatives = ALTERNATIVE_SUFFIXES.map((suffix) => word + suffix)
-        .filter((key) => Object.hasOwn(sources.pronunciations, key))
-        .map((key) => sources.pronunciations[key].replace(/ #.*/, ""));
-    const isHeteronym = (partsOfSpeech.length > 1 && partsOfSpeech.includes("verb")) || word.endsWith("ate");
-    return isHeteronym ? selectHeteronym(alternatives, isVerb) : alternatives[0];
-}
 
-/** Transcribes `headword` as the first of its `partsOfSpeech`; null when one of its words is unknown. */
-export function transcribeHeadword(
-    headword: string,
-    partsOfSpeech: PartOfSpeech[],
-    sources: PronunciationSources,
-): string | null {
-    // The source ignores case, so it would read "US" as "us".
-    if (/[A-Z]{2}/.test(headword) || partsOfSpeech[0] === "idiom") {
-        return null;
+    function listPhraseArpabets(phrase: string, { pos }: Usage): (string | undefined)[] {
+        const isVerbPhrase = pos === "verb" || senseRows.get(phrase)?.some(({ file }) => file === VERB_PHRASE_FILE);
+        // Only the first word of a verb phrase is the verb.
+        return phrase
+            .split(/[ -]/)
+            .map((word, index) =>
+                selectArpabet(word, { pos: isVerbPhrase && index === 0 ? "verb" : "phrase", translations: [] }),
+            );
     }
-    const text = headword.toLowerCase();
-    const words =
-        sources.overrides.has(text) || Object.hasOwn(sources.pronunciations, text) ? [text] : text.split(/[ -]/);
-    // Only the first word of a verb phrase is the verb.
-    const transcriptions = words.flatMap(
-        (word, index) => selectTranscription(word, index === 0 ? partsOfSpeech : [], sources) ?? [],
-    );
-    return transcriptions.length === words.length
-        ? transcriptions.flatMap((arpabet) => arpabet.split(WORD_SEPARATOR).map(convertToIpa)).join(" ")
-        : null;
+
+    return (headword, usage) => {
+        // The source ignores case, so it would read "US" as "us".
+        if (/[A-Z]{2}/.test(headword) || usage.pos === "idiom") {
+            return null;
+        }
+        const arpabets = selectArpabet(headword, usage)?.split(WORD_SEPARATOR) ?? listPhraseArpabets(headword, usage);
+        return arpabets.every((arpabet) => arpabet !== undefined) ? arpabets.map(convertToIpa).join(" ") : null;
+    };
 }

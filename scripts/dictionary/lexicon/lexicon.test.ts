@@ -44,6 +44,7 @@ describe("validation", () => {
         ["english/b.txt", "colour|variant|color||British", "has no senses"],
         ["important/a.txt", "home|A1|home", "not an English headword"],
         ["examples/a.txt", "house|byt|A house.|Byt.", "has the translation"],
+        ["forms/english-pronunciations.txt", "house|HH AW1 Z|v|dom", 'no verb sense of "house" has the translation'],
     ])("%s rejects %s", (file, text, message) => {
         expect(findIssues({ [file]: `\n${text}` })).toEqual([
             { file, line: 2, message: expect.stringContaining(message) },

@@ -101,7 +101,12 @@ export const spellingExceptionSchema = z.object({
 
 export const headwordListSchema = z.object({ headword });
 export const overcountedWordSchema = z.object({ headword, reason: z.enum(["name", "contraction", "caption"]) });
-export const pronunciationSchema = z.object({ headword, arpabet, verbArpabet: arpabet.optional() });
+export const pronunciationSchema = z.object({
+    headword,
+    arpabet,
+    pos: pos.optional(),
+    translations: textList.optional(),
+});
 export const irregularVerbSchema = z.object({ headword, past: textList, pastParticiple: textList });
 export const englishFormSchema = z.object({
     headword,

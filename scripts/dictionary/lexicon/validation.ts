@@ -47,7 +47,6 @@ function findDuplicateRows(lexicon: Lexicon): LexiconIssue[] {
         lexicon.modalVerbs,
         lexicon.intransitivePhrases,
         lexicon.overcountedWords,
-        lexicon.pronunciations,
     ];
     return [
         ...findDuplicateSenses(lexicon.englishSenses),
@@ -55,6 +54,9 @@ function findDuplicateRows(lexicon: Lexicon): LexiconIssue[] {
         ...findDuplicates(lexicon.slovakGrammar, getEntryKey),
         ...findDuplicates([...lexicon.examples, ...lexicon.prepositionUses], (row) => `${row.headword}|${row.english}`),
         ...findDuplicates(lexicon.spellingExceptions, (row) => row.word),
+        ...findDuplicates(lexicon.pronunciations, (row) =>
+            [row.headword, row.pos, row.translations].filter(Boolean).join("|"),
+        ),
         ...headwordTables.flatMap((rows) =>
             findDuplicates<Location & { headword: string }>(rows, (row) => row.headword),
         ),
@@ -83,7 +85,15 @@ function findBadLinks(lexicon: Lexicon, { wordNet }: References): LexiconIssue[]
     const exampleIssues = lexicon.examples
         .filter((row) => !listSenses(row.headword).some((sense) => hasTranslation(sense, row.translation)))
         .map((row) => createIssue(row, `no sense of "${row.headword}" has the translation "${row.translation}"`));
-    return [...senseIssues, ...headwordIssues, ...exampleIssues];
+    const pronunciationIssues = lexicon.pronunciations.flatMap((row) => {
+        const senses = listSenses(row.headword).filter(({ pos }) => pos === row.pos);
+        return (row.translations ?? [])
+            .filter((translation) => !senses.some((sense) => hasTranslation(sense, translation)))
+            .map((translation) =>
+                createIssue(row, `no ${row.pos} sense of "${row.headword}" has the translation "${translation}"`),
+            );
+    });
+    return [...senseIssues, ...headwordIssues, ...exampleIssues, ...pronunciationIssues];
 }
 
 function findUnknownSlovakWords(lexicon: Lexicon, { slovakSpelling }: References): LexiconIssue[] {

@@ -33,6 +33,14 @@ CREATE TABLE senses (
     PRIMARY KEY (word_id, sense_index)
 ) WITHOUT ROWID;
 
+CREATE TABLE heteronym_senses (
+    word_id INTEGER NOT NULL,
+    sense_index INTEGER NOT NULL,
+    pos TEXT NOT NULL,
+    ipa TEXT NOT NULL,
+    PRIMARY KEY (word_id, sense_index)
+) WITHOUT ROWID;
+
 CREATE TABLE examples (
     word_id INTEGER NOT NULL,
     sense_index INTEGER NOT NULL,
@@ -93,8 +101,8 @@ export const writeEntryTables: TableWriter = (connection, context) => {
     const words = sortById(context.words);
     const senses = words.flatMap((word) =>
         word.entries
-            .flatMap((entry, entryIndex) => entry.senses.map((sense) => ({ sense, entryIndex })))
-            .map(({ sense, entryIndex }, senseIndex) => ({ sense, entryIndex, key: [word.id, senseIndex] })),
+            .flatMap((entry, entryIndex) => entry.senses.map((sense) => ({ sense, entryIndex, pos: entry.pos })))
+            .map((item, senseIndex) => ({ ...item, key: [word.id, senseIndex] })),
     );
     const definitions = [...new Set(senses.flatMap(({ sense }) => sense.definition ?? []))];
     const definitionIds = new Map<string | null, number>(definitions.map((text, id) => [text, id]));
@@ -105,6 +113,7 @@ export const writeEntryTables: TableWriter = (connection, context) => {
         serializeList(sense.labels),
         definitionIds.get(sense.definition) ?? null,
     ]);
+    const heteronymRows = senses.flatMap(({ sense: { ipa }, pos, key }) => (ipa ? [[...key, pos, ipa]] : []));
     const exampleRows = senses.flatMap(({ sense, key }) =>
         sense.examples.map(({ text, translation, headwordRange }, index) => [
             ...key,
@@ -124,5 +133,6 @@ export const writeEntryTables: TableWriter = (connection, context) => {
     );
     insertRows(connection, "definitions", [...definitions.entries()]);
     insertRows(connection, "senses", senseRows);
+    insertRows(connection, "heteronym_senses", heteronymRows);
     insertRows(connection, "examples", exampleRows);
 };
