@@ -6,7 +6,7 @@ test("a word found by its form and starred is still a favorite after a reload", 
     await openApp(page);
     await page.getByLabel("Search the dictionary").pressSequentially("went");
     await page.getByTestId("suggestions").getByRole("button", { name: /^go,/ }).click();
-    await expect(page.getByRole("link", { name: "ísť", exact: true }).first()).toBeVisible();
+    await expect(page.getByRole("link", { name: /^ísť/ }).first()).toBeVisible();
     await page.getByRole("button", { name: "Add to favorites" }).click();
     await expect(page.getByRole("button", { name: "Remove from favorites" })).toBeVisible();
 
@@ -14,6 +14,20 @@ test("a word found by its form and starred is still a favorite after a reload", 
     await page.getByRole("tab", { name: "Favorites" }).click();
 
     await expect(page.getByTestId("favorites-list").getByRole("button", { name: /^go,/ })).toBeVisible();
+});
+
+test("a tap on the text of a meaning leads to the entry of one of its translations", async ({ page }) => {
+    await openApp(page);
+    await page.getByLabel("Search the dictionary").fill("book");
+    await page
+        .getByTestId("suggestions")
+        .getByRole("button", { name: /^book,/ })
+        .click();
+    // The sense's link covers its text, so the click must skip the hit-target check.
+    await page.getByText(/^a written work/).click({ force: true });
+    await page.getByRole("button", { name: /^knižka,/ }).click();
+
+    await expect(page.getByRole("heading", { name: "knižka" })).toBeVisible();
 });
 
 test("the visible rows stay still while the word list loads rows above them", async ({ page }) => {

@@ -38,7 +38,8 @@ export type FlashCard = WordKey & {
     /** The front shows the headword when this equals `lang`, and otherwise its meanings. */
     frontLang: Language;
     ipa: string | null;
-    entries: { pos: PartOfSpeech; meanings: string[] }[];
+    /** An entry has `ipa` only if it differs from the card's. */
+    entries: { pos: PartOfSpeech; meanings: string[]; ipa?: string | null }[];
     /** `isSaved` marks the sentence in which the user saved the word. */
     example: (Example & { isSaved: boolean }) | null;
 };

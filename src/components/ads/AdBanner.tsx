@@ -28,7 +28,7 @@ export default function AdBanner(): ReactNode {
             role="link"
             aria-label={`${t("ad")}: ${title}`}
             onPress={() => openUrl(campaign.url)}
-            className="min-h-12 flex-row items-center gap-2.5 bg-card px-4 py-1 active:bg-border"
+            className="min-h-12 flex-row items-center gap-2.5 border-t border-border bg-card px-4 py-1 active:bg-border"
         >
             <Badge label={t("ad")} />
             <AppText variant="caption" numberOfLines={2} className="flex-1">

@@ -14,7 +14,7 @@ import { detectLanguage } from "@/domain/lookup/ranking";
 import { normalizeText } from "@/domain/text/search-key";
 import { useRemoveEntry, useSaveEntry } from "@/hooks/dictionary/use-user-entries";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
-import { type Language, LANGUAGES } from "@/models/language";
+import { getOtherLanguage, type Language, LANGUAGES } from "@/models/language";
 import { PARTS_OF_SPEECH } from "@/models/part-of-speech";
 import { toWordKey, type WordKey } from "@/models/word";
 import type { Entry } from "@/models/word-detail";
@@ -42,6 +42,7 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
     const removal = editedKey && entry && entry.source !== "bundled" ? { key: editedKey, source: entry.source } : null;
     const saveMutation = useSaveEntry(editedKey);
     const removeMutation = useRemoveEntry();
+    const meaningsHint = t(`meaningsHint.${getOtherLanguage(langField.value)}`);
 
     function handleHeadwordChange(headword: string): void {
         if (entry === undefined && !langState.isTouched) {
@@ -88,7 +89,12 @@ export default function EntryForm({ word, entry, onSaved, onRemoved }: EntryForm
                     />
                 </RowGroup>
                 {LIST_FIELDS.map((name) => (
-                    <EntryTextField key={name} control={control} name={name} />
+                    <EntryTextField
+                        key={name}
+                        control={control}
+                        name={name}
+                        hint={name === "meanings" ? meaningsHint : t("listHint")}
+                    />
                 ))}
                 {removal && (
                     <Button

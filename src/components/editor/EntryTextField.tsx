@@ -11,17 +11,17 @@ const LIMITS = { maxHeadwordLength: MAX_HEADWORD_LENGTH, maxItemLength: MAX_LIST
 type EntryTextFieldProps = {
     control: Control<EntryFormValues, unknown, EntryDraft>;
     name: Exclude<keyof EntryFormValues, "lang" | "pos">;
+    hint?: string;
     onChangeText?: (text: string) => void;
 };
 
 /** A text field of the word editor, with its translated validation error. */
-export default function EntryTextField({ control, name, onChangeText }: EntryTextFieldProps): ReactNode {
+export default function EntryTextField({ control, name, hint, onChangeText }: EntryTextFieldProps): ReactNode {
     const { t } = useTranslation("editor");
     const {
         field: { ref, value, onChange },
         fieldState,
     } = useController({ control, name });
-    const isList = name !== "headword";
     // The errors of list items arrive as a sparse array.
     const error: FieldError | undefined = [fieldState.error].flat().find(Boolean);
 
@@ -34,9 +34,9 @@ export default function EntryTextField({ control, name, onChangeText }: EntryTex
         <TextField
             ref={ref}
             label={t(`fields.${name}`)}
-            hint={isList ? t("listHint") : undefined}
+            hint={hint}
             error={error && t(`errors.${error.message as UserEntryErrorCode}`, LIMITS)}
-            multiline={isList}
+            multiline={name !== "headword"}
             autoCapitalize={name === "examples" ? "sentences" : "none"}
             value={value}
             onChangeText={handleChangeText}

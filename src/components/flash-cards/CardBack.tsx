@@ -18,9 +18,9 @@ export default function CardBack({ card: { headword, ipa, entries, example } }: 
     return (
         <>
             <PromptWord text={headword} ipa={ipa} />
-            {entries.map(({ pos, meanings }) => (
+            {entries.map(({ pos, meanings, ipa: entryIpa }) => (
                 <View key={pos} className="items-center gap-0.5 self-stretch">
-                    <PartOfSpeechLabel pos={pos} />
+                    <PartOfSpeechLabel pos={pos} ipa={entryIpa} />
                     <AppText variant="title" className="self-stretch text-center">
                         {meanings.join(", ")}
                     </AppText>

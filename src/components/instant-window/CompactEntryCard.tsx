@@ -5,6 +5,7 @@ import TextButton from "@/components/controls/TextButton";
 import Card from "@/components/ui/Card";
 import PartOfSpeechLabel from "@/components/word/PartOfSpeechLabel";
 import SenseItem from "@/components/word/SenseItem";
+import { hasSeveralPronunciations, joinPronunciations } from "@/domain/text/pronunciation";
 import type { Entry } from "@/models/word-detail";
 
 const COLLAPSED_SENSE_COUNT = 2;
@@ -20,9 +21,14 @@ export default function CompactEntryCard({ entry }: CompactEntryCardProps): Reac
 
     return (
         <Card className="gap-2">
-            <PartOfSpeechLabel pos={entry.pos} />
+            <PartOfSpeechLabel pos={entry.pos} ipa={joinPronunciations(senses)} />
             {senses.map((sense, index) => (
-                <SenseItem key={index} sense={{ ...sense, examples: [] }} number={index + 1} />
+                <SenseItem
+                    key={index}
+                    sense={{ ...sense, examples: [] }}
+                    number={index + 1}
+                    showsPronunciation={hasSeveralPronunciations(senses)}
+                />
             ))}
             {hiddenSenseCount > 0 && (
                 <TextButton

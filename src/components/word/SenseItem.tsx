@@ -5,14 +5,15 @@ import { View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Badge from "@/components/ui/Badge";
 import ExampleText from "@/components/word/ExampleText";
-import TranslationLink from "@/components/word/TranslationLink";
+import Pronunciation from "@/components/word/Pronunciation";
+import TranslationsText from "@/components/word/TranslationsText";
 import { useTheme } from "@/context/theme-context";
 import type { Sense } from "@/models/word-detail";
 
-type SenseItemProps = { sense: Sense; number: number; onOpenTranslation?: (headword: string) => void };
+type SenseItemProps = { sense: Sense; number: number; showsPronunciation: boolean };
 
 /** One numbered meaning: translations, labels, definition and examples. */
-export default function SenseItem({ sense, number, onOpenTranslation }: SenseItemProps): ReactNode {
+export default function SenseItem({ sense, number, showsPronunciation }: SenseItemProps): ReactNode {
     const { t } = useTranslation("word");
     const { body } = useTheme().typography;
 
@@ -22,15 +23,9 @@ export default function SenseItem({ sense, number, onOpenTranslation }: SenseIte
                 {number}
             </AppText>
             <View className="flex-1 gap-1">
-                <View className="flex-row flex-wrap items-center gap-x-1.5">
-                    {sense.translations.map((translation, index) => (
-                        <TranslationLink
-                            key={index}
-                            translation={translation}
-                            isLast={index === sense.translations.length - 1}
-                            onPress={onOpenTranslation && (() => onOpenTranslation(translation.text))}
-                        />
-                    ))}
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                    {showsPronunciation && <Pronunciation ipa={sense.ipa} />}
+                    <TranslationsText translations={sense.translations} />
                     {sense.labels.map((label) => (
                         <Badge key={label} label={t(`labels.${label}`)} />
                     ))}

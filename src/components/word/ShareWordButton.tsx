@@ -4,9 +4,14 @@ import { useTranslation } from "react-i18next";
 import IconButton from "@/components/controls/IconButton";
 import { useServices } from "@/context/runtime-context";
 import { useShowToast } from "@/context/toast-context";
+import { hasSeveralPronunciations, joinPronunciations } from "@/domain/text/pronunciation";
 import type { WordDetail } from "@/models/word-detail";
 
 type ShareWordButtonProps = { word: WordDetail };
+
+function appendPronunciation(text: string, ipa: string | null): string {
+    return ipa === null ? text : `${text} /${ipa}/`;
+}
 
 /** Sends a word and its meanings to the system share sheet. */
 export default function ShareWordButton({ word }: ShareWordButtonProps): ReactNode {
@@ -15,10 +20,11 @@ export default function ShareWordButton({ word }: ShareWordButtonProps): ReactNo
     const showToast = useShowToast();
 
     function handlePress(): void {
-        const heading = word.ipa === null ? word.headword : `${word.headword} /${word.ipa}/`;
+        const isHeteronym = hasSeveralPronunciations(word.entries.flatMap((entry) => entry.senses));
+        const heading = appendPronunciation(word.headword, isHeteronym ? null : word.ipa);
         const entryLines = word.entries.map(({ pos, senses }) => {
             const meanings = senses.map((sense) => sense.translations.map(({ text }) => text).join(", "));
-            return `${t(`partsOfSpeech.${pos}`)}: ${meanings.join("; ")}`;
+            return `${appendPronunciation(t(`partsOfSpeech.${pos}`), joinPronunciations(senses))}: ${meanings.join("; ")}`;
         });
         sharing
             .shareText([heading, ...entryLines].join("\n"))

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { type UserEntry, userEntrySchema } from "@/models/user-entry";
 import type { WordKey } from "@/models/word";
-import type { Entry } from "@/models/word-detail";
+import type { Entry, Example } from "@/models/word-detail";
 
 export const LIST_FIELDS = ["meanings", "synonyms", "antonyms", "examples"] as const;
 
@@ -27,11 +27,14 @@ export const entryFormSchema = userEntrySchema.omit({ updatedAt: true }).extend(
 });
 export type EntryFormValues = z.input<typeof entryFormSchema>;
 
+/** Formats an example as one line of the editor. */
+export function formatExampleLine({ text, translation }: Example): string {
+    return translation === null ? text : `${text} – ${translation}`;
+}
+
 function getEntryLists({ senses, synonyms, antonyms }: Entry): EntryLists {
     const meanings = senses.flatMap((sense) => sense.translations).map(({ text }) => text);
-    const examples = senses
-        .flatMap((sense) => sense.examples)
-        .map(({ text, translation }) => (translation === null ? text : `${text} – ${translation}`));
+    const examples = senses.flatMap((sense) => sense.examples).map(formatExampleLine);
     return { meanings: removeDuplicates(meanings), synonyms, antonyms, examples };
 }
 

@@ -22,3 +22,11 @@ test("omits a later entry whose only sense is vulgar", () => {
 
     expect(buildCardEntries(entries)).toEqual([{ pos: "noun", meanings: ["skrutka"] }]);
 });
+
+test("gives each part of speech of a heteronym its pronunciation", () => {
+    const entries = [createEntry("noun", "vietor", null, []), createEntry("verb", "navinúť", null, [])];
+    entries[0].senses[0].ipa = "wɪnd";
+    entries[1].senses[0].ipa = "waɪnd";
+
+    expect(buildCardEntries(entries).map(({ ipa }) => ipa)).toEqual(["wɪnd", "waɪnd"]);
+});

@@ -1,3 +1,4 @@
+import { joinPronunciations } from "@/domain/text/pronunciation";
 import { formatSummaryMeaning } from "@/domain/text/translation-text";
 import { findWordRange } from "@/domain/text/word-range";
 import type { FlashCard } from "@/models/flash-card";
@@ -20,6 +21,13 @@ function listMainMeanings(entry: Entry): string[] {
     return [...new Set(meanings)].slice(0, MAX_MEANING_COUNT);
 }
 
+/** Lists the first sense of each main meaning. */
+function listShownSenses(entry: Entry): Sense[] {
+    return listMainMeanings(entry).flatMap(
+        (meaning) => entry.senses.find((sense) => sense.translations.map(formatSummaryMeaning).includes(meaning)) ?? [],
+    );
+}
+
 function selectExample(word: WordDetail, savedSentence: string | null): FlashCard["example"] {
     if (savedSentence !== null) {
         const headwordRange = findWordRange(savedSentence, [
@@ -35,14 +43,17 @@ function selectExample(word: WordDetail, savedSentence: string | null): FlashCar
 
 /** Condenses `word` to what fits on a card. `savedSentence` takes precedence over the dictionary's examples. */
 export function buildFlashCard(word: WordDetail, savedSentence: string | null, frontLang: Language): FlashCard {
+    const entries = listMainEntries(word).slice(0, MAX_ENTRY_COUNT);
+    const cardIpa = joinPronunciations(entries.flatMap(listShownSenses));
     return {
         lang: word.lang,
         headword: word.headword,
         frontLang,
-        ipa: word.ipa,
-        entries: listMainEntries(word)
-            .slice(0, MAX_ENTRY_COUNT)
-            .map((entry) => ({ pos: entry.pos, meanings: listMainMeanings(entry) })),
+        ipa: cardIpa ?? word.ipa,
+        entries: entries.map((entry) => {
+            const ipa = joinPronunciations(listShownSenses(entry));
+            return { pos: entry.pos, meanings: listMainMeanings(entry), ipa: ipa === cardIpa ? undefined : ipa };
+        }),
         example: selectExample(word, savedSentence),
     };
 }

@@ -1,5 +1,6 @@
 import { buildQuestion, reshuffleOptions } from "@/domain/study/question-builder";
 import type { StudyWord } from "@/domain/study/study-word";
+import type { QuestionFact } from "@/models/question";
 import { createSeededRandom } from "@/utils/random";
 
 function createWord(headword: string, meanings: string[], overrides: Partial<StudyWord> = {}): StudyWord {
@@ -8,7 +9,7 @@ function createWord(headword: string, meanings: string[], overrides: Partial<Stu
         headword,
         pos: "noun",
         level: "B1",
-        ipa: null,
+        pronunciations: {},
         falseFriend: null,
         meanings: { noun: meanings },
         relatedKeys: new Set([`en:${headword}`, ...meanings.map((meaning) => `sk:${meaning}`)]),
@@ -34,6 +35,22 @@ test("a word that shares any translation is no distractor", () => {
     const candidates = [createWord("palace", ["palác", "zámok"]), ...UNRELATED_WORDS];
 
     expect(listOptions(createWord("castle", ["hrad", "zámok"]), candidates)).toEqual(["hrad", "okno", "pes", "strom"]);
+});
+
+test("a question about a heteronym shows the pronunciation of its part of speech", () => {
+    const subject = createWord("wind", ["vietor"], { pronunciations: { noun: "wɪnd", verb: "waɪnd" } });
+    const fact = {
+        kind: "synonym",
+        pos: "verb",
+        answer: "wrap",
+        hint: null,
+        distractors: ["jump"],
+    } satisfies QuestionFact;
+    const words = { subject, candidates: UNRELATED_WORDS };
+
+    const question = buildQuestion({ word: subject, promptLang: "en", fact }, words, createSeededRandom(1));
+
+    expect(question?.prompt.ipa).toBe("waɪnd");
 });
 
 test("a word that occurs in the definition is no distractor", () => {

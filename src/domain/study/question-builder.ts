@@ -78,11 +78,13 @@ export function buildQuestion(plannedQuestion: PlannedQuestion, words: QuestionW
         return null;
     }
     const options = shuffleItems(distinctOptions.slice(0, OPTION_COUNT), random);
+    const pos = fact?.pos ?? subject.pos;
+    const ipa = isReversed ? null : (subject.pronunciations[pos] ?? null);
     return {
         kind: fact?.kind ?? "meaning",
         word,
-        pos: fact?.pos ?? subject.pos,
-        prompt: { ...draft.prompt, lang: promptLang, ipa: isReversed ? null : subject.ipa, hint: fact?.hint ?? null },
+        pos,
+        prompt: { ...draft.prompt, lang: promptLang, ipa, hint: fact?.hint ?? null },
         options,
         correctIndex: options.indexOf(draft.answer),
         falseFriend: subject.falseFriend,

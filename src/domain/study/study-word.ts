@@ -8,7 +8,8 @@ import type { FalseFriend } from "@/models/word-detail";
 export type StudyWord = WordKey & {
     pos: PartOfSpeech;
     level: Level | null;
-    ipa: string | null;
+    /** The IPA of each part of speech. */
+    pronunciations: Partial<Record<PartOfSpeech, string | null>>;
     falseFriend: FalseFriend | null;
     /** The first meanings of each part of speech. */
     meanings: Partial<Record<PartOfSpeech, string[]>>;

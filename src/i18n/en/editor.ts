@@ -1,7 +1,8 @@
 export default {
     addTitle: "New word",
     editTitle: "Edit word",
-    listHint: "One on each line",
+    meaningsHint: { en: "In English, one on each line", sk: "In Slovak, one on each line" },
+    listHint: "Optional, one on each line",
     fields: {
         headword: "Word",
         lang: "Language",

@@ -2,7 +2,8 @@ export default {
     addFavorite: "Add to favorites",
     removeFavorite: "Remove from favorites",
     addWord: "Add this word",
-    chooseEntry: "Which entry?",
+    chooseEntry: "Edit which entry?",
+    chooseTranslation: "Open a translation",
     important: "Exam word",
     synonyms: "Synonyms",
     antonyms: "Antonyms",
@@ -11,7 +12,7 @@ export default {
     missing: { title: "Not in the dictionary", message: "“{{headword}}” has no entry. You can write your own." },
     falseFriend: {
         title: "False friend",
-        message: "“{{englishWord}}” is not Slovak “{{slovakWord}}”, which means {{meanings}}.",
+        message: "“{{englishWord}}” is not Slovak “{{slovakWord}}”, which means “{{meanings}}”.",
     },
     speech: {
         label: "Pronounce {{headword}}",

@@ -11,9 +11,9 @@ export default {
         start: "Vyhľadať slovo",
     },
     noMatch: {
-        title: "Heslo „{{query}}“ sa nenašlo",
+        title: "Slovo „{{query}}“ sa nenašlo",
         tooLong: "Na slovník je to pridlhé. Dlhší text vložte na karte Preklad.",
-        corrections: "Mysleli ste",
+        corrections: "Mali ste na mysli",
         detected: {
             en: "Vyzerá to na angličtinu.",
             sk: "Vyzerá to na slovenčinu.",
@@ -44,7 +44,7 @@ export default {
     favorites: {
         empty: "Ťuknite pri slove na hviezdičku",
         remove: "Odobrať {{headword}} z obľúbených",
-        removed: "Slovo „{{headword}}“ bolo odobraté",
+        removed: "Odobrali ste slovo „{{headword}}“",
         undo: "Vrátiť",
     },
     filters: {

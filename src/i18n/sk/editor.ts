@@ -4,7 +4,8 @@ import type { TranslationOf } from "@/i18n/translation-of";
 export default {
     addTitle: "Nové slovo",
     editTitle: "Úprava slova",
-    listHint: "Každú položku na nový riadok",
+    meaningsHint: { en: "Po anglicky, každý na nový riadok", sk: "Po slovensky, každý na nový riadok" },
+    listHint: "Nepovinné, po jednom na riadok",
     fields: {
         headword: "Slovo",
         lang: "Jazyk",
@@ -22,7 +23,7 @@ export default {
     },
     merge: {
         title: "Zlúčiť heslá?",
-        message: "Heslo „{{headword}}“ s týmto jazykom a slovným druhom už existuje. Vaše riadky sa k nemu pridajú.",
+        message: "Slovník už obsahuje heslo „{{headword}}“ s týmto slovným druhom. Vaše riadky sa k nemu pridajú.",
         confirmLabel: "Zlúčiť",
     },
     removeButton: { user: "Odstrániť toto heslo", override: "Obnoviť pôvodné heslo" },
@@ -30,7 +31,7 @@ export default {
         user: { title: "Odstrániť „{{headword}}“?", message: "Tento krok sa nedá vrátiť.", confirmLabel: "Odstrániť" },
         override: {
             title: "Obnoviť „{{headword}}“?",
-            message: "Vaše úpravy nahradí pôvodné heslo zo slovníka.",
+            message: "Vaše úpravy sa zahodia a vráti sa pôvodné heslo zo slovníka.",
             confirmLabel: "Obnoviť",
         },
     },

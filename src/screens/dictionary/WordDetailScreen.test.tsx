@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import type { FakeServices } from "../../../dev/fakes/create-fake-services";
-import { openEntry, pressButton } from "../../../test/support/interactions";
+import { openEntry, pressButton, pressControl } from "../../../test/support/interactions";
 import { createTestDevice, renderApp } from "../../../test/support/render-app";
 
 let services: FakeServices;
@@ -18,12 +18,23 @@ test("opens the entry of a meaning", async () => {
     expect(await screen.findByRole("heading", { name: "dom" })).toBeOnTheScreen();
 });
 
+test("asks which translation to open when a meaning has several", async () => {
+    await pressControl("link", /^snemovňa, /);
+    await pressButton(/^komora, /);
+
+    expect(await screen.findByRole("heading", { name: "komora" })).toBeOnTheScreen();
+});
+
+test.each(["/haʊs, haʊz/", "/haʊs/", "/haʊz/"])("shows the pronunciation %s of a heteronym once", (text) => {
+    expect(screen.getByText(text, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test("shares the word with its meanings", async () => {
     const shareText = jest.spyOn(services.sharing, "shareText");
 
     await pressButton("Share");
 
-    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/^house \/haʊs\/\nNoun: dom/));
+    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/^house\nNoun \/haʊs\/: dom.*\nVerb \/haʊz\/: /));
 });
 
 test("speaks the word in its own language", async () => {

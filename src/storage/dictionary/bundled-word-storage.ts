@@ -34,6 +34,7 @@ type SenseRow = {
     translations: string;
     labels: string;
     definition: string | null;
+    ipa: string | null;
 };
 type ExampleRow = {
     sense_index: number;
@@ -47,8 +48,9 @@ const SELECT_HEADER = `SELECT words.id, ipa, level, is_important, variants, fals
 const SELECT_ENTRIES = "SELECT * FROM entries WHERE word_id = ? ORDER BY entry_index";
 const SELECT_EXAMPLES = "SELECT * FROM examples WHERE word_id = ? ORDER BY sense_index, example_index";
 const SELECT_SENSES = `
-    SELECT sense_index, entry_index, translations, labels, definitions.text AS definition
+    SELECT sense_index, entry_index, translations, labels, definitions.text AS definition, ipa
     FROM senses LEFT JOIN definitions ON definitions.id = definition_id
+        LEFT JOIN heteronym_senses USING (word_id, sense_index)
     WHERE word_id = ? ORDER BY sense_index`;
 const SELECT_PHRASES = `
     SELECT ${WORD_RECORD} AS record FROM related_phrases JOIN words ON words.id = phrase_id
@@ -66,6 +68,7 @@ function toSense(row: SenseRow, exampleRows: ExampleRow[]): Sense {
         definition: row.definition,
         labels: parseList(row.labels),
         examples: exampleRows.filter((example) => example.sense_index === row.sense_index).map(toExample),
+        ipa: row.ipa ?? undefined,
     };
 }
 

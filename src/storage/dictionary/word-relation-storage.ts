@@ -1,5 +1,6 @@
 import type { WordRecord } from "@/domain/lookup/word-record";
 import { parseTranslation } from "@/domain/text/translation-text";
+import type { PartOfSpeech } from "@/models/part-of-speech";
 import type { WordKey } from "@/models/word";
 import type { FalseFriend } from "@/models/word-detail";
 import type { Database } from "@/storage/database";
@@ -13,6 +14,8 @@ import {
 
 export type WordRelations = WordRecord & {
     ipa: string | null;
+    /** The pronunciation of every sense of a heteronym; empty for any other word. */
+    heteronymSenses: { pos: PartOfSpeech; ipa: string }[];
     isVulgar: boolean;
     falseFriend: FalseFriend | null;
     /** The translations of every sense, and the words of the other language that translate to this one. */
@@ -27,6 +30,7 @@ type RelationRow = {
     key_index: number;
     record: string;
     ipa: string | null;
+    heteronym_senses: string;
     is_vulgar: number;
     false_friend: string | null;
     translations: string;
@@ -37,6 +41,8 @@ type RelationRow = {
 
 const SELECT_RELATIONS = `
     SELECT word_key.key AS key_index, ${WORD_RECORD} AS record, ipa, is_vulgar, false_friend,
+        (SELECT json_group_array(json_object('pos', pos, 'ipa', ipa)) FROM heteronym_senses WHERE word_id = words.id)
+            AS heteronym_senses,
         (SELECT group_concat(translations, '|') FROM senses WHERE word_id = words.id) AS translations,
         (SELECT headwords FROM reverse_translations WHERE word_id = words.id) AS reverse_translations,
         (SELECT group_concat(synonyms || '|' || antonyms, '|') FROM entries WHERE word_id = words.id) AS related_words,
@@ -55,6 +61,7 @@ export async function findWordRelations(dictionary: Database, wordKeys: WordKey[
         ...parseWordRecord(row.record),
         headword: wordKeys[row.key_index].headword,
         ipa: row.ipa,
+        heteronymSenses: JSON.parse(row.heteronym_senses),
         isVulgar: row.is_vulgar === 1,
         falseFriend: row.false_friend === null ? null : JSON.parse(row.false_friend),
         translations: [

@@ -1,5 +1,6 @@
 import { mergeEntries } from "@/domain/lookup/word-record";
 import { selectTranslation, type StudyWord } from "@/domain/study/study-word";
+import { joinPronunciations } from "@/domain/text/pronunciation";
 import { getOtherLanguage, type Language } from "@/models/language";
 import type { UserEntry } from "@/models/user-entry";
 import { serializeWordKey, type WordKey } from "@/models/word";
@@ -12,6 +13,15 @@ type MergedWord = StudyWord & { isVulgar: boolean };
 
 function serializeHeadwords(lang: Language, headwords: string[]): string[] {
     return headwords.map((headword) => serializeWordKey({ lang, headword }));
+}
+
+function mapPronunciations({ entries, heteronymSenses, ipa }: WordRelations): StudyWord["pronunciations"] {
+    return Object.fromEntries(
+        entries.map(({ pos }) => [
+            pos,
+            joinPronunciations(heteronymSenses.filter((sense) => sense.pos === pos)) ?? ipa,
+        ]),
+    );
 }
 
 function mergeWord(
@@ -34,7 +44,7 @@ function mergeWord(
         headword,
         pos: entries[0].pos,
         level: bundledWord?.level ?? null,
-        ipa: bundledWord?.ipa ?? null,
+        pronunciations: bundledWord ? mapPronunciations(bundledWord) : {},
         falseFriend: bundledWord?.falseFriend ?? null,
         isVulgar: bundledWord?.isVulgar ?? false,
         meanings: Object.fromEntries(entries.map((entry) => [entry.pos, entry.meanings])),

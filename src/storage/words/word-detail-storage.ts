@@ -1,8 +1,7 @@
+import { convertUserEntry } from "@/domain/editor/user-entry-view";
 import { mergeEntries } from "@/domain/lookup/word-record";
-import { findWordRange } from "@/domain/text/word-range";
 import { getOtherLanguage, type Language } from "@/models/language";
 import type { PartOfSpeech } from "@/models/part-of-speech";
-import type { UserEntry } from "@/models/user-entry";
 import { toWordKey, type WordKey } from "@/models/word";
 import type { Entry, Translation, WordDetail } from "@/models/word-detail";
 import type { Databases } from "@/storage/database";
@@ -21,32 +20,6 @@ const EMPTY_WORD: BundledWord = {
     falseFriend: null,
     phrases: [],
 };
-
-/** Each meaning becomes a sense. The examples belong to the whole entry, so they follow the last sense. */
-function toEntry(userEntry: UserEntry, bundledEntries: Entry[]): Entry {
-    const { headword, pos, meanings, synonyms, antonyms } = userEntry;
-    const replacedEntry = bundledEntries.find((entry) => entry.pos === pos);
-    const forms = replacedEntry?.forms ?? [];
-    const examples = userEntry.examples.map((text) => ({
-        text,
-        translation: null,
-        headwordRange: findWordRange(text, [headword, ...forms]),
-    }));
-    return {
-        pos,
-        source: replacedEntry ? "override" : "user",
-        grammarMarks: replacedEntry?.grammarMarks ?? [],
-        forms,
-        senses: meanings.map((text, index) => ({
-            translations: [{ text, hint: null, grammarMarks: [], hasEntry: false }],
-            definition: null,
-            labels: [],
-            examples: index === meanings.length - 1 ? examples : [],
-        })),
-        synonyms,
-        antonyms,
-    };
-}
 
 /** Completes each translation from its own entry in `lang`. */
 async function linkTranslations({ dictionary, user }: Databases, entries: Entry[], lang: Language): Promise<Entry[]> {
@@ -84,7 +57,7 @@ export async function getWordDetail(databases: Databases, wordKey: WordKey): Pro
     const word = bundledWord ?? EMPTY_WORD;
     const mergedEntries = mergeEntries(
         word.entries,
-        userEntries.map((entry) => toEntry(entry, word.entries)),
+        userEntries.map((entry) => convertUserEntry(entry, word.entries)),
     );
     const [entries, summarize] = await Promise.all([
         linkTranslations(databases, mergedEntries, getOtherLanguage(wordKey.lang)),
