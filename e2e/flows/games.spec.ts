@@ -94,6 +94,29 @@ test("a word grid is played to its end with drags and taps", async ({ page }) =>
     await expect(page.getByLabel(/^Rank 1: score 60,/)).toBeVisible();
 });
 
+test("a word can be typed instead of selected", async ({ page }) => {
+    await startSampleBoard(page);
+    await page.getByRole("button", { name: "Type a word" }).click();
+    await expect(page.getByRole("textbox", { name: "Your word" })).toBeFocused();
+    await typeGuess(page, "Trees");
+
+    await expect(page.getByTestId("selection")).toContainText(/TREES.*\+30 points/);
+});
+
+test("a tap selects its cell on an 8×8 board of 42×48 dp cells", async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await openGame(page, "Word grid");
+    await page.getByRole("radio", { name: "8×8" }).click();
+    await page.getByRole("button", { name: "Play", exact: true }).click();
+    const cells = page.getByTestId("board").getByRole("button");
+
+    for (const cellIndex of [0, 7, 48, 63]) {
+        await tapCells(page, [cellIndex]);
+        await expect(cells.nth(cellIndex)).toHaveAttribute("aria-selected", "true");
+    }
+    expect(await cells.first().boundingBox()).toMatchObject({ x: 12, width: 42, height: 48 });
+});
+
 test.describe("on a touch screen", () => {
     test.use({ hasTouch: true });
 

@@ -46,7 +46,7 @@ export async function tapCells(page: Page, path: number[]) {
     }
 }
 
-/** Types `guess` into the circle quiz's field and presses Enter. */
+/** Types `guess` into the field of a game and presses Enter. */
 export async function typeGuess(page: Page, guess: string) {
     await page.getByRole("textbox").fill(guess);
     await page.keyboard.press("Enter");

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import type { Services } from "@/services/services";
 
-import { pressButton, pressControl } from "./interactions";
+import { enterText, pressButton, pressControl } from "./interactions";
 import { createTestDevice, renderApp } from "./render-app";
 import { SAMPLE_BOARD } from "./sample-board";
 import { addEnglishFavorites } from "./study-words";
@@ -26,6 +26,12 @@ export async function renderActivity(title: string, favorites: string[] = []) {
     const device = await renderWithFavorites(favorites);
     await pressButton(new RegExp(`^${title}, `));
     return device;
+}
+
+/** Submits `guess` in the first level of the circle quiz. */
+export async function submitGuess(guess: string) {
+    await enterText("Missing word · 4 letters", guess);
+    await pressButton("Check");
 }
 
 /** Starts the app on a fresh device, and a word grid game on the sample board. */

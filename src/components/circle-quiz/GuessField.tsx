@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 
 import Button from "@/components/controls/Button";
 import TextField from "@/components/controls/TextField";
@@ -14,13 +15,21 @@ export default function GuessField({ run, letterCount }: GuessFieldProps): React
     const { t } = useTranslation("games");
     const error = run.incorrectGuess === null ? undefined : t("circle.incorrectGuess", { guess: run.incorrectGuess });
 
+    function handleSubmit(): void {
+        // TextField announces `error` only when it changes.
+        if (error !== undefined && run.guess.trim() === run.incorrectGuess) {
+            AccessibilityInfo.announceForAccessibility(error);
+        }
+        run.submitGuess();
+    }
+
     return (
         <TextField
             label={t("circle.guessLabel", { count: letterCount })}
             error={error}
             value={run.guess}
             onChangeText={run.setGuess}
-            onSubmitEditing={run.submitGuess}
+            onSubmitEditing={handleSubmit}
             autoFocus
             autoCapitalize="none"
             autoComplete="off"
@@ -28,9 +37,7 @@ export default function GuessField({ run, letterCount }: GuessFieldProps): React
             enterKeyHint="go"
             submitBehavior="submit"
             maxLength={MAX_GUESS_LENGTH}
-            accessory={
-                <Button label={t("circle.check")} isDisabled={run.guess.trim() === ""} onPress={run.submitGuess} />
-            }
+            accessory={<Button label={t("circle.check")} isDisabled={run.guess.trim() === ""} onPress={handleSubmit} />}
         />
     );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { formatSpokenSentence } from "@/components/circle-quiz/format-spoken-sentence";
 import AppText from "@/components/ui/AppText";
 import type { CircleLevel } from "@/models/circle-level";
 
@@ -18,7 +19,7 @@ export default function LevelSentence({ level, isWordShown }: LevelSentenceProps
         <View className="gap-1">
             <AppText
                 variant="title"
-                aria-label={isWordShown ? undefined : `${textBefore}${t("circle.blank")}${textAfter}`}
+                aria-label={isWordShown ? undefined : formatSpokenSentence(level, t)}
                 className="text-center"
             >
                 {textBefore}

@@ -17,7 +17,7 @@ const MASK_STYLE = {
     overflow: "hidden",
 } as const;
 
-type MaskedWordProps = { word: string; step: number; countdownSec: number };
+type MaskedWordProps = { word: string; step: number; countdownSec: number | null };
 
 /** `word` behind a cover, visible only inside a centered circle that grows with `step`. */
 export default function MaskedWord({ word, step, countdownSec }: MaskedWordProps): ReactNode {
@@ -38,6 +38,7 @@ export default function MaskedWord({ word, step, countdownSec }: MaskedWordProps
             accessible
             role="img"
             aria-label={t("circle.hiddenWord", { letters: spokenLetters.join(", ") })}
+            aria-live="polite"
             onLayout={(event) => setSize(event.nativeEvent.layout)}
             className="flex-1 items-center justify-center overflow-hidden rounded-dialog bg-accent"
         >

@@ -9,7 +9,7 @@ import { FINAL_STEP, getRevealRadius } from "@/domain/circle-quiz/reveal";
 
 const DOT_RADIUS = 5;
 
-type WordCoverProps = { letterCount: number; width: number; height: number; countdownSec: number };
+type WordCoverProps = { letterCount: number; width: number; height: number; countdownSec: number | null };
 
 /** What shows outside the circle: a ring for each step, a dot for each letter, and the seconds to the next step. */
 export default function WordCover({ letterCount, width, height, countdownSec }: WordCoverProps): ReactNode {
@@ -39,17 +39,19 @@ export default function WordCover({ letterCount, width, height, countdownSec }: 
                     />
                 ))}
             </Svg>
-            <View className="absolute right-2.5 top-1.5 flex-row items-center gap-0.5">
-                <Icon name="timer-outline" color="on-accent" size={14} />
-                <AppText
-                    variant="label"
-                    color="on-accent"
-                    allowFontScaling={false}
-                    style={{ fontVariant: ["tabular-nums"] }}
-                >
-                    {countdownSec}
-                </AppText>
-            </View>
+            {countdownSec !== null && (
+                <View className="absolute right-2.5 top-1 flex-row items-center gap-0.5">
+                    <Icon name="timer-outline" color="on-accent" size={14} />
+                    <AppText
+                        variant="label"
+                        color="on-accent"
+                        allowFontScaling={false}
+                        style={{ fontVariant: ["tabular-nums"] }}
+                    >
+                        {countdownSec}
+                    </AppText>
+                </View>
+            )}
         </View>
     );
 }

@@ -7,6 +7,7 @@ import Icon from "@/components/ui/Icon";
 import { OUTCOME_STYLES } from "@/components/word-grid/board-style";
 import type { Attempt } from "@/domain/word-grid/game-state";
 import { scoreWord } from "@/domain/word-grid/scoring";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 type AttemptFeedbackProps = { attempt: Attempt };
 
@@ -14,6 +15,8 @@ type AttemptFeedbackProps = { attempt: Attempt };
 export default function AttemptFeedback({ attempt: { text, outcome } }: AttemptFeedbackProps): ReactNode {
     const { t } = useTranslation("games");
     const { color, icon } = OUTCOME_STYLES[outcome];
+    const message = t(`grid.outcomes.${outcome}`, { points: scoreWord(text) });
+    useAnnouncement(`${text}: ${message}`);
 
     return (
         <>
@@ -29,7 +32,7 @@ export default function AttemptFeedback({ attempt: { text, outcome } }: AttemptF
             <View className="flex-row items-center gap-1">
                 <Icon name={icon} color={color} size={16} />
                 <AppText variant="chip" color={color} maxFontSizeMultiplier={1.1}>
-                    {t(`grid.outcomes.${outcome}`, { points: scoreWord(text) })}
+                    {message}
                 </AppText>
             </View>
         </>

@@ -10,7 +10,7 @@ import type { ColorToken } from "@/styles/color-tokens";
 
 type BoardBackgroundProps = { gridSize: number; tileColor: ColorToken; path?: CellPath; pathColor?: PathColor };
 
-/** Fills its square parent with empty tiles, and draws a line through the cells of `path`. */
+/** Fills its parent with empty tiles, and draws a line through the cells of `path`. */
 export default function BoardBackground({
     gridSize,
     tileColor,
@@ -22,7 +22,7 @@ export default function BoardBackground({
 
     return (
         <View aria-hidden className="absolute inset-0">
-            <Svg width="100%" height="100%" viewBox={`0 0 ${gridSize} ${gridSize}`}>
+            <Svg width="100%" height="100%" viewBox={`0 0 ${gridSize} ${gridSize}`} preserveAspectRatio="none">
                 {centers.map(({ x, y }, cellIndex) => (
                     <Rect
                         key={cellIndex}

@@ -17,6 +17,7 @@ type BoardCellProps = {
     board: Board;
     cellIndex: number;
     width: number;
+    height: number;
     /** Null for a cell that is not on the path. */
     color: PathColor | null;
     isPressed: boolean;
@@ -29,6 +30,7 @@ export default function BoardCell({
     board,
     cellIndex,
     width,
+    height,
     color,
     isPressed,
     onActivate,
@@ -38,7 +40,7 @@ export default function BoardCell({
     const letter = board.letters[cellIndex].toUpperCase();
     const rowIndex = Math.floor(cellIndex / board.gridSize);
     const columnIndex = cellIndex % board.gridSize;
-    const tileSize = width * (isPressed ? TILE_SIZE : SELECTED_TILE_SIZE);
+    const tileScale = isPressed ? TILE_SIZE : SELECTED_TILE_SIZE;
     const unselectedColor = isPressed ? colors.border : "transparent";
     const backgroundColor = color === null ? unselectedColor : colors[color];
 
@@ -51,12 +53,17 @@ export default function BoardCell({
             accessibilityActions={onActivate ? [{ name: "activate" }] : []}
             onAccessibilityAction={() => onActivate?.(cellIndex)}
             className="absolute items-center justify-center"
-            style={{ left: columnIndex * width, top: rowIndex * width, width, height: width }}
+            style={{ left: columnIndex * width, top: rowIndex * height, width, height }}
         >
             <View
                 collapsable={false}
                 className="items-center justify-center"
-                style={{ width: tileSize, height: tileSize, borderRadius: width * TILE_RADIUS, backgroundColor }}
+                style={{
+                    width: width * tileScale,
+                    height: height * tileScale,
+                    borderRadius: width * TILE_RADIUS,
+                    backgroundColor,
+                }}
             >
                 <AppText
                     variant="title"

@@ -9,23 +9,26 @@ import type { Board, CellPath } from "@/models/word-grid";
 type BoardViewProps = {
     board: Board;
     width: number;
+    /** Defaults to `width`. */
+    height?: number;
     path: CellPath;
     pathColor: PathColor;
     pressedCellIndex?: number | null;
     onCellActivate?: (cellIndex: number) => void;
 };
 
-/** A square board of letters with `path` highlighted. */
+/** A board of letters with `path` highlighted. */
 export default function BoardView({
     board,
     width,
+    height = width,
     path,
     pathColor,
     pressedCellIndex,
     onCellActivate,
 }: BoardViewProps): ReactNode {
     return (
-        <View className="self-center" style={{ width, height: width }}>
+        <View className="self-center" style={{ width, height }}>
             <BoardBackground gridSize={board.gridSize} tileColor="card" path={path} pathColor={pathColor} />
             {board.letters.map((_, cellIndex) => (
                 <BoardCell
@@ -33,6 +36,7 @@ export default function BoardView({
                     board={board}
                     cellIndex={cellIndex}
                     width={width / board.gridSize}
+                    height={height / board.gridSize}
                     color={path.includes(cellIndex) ? pathColor : null}
                     isPressed={cellIndex === pressedCellIndex}
                     onActivate={onCellActivate}

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { OUTCOME_STYLES } from "@/components/word-grid/board-style";
 import BoardView from "@/components/word-grid/BoardView";
+import { getBoardSize } from "@/domain/word-grid/board-size";
 import type { Attempt, GameAction } from "@/domain/word-grid/game-state";
 import { useBoardGesture } from "@/hooks/games/use-board-gesture";
 import { useContentWidth } from "@/hooks/use-content-width";
@@ -20,12 +21,13 @@ type InteractiveBoardProps = {
 
 /** The board of a running game, as large as its space allows. It briefly colors each attempt by its outcome. */
 export default function InteractiveBoard({ board, path, lastAttempt, onAction }: InteractiveBoardProps): ReactNode {
-    const contentWidth = useContentWidth();
-    const [availableHeight, setAvailableHeight] = useState(contentWidth);
+    const widthConstraints = { contentWidth: useContentWidth(), windowWidth: useWindowDimensions().width };
+    const [maxHeight, setMaxHeight] = useState<number>();
     const [expiredAttempt, setExpiredAttempt] = useState<Attempt | null>(null);
     const shownAttempt = lastAttempt === expiredAttempt ? null : lastAttempt;
-    const width = Math.min(contentWidth, availableHeight);
-    const { gesture, pressedCellIndex } = useBoardGesture(board.gridSize, width, onAction);
+    const preferredSize = getBoardSize(board.gridSize, widthConstraints);
+    const size = getBoardSize(board.gridSize, { ...widthConstraints, maxHeight });
+    const { gesture, pressedCellIndex } = useBoardGesture(board.gridSize, size, onAction);
 
     useEffect(() => {
         if (shownAttempt === null) {
@@ -37,15 +39,15 @@ export default function InteractiveBoard({ board, path, lastAttempt, onAction }:
 
     return (
         <View
-            className="min-h-40 shrink items-center"
-            style={{ height: contentWidth }}
-            onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+            className="min-h-40 shrink items-center self-center"
+            style={preferredSize}
+            onLayout={(event) => setMaxHeight(event.nativeEvent.layout.height)}
         >
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} testID="board">
                     <BoardView
                         board={board}
-                        width={width}
+                        {...size}
                         path={shownAttempt?.path ?? path}
                         pathColor={shownAttempt ? OUTCOME_STYLES[shownAttempt.outcome].color : "accent"}
                         pressedCellIndex={pressedCellIndex}

@@ -3,54 +3,56 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import IconButton from "@/components/controls/IconButton";
-import AppText from "@/components/ui/AppText";
-import AttemptFeedback from "@/components/word-grid/AttemptFeedback";
-import type { Attempt, GameAction } from "@/domain/word-grid/game-state";
+import SelectionContent from "@/components/word-grid/SelectionContent";
+import WordInput from "@/components/word-grid/WordInput";
+import type { GameAction, GameState } from "@/domain/word-grid/game-state";
+import { spellPath } from "@/domain/word-grid/selection";
+import type { Board } from "@/models/word-grid";
 
-type SelectionBarProps = {
-    text: string;
-    isDragging: boolean;
-    lastAttempt: Attempt | null;
-    onAction: (action: GameAction) => void;
-};
+type SelectionBarProps = { board: Board; state: GameState; onAction: (action: GameAction) => void };
 
-/** The selected letters, or the outcome of the last attempt. Its height is fixed, so the board never moves. */
-export default function SelectionBar({ text, isDragging, lastAttempt, onAction }: SelectionBarProps): ReactNode {
+/** The word that is being selected or typed, between its buttons. The height is fixed, so the board never moves. */
+export default function SelectionBar({ board, state, onAction }: SelectionBarProps): ReactNode {
     const { t } = useTranslation("games");
-    const hasButtons = text !== "" && !isDragging;
+    const { path, typedText, isDragging, lastAttempt } = state;
+    const canSubmit = typedText !== null || (path.length > 0 && !isDragging);
+
+    function handleInput(text: string): void {
+        onAction({ type: "input", text });
+    }
+
+    function handleSubmit(): void {
+        onAction({ type: "submit" });
+    }
 
     return (
-        <View className="mt-1 h-14 flex-row items-center">
-            {hasButtons && (
-                <IconButton icon="close" label={t("grid.clearWord")} onPress={() => onAction({ type: "clear" })} />
-            )}
-            <View aria-live="polite" testID="selection" className="flex-1 items-center">
-                {text !== "" && (
-                    <AppText
-                        variant="headwordMedium"
-                        color="accent"
-                        numberOfLines={1}
-                        ellipsizeMode="head"
-                        maxFontSizeMultiplier={1.2}
-                        className="tracking-[2px]"
-                    >
-                        {text.toUpperCase()}
-                    </AppText>
-                )}
-                {lastAttempt !== null && <AttemptFeedback attempt={lastAttempt} />}
-                {text === "" && lastAttempt === null && (
-                    <AppText variant="chip" color="muted" maxFontSizeMultiplier={1.1} className="text-center">
-                        {t("grid.prompt")}
-                    </AppText>
+        <View className="h-16 flex-row items-center gap-2">
+            <View className="w-12">
+                {canSubmit && (
+                    <IconButton icon="close" label={t("grid.clearWord")} onPress={() => onAction({ type: "clear" })} />
                 )}
             </View>
-            {hasButtons && (
+            <View testID="selection" className="flex-1 items-center">
+                {typedText === null ? (
+                    <SelectionContent text={spellPath(board, path)} lastAttempt={lastAttempt} />
+                ) : (
+                    <WordInput value={typedText} onChange={handleInput} onSubmit={handleSubmit} />
+                )}
+            </View>
+            {canSubmit ? (
                 <IconButton
                     icon="checkmark"
                     color="accent"
                     label={t("grid.submitWord")}
-                    onPress={() => onAction({ type: "submit" })}
+                    onPress={handleSubmit}
                     className="bg-accent-soft"
+                />
+            ) : (
+                <IconButton
+                    icon="create-outline"
+                    label={t("grid.typeWord")}
+                    isDisabled={isDragging}
+                    onPress={() => handleInput("")}
                 />
             )}
         </View>

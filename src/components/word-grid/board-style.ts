@@ -1,4 +1,4 @@
-/** Lengths as fractions of a cell's width. */
+/** Lengths as fractions of a cell's size. */
 export const TILE_SIZE = 0.88;
 export const TILE_RADIUS = 0.18;
 export const SELECTED_TILE_SIZE = 0.76;
@@ -12,5 +12,6 @@ export const OUTCOME_STYLES = {
     accepted: { color: "success", icon: "checkmark-circle" },
     duplicate: { color: "muted", icon: "repeat" },
     tooShort: { color: "muted", icon: "information-circle" },
+    notOnBoard: { color: "error", icon: "close-circle" },
     unknown: { color: "error", icon: "close-circle" },
 } as const;

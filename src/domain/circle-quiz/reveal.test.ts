@@ -30,6 +30,10 @@ test("the countdown restarts with each step", () => {
     expect([0, 1, 2, 3].map(getSecondsToNextStep)).toEqual([3, 2, 1, 3]);
 });
 
+test("the countdown ends with the final step", () => {
+    expect([29, 30].map(getSecondsToNextStep)).toEqual([1, null]);
+});
+
 test("steps 0 to 2 earn three stars, 3 to 5 two, and the rest one", () => {
     expect(Array.from({ length: 11 }, (_, step) => getStarCount(step))).toEqual([3, 3, 3, 2, 2, 2, 1, 1, 1, 1, 1]);
 });

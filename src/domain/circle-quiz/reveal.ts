@@ -10,9 +10,9 @@ export function getRevealStep(elapsedSec: number): number {
     return Math.min(FINAL_STEP, Math.floor(elapsedSec / STEP_DURATION_SEC));
 }
 
-/** Returns the seconds from `elapsedSec` to the next step, from 3 down to 1. */
-export function getSecondsToNextStep(elapsedSec: number): number {
-    return STEP_DURATION_SEC - (elapsedSec % STEP_DURATION_SEC);
+/** Returns the seconds from `elapsedSec` to the next step, from 3 down to 1, or null after the final step. */
+export function getSecondsToNextStep(elapsedSec: number): number | null {
+    return getRevealStep(elapsedSec) === FINAL_STEP ? null : STEP_DURATION_SEC - (elapsedSec % STEP_DURATION_SEC);
 }
 
 /** Returns the circle's radius: 10% of the container's half-diagonal for each step. */

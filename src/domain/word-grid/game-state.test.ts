@@ -44,3 +44,34 @@ test("a cancelled drag submits nothing", () => {
 test("a drag that ends on its first letter is no attempt", () => {
     expect(applyActions([...DRAG_CAT.slice(0, 2), { type: "submit" }]).lastAttempt).toBeNull();
 });
+
+test.each([
+    { text: " CAT ", outcome: "accepted" },
+    { text: "at", outcome: "tooShort" },
+    { text: "cxt", outcome: "unknown" },
+    { text: "dog", outcome: "notOnBoard" },
+    { text: "tact", outcome: "notOnBoard" },
+])("the typed text '$text' is $outcome", ({ text, outcome }) => {
+    const state = applyActions([{ type: "input", text }, { type: "submit" }]);
+
+    expect(state).toMatchObject({ typedText: null, lastAttempt: { outcome } });
+});
+
+test("a dragged word does not count again when it is typed", () => {
+    const state = applyActions([...DRAG_CAT, { type: "submit" }, { type: "input", text: "cat" }, { type: "submit" }]);
+
+    expect(state).toMatchObject({ foundTexts: ["cat"], lastAttempt: { outcome: "duplicate" } });
+});
+
+test("a blank input is no attempt", () => {
+    expect(applyActions([{ type: "input", text: " " }, { type: "submit" }])).toEqual(INITIAL_GAME_STATE);
+});
+
+test("a tap closes the input and extends the typed path", () => {
+    const state = applyActions([
+        { type: "input", text: "ca" },
+        { type: "tap", cellIndex: 2 },
+    ]);
+
+    expect(state).toMatchObject({ path: [0, 1, 2], typedText: null });
+});

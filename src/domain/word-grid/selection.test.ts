@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { areCellsAdjacent, getCellCenter } from "./geometry";
-import { applyDrag, applyTap } from "./selection";
+import { applyDrag, applyTap, findPath, spellPath } from "./selection";
 
 const GRID_SIZE = 4;
 
@@ -10,6 +10,27 @@ function dragFromFirstCell(...coordinates: [x: number, y: number][]) {
     const points = [getCellCenter(0, GRID_SIZE), ...coordinates.map(([x, y]) => ({ x, y }))];
     return points.slice(1).reduce((path, point, index) => applyDrag(path, points[index], point, GRID_SIZE), [0]);
 }
+
+describe("findPath", () => {
+    const board = { gridSize: GRID_SIZE, letters: [..."abxxxxxxxxxcxxab"] };
+
+    test("backtracks from a prefix that cannot be extended", () => {
+        expect(findPath(board, "abc")).toEqual([14, 15, 11]);
+    });
+
+    test("rejects letters that are not adjacent", () => {
+        expect(findPath(board, "aa")).toBeNull();
+    });
+
+    test("finds every text that taps can select", () => {
+        const property = fc.property(fc.array(fc.nat(GRID_SIZE ** 2 - 1)), (cellIndexes) => {
+            const path = cellIndexes.reduce<number[]>((cells, cellIndex) => applyTap(cells, cellIndex, GRID_SIZE), []);
+            const text = spellPath(board, path);
+            expect(spellPath(board, findPath(board, text)!)).toBe(text);
+        });
+        fc.assert(property, { seed: 1 });
+    });
+});
 
 describe("applyDrag", () => {
     test("selects the cells that one fast movement crosses", () => {

@@ -14,6 +14,23 @@ function canAppendCell(path: CellPath, cellIndex: number, gridSize: number): boo
     return path.length > 0 && !path.includes(cellIndex) && areCellsAdjacent(path[path.length - 1], cellIndex, gridSize);
 }
 
+/** Returns a path that spells `text` on `board` and starts with `prefixPath`, or null if there is none. */
+export function findPath(board: Board, text: string, prefixPath: CellPath = []): CellPath | null {
+    if (prefixPath.length === text.length) {
+        return prefixPath;
+    }
+    for (const [cellIndex, letter] of board.letters.entries()) {
+        const isNextCell =
+            letter === text[prefixPath.length] &&
+            (prefixPath.length === 0 || canAppendCell(prefixPath, cellIndex, board.gridSize));
+        const path = isNextCell ? findPath(board, text, [...prefixPath, cellIndex]) : null;
+        if (path !== null) {
+            return path;
+        }
+    }
+    return null;
+}
+
 function applyDragPoint(path: CellPath, point: Point, gridSize: number): CellPath {
     const cellIndex = getNearestCell(point, gridSize);
     if (getDistance(point, getCellCenter(cellIndex, gridSize)) > HIT_RADIUS) {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
+import type { BoardSize } from "@/domain/word-grid/board-size";
 import type { GameAction } from "@/domain/word-grid/game-state";
 import { getNearestCell, type Point } from "@/domain/word-grid/geometry";
 
@@ -10,15 +11,16 @@ const MAX_TAP_DURATION_MS = 5000;
 
 type BoardGesture = { gesture: ComposedGesture; pressedCellIndex: number | null };
 
-/** Translates drags and taps on a board of `boardWidth` into game actions. */
+/** Translates drags and taps on a board of `boardSize` into game actions. */
 export function useBoardGesture(
     gridSize: number,
-    boardWidth: number,
+    boardSize: BoardSize,
     onAction: (action: GameAction) => void,
 ): BoardGesture {
     const [pressedCellIndex, setPressedCellIndex] = useState<number | null>(null);
-    const cellWidth = boardWidth / gridSize;
-    const toCellUnits = ({ x, y }: Point): Point => ({ x: x / cellWidth, y: y / cellWidth });
+    const cellWidth = boardSize.width / gridSize;
+    const cellHeight = boardSize.height / gridSize;
+    const toCellUnits = ({ x, y }: Point): Point => ({ x: x / cellWidth, y: y / cellHeight });
     const toCellIndex = (position: Point): number => getNearestCell(toCellUnits(position), gridSize);
 
     const pan = Gesture.Pan()

@@ -9,7 +9,7 @@ import { type LevelCompletion, saveLevelCompletion } from "@/storage/user/quiz-p
 
 export type CircleRun = {
     step: number;
-    countdownSec: number;
+    countdownSec: number | null;
     starCount: number;
     guess: string;
     /** The last submitted guess, if it was incorrect. */

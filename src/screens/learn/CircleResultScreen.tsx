@@ -27,6 +27,7 @@ export default function CircleResultScreen({ route, navigation }: RootScreenProp
                 <View className="grow justify-center gap-6">
                     <ResultHeader
                         graphic={<StarRating starCount={starCount} size={56} />}
+                        spokenGraphic={t("circle.correctGuess", { starCount })}
                         title={t("circle.resultHeadings", { returnObjects: true })[starCount - 1]}
                         message={starCount < MAX_STAR_COUNT ? t("circle.starHint") : undefined}
                     />

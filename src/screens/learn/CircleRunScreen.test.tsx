@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { listQuizProgress } from "@/storage/user/quiz-progress-storage";
 
-import { renderActivity } from "../../../test/support/learn-interactions";
-import { enterText, pressButton } from "../../../test/support/interactions";
+import { renderActivity, submitGuess } from "../../../test/support/learn-interactions";
+import { pressButton } from "../../../test/support/interactions";
 import { mockAppState } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
@@ -12,11 +12,6 @@ async function startFirstLevel() {
     const device = await renderActivity("Circle quiz");
     await pressButton("Play level 1");
     return device;
-}
-
-async function submitGuess(guess: string) {
-    await enterText("Missing word · 4 letters", guess);
-    await pressButton("Check");
 }
 
 test("a locked level names the level that unlocks it", async () => {

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { formatSpokenSentence } from "@/components/circle-quiz/format-spoken-sentence";
 import GuessField from "@/components/circle-quiz/GuessField";
 import LevelSentence from "@/components/circle-quiz/LevelSentence";
 import MaskedWord from "@/components/circle-quiz/MaskedWord";
 import StarRating from "@/components/circle-quiz/StarRating";
 import Screen from "@/components/ui/Screen";
 import { useCircleRun } from "@/hooks/games/use-circle-run";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
@@ -22,6 +24,11 @@ export default function CircleRunScreen({ route, navigation }: RootScreenProps<"
         skipLeaveConfirmation();
         navigation.replace("CircleResult", { level, starCount });
     });
+    useAnnouncement(
+        [t("circle.level", { levelNumber: level.levelNumber }), formatSpokenSentence(level, t), level.translation].join(
+            "\n",
+        ),
+    );
 
     return (
         <Screen

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { listBestScores } from "@/storage/user/game-score-storage";
 
 import { startSampleBoard, submitGridWord } from "../../../test/support/learn-interactions";
-import { pressButton, pressControl } from "../../../test/support/interactions";
+import { enterText, pressButton, pressControl } from "../../../test/support/interactions";
 import { mockAppState } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
@@ -21,6 +21,16 @@ test("says that unknown letters are not a word", async () => {
 
     expect(screen.getByText("Not in the word list")).toBeOnTheScreen();
     expect(screen.getByLabelText("Score: 0")).toBeOnTheScreen();
+});
+
+test("scores a typed word", async () => {
+    await startSampleBoard();
+    await pressButton("Type a word");
+    await enterText("Your word", "TREES");
+    await pressButton("Submit word");
+
+    expect(await screen.findByText("trees · strom")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Score: 30")).toBeOnTheScreen();
 });
 
 test("pauses the timer in the background", async () => {
