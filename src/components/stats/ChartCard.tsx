@@ -1,15 +1,22 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import SectionLabel from "@/components/ui/SectionLabel";
 import { useFormatDay } from "@/hooks/use-format-day";
 import type { PeriodCount } from "@/storage/stats/stats-storage";
 
-type ChartCardProps = { title: string; counts: PeriodCount[]; children: (width: number) => ReactNode };
+type ChartCardProps = {
+    title: string;
+    /** Replaces the chart when every count is zero. */
+    emptyMessage: string;
+    counts: PeriodCount[];
+    children: (width: number) => ReactNode;
+};
 
 /** A titled card that measures the width for its chart. Screen readers get the nonzero `counts` instead. */
-export default function ChartCard({ title, counts, children }: ChartCardProps): ReactNode {
+export default function ChartCard({ title, emptyMessage, counts, children }: ChartCardProps): ReactNode {
     const formatDay = useFormatDay();
     const [width, setWidth] = useState(0);
     const descriptions = counts
@@ -19,15 +26,21 @@ export default function ChartCard({ title, counts, children }: ChartCardProps): 
     return (
         <Card className="gap-2">
             <SectionLabel>{title}</SectionLabel>
-            <View
-                accessible
-                role="img"
-                aria-label={[title, ...descriptions].join("; ")}
-                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-                className="min-h-36"
-            >
-                {width > 0 && <View aria-hidden>{children(width)}</View>}
-            </View>
+            {descriptions.length === 0 ? (
+                <AppText variant="detail" color="muted">
+                    {emptyMessage}
+                </AppText>
+            ) : (
+                <View
+                    accessible
+                    role="img"
+                    aria-label={[title, ...descriptions].join("; ")}
+                    onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+                    className="min-h-36"
+                >
+                    {width > 0 && <View aria-hidden>{children(width)}</View>}
+                </View>
+            )}
         </Card>
     );
 }

@@ -24,7 +24,7 @@ export default function FavoriteChart({ weeks }: FavoriteChartProps): ReactNode 
     const counts = weeks.map(({ count }) => count);
 
     return (
-        <ChartCard title={t("favoritesPerWeek")} counts={weeks}>
+        <ChartCard title={t("favoritesPerWeek")} emptyMessage={t("noFavorites")} counts={weeks}>
             {(width) => (
                 <>
                     <BarChart

@@ -27,7 +27,7 @@ export default function LookupChart({ days }: LookupChartProps): ReactNode {
     const counts = days.map(({ count }) => count);
 
     return (
-        <ChartCard title={t("lookupsPerDay")} counts={days}>
+        <ChartCard title={t("lookupsPerDay")} emptyMessage={t("noLookups")} counts={days}>
             {(width) => (
                 <>
                     <LineChart

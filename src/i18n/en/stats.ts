@@ -8,6 +8,8 @@ export default {
     percent: "{{value}}%",
     lookupsPerDay: "Lookups per day",
     favoritesPerWeek: "Favorites added per week",
+    noLookups: "Look up a word to start this chart.",
+    noFavorites: "Star a word to start this chart.",
     axisDatePattern: "d MMM",
     recentTests: "Recent tests",
     takeTest: "Take your first test",

@@ -15,4 +15,5 @@ test("the empty state gives way to the figures after the first lookup", async ()
 
     expect(await screen.findByLabelText("Lookups, 30 days: 1")).toBeOnTheScreen();
     expect(screen.getByLabelText("Lookups per day; Today: 1")).toBeOnTheScreen();
+    expect(screen.getByText("Star a word to start this chart.")).toBeOnTheScreen();
 });
