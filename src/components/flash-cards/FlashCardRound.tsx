@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import IconButton from "@/components/controls/IconButton";
 import CardReview from "@/components/flash-cards/CardReview";
+import { formatFront } from "@/components/flash-cards/format-front";
 import RoundSummary from "@/components/flash-cards/RoundSummary";
 import RunProgress from "@/components/learn/RunProgress";
 import Screen from "@/components/ui/Screen";
 import { useCardRatings } from "@/hooks/learn/use-card-ratings";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
 import type { Deck, FlashCard } from "@/models/flash-card";
 
@@ -18,7 +20,11 @@ export default function FlashCardRound({ cards, source }: FlashCardRoundProps): 
     const { ratings, failureCount, rateCard, undoRating } = useCardRatings(cards, source);
     const cardIndex = ratings.length;
     const isFinished = cardIndex === cards.length;
+    const progress = { position: cardIndex + 1, totalCount: cards.length };
     useLeaveConfirmation(!isFinished, "leaveRun");
+    useAnnouncement(
+        isFinished ? undefined : t("flashCards.announcement", { ...progress, front: formatFront(cards[cardIndex]) }),
+    );
 
     const undoButton = (
         <IconButton
@@ -41,11 +47,7 @@ export default function FlashCardRound({ cards, source }: FlashCardRoundProps): 
     }
 
     return (
-        <Screen
-            kind="modal"
-            title={t("position", { position: cardIndex + 1, totalCount: cards.length })}
-            actions={undoButton}
-        >
+        <Screen kind="modal" title={t("position", progress)} actions={undoButton}>
             <RunProgress completedCount={cardIndex} totalCount={cards.length} />
             {/* `failureCount` in the key brings back a card that was swiped away but not saved. */}
             <CardReview key={`${cardIndex} ${failureCount}`} card={cards[cardIndex]} onRate={rateCard} />

@@ -4,6 +4,7 @@ import { Pressable } from "react-native";
 
 import CardBack from "@/components/flash-cards/CardBack";
 import CardFace from "@/components/flash-cards/CardFace";
+import { formatFront } from "@/components/flash-cards/format-front";
 import PromptWord from "@/components/learn/PromptWord";
 import AppText from "@/components/ui/AppText";
 import PartOfSpeechLabel from "@/components/word/PartOfSpeechLabel";
@@ -18,7 +19,7 @@ export default function FlipCard({ card, isFlipped, onFlip, onRate }: FlipCardPr
     const { t } = useTranslation("learn");
     const [mainEntry] = card.entries;
     const isReversed = card.frontLang !== card.lang;
-    const frontText = isReversed ? mainEntry.meanings.join(", ") : card.headword;
+    const frontText = formatFront(card);
     const backTexts = [card.headword, ...card.entries.map((entry) => entry.meanings.join(", ")), card.example?.text];
 
     return (

@@ -7,8 +7,12 @@ import AppText from "@/components/ui/AppText";
 
 // Each label is on the side of the card that stays on screen during its swipe.
 const RATINGS = {
-    known: { frameClassName: "items-start border-success", labelClassName: "bg-success-soft", color: "success" },
-    unknown: { frameClassName: "items-end border-error", labelClassName: "bg-error-soft", color: "error" },
+    known: {
+        frameClassName: "items-start border-success",
+        labelClassName: "border-success bg-success-soft",
+        color: "success",
+    },
+    unknown: { frameClassName: "items-end border-error", labelClassName: "border-error bg-error-soft", color: "error" },
 } as const;
 
 type SwipeLabelProps = { rating: keyof typeof RATINGS; offset: SharedValue<number>; opaqueOffset: number };
@@ -22,7 +26,7 @@ export default function SwipeLabel({ rating, offset, opaqueOffset }: SwipeLabelP
     return (
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, animatedStyle]}>
             <View className={`flex-1 rounded-dialog border-2 p-3 ${frameClassName}`}>
-                <View className={`rounded-full px-3 py-1.5 ${labelClassName}`}>
+                <View className={`rounded-full border-2 px-3 py-1.5 ${labelClassName}`}>
                     <AppText variant="button" color={color}>
                         {t(`flashCards.${rating}`)}
                     </AppText>

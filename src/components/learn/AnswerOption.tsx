@@ -5,6 +5,10 @@ import { Pressable } from "react-native";
 import { ANSWER_STYLES, type AnswerGrade } from "@/components/learn/answer-styles";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import { useFittedTextStyle } from "@/hooks/use-fitted-text-style";
+
+/** The gutters, the padding and the icon of a graded option. */
+const HORIZONTAL_INSET = 98;
 
 // The padding compensates for the border width, so that an option keeps its size when it is graded.
 const CLASS_NAMES = {
@@ -19,6 +23,7 @@ type AnswerOptionProps = { label: string; grade: AnswerGrade | null; isDisabled:
 export default function AnswerOption({ label, grade, isDisabled, onPress }: AnswerOptionProps): ReactNode {
     const { t } = useTranslation("learn");
     const style = grade && ANSWER_STYLES[grade];
+    const fittedStyle = useFittedTextStyle(label, "bodyStrong", HORIZONTAL_INSET);
 
     return (
         <Pressable
@@ -29,7 +34,12 @@ export default function AnswerOption({ label, grade, isDisabled, onPress }: Answ
             onPress={() => onPress()}
             className={`min-h-14 flex-row items-center gap-3 rounded-button active:opacity-60 ${CLASS_NAMES[grade ?? "ungraded"]}`}
         >
-            <AppText variant={grade ? "bodyStrong" : "body"} color={style?.color} className="flex-1">
+            <AppText
+                variant={grade ? "bodyStrong" : "body"}
+                color={style?.color}
+                className="flex-1"
+                style={fittedStyle}
+            >
                 {label}
             </AppText>
             {style && <Icon name={style.icon} color={style.color} size={22} />}

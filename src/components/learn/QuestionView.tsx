@@ -10,10 +10,13 @@ import Screen from "@/components/ui/Screen";
 import ScreenFooter from "@/components/ui/ScreenFooter";
 import { useServices } from "@/context/runtime-context";
 import type { QuestionRun } from "@/hooks/learn/use-question-run";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 type QuestionViewProps = {
     run: QuestionRun;
     prompt: ReactNode;
+    /** The text of `prompt`, which a screen reader announces after the question's position. */
+    spokenPrompt?: string;
     options: string[];
     correctIndex: number;
     /** Shown under the options once the question is answered. */
@@ -27,6 +30,7 @@ type QuestionViewProps = {
 export default function QuestionView({
     run,
     prompt,
+    spokenPrompt = "",
     options,
     correctIndex,
     feedback,
@@ -38,6 +42,8 @@ export default function QuestionView({
     const scrollViewRef = useRef<ScrollView>(null);
     const isAnswered = run.selectedIndex !== null;
     const isLastQuestion = run.questionIndex === run.questionCount - 1;
+    const progress = { position: run.questionIndex + 1, totalCount: run.questionCount };
+    useAnnouncement(t("question.announcement", { ...progress, prompt: spokenPrompt }));
 
     function getGrade(optionIndex: number): AnswerGrade | null {
         if (isAnswered && optionIndex === correctIndex) {
@@ -65,7 +71,7 @@ export default function QuestionView({
     }
 
     return (
-        <Screen kind="modal" title={t("position", { position: run.questionIndex + 1, totalCount: run.questionCount })}>
+        <Screen kind="modal" title={t("position", progress)}>
             <RunProgress completedCount={run.selectedIndexes.length} totalCount={run.questionCount} />
             <ScrollView
                 key={run.questionIndex}
@@ -75,7 +81,7 @@ export default function QuestionView({
             >
                 {/* The two spacers collapse before the feedback makes the content scroll. */}
                 <View className="max-h-8 grow" />
-                <View testID="question-prompt" className="min-h-32 items-center justify-center gap-1 pb-3 pt-1">
+                <View testID="question-prompt" className="min-h-32 items-center justify-center gap-1 pb-3">
                     {prompt}
                 </View>
                 <View className="max-h-8 grow" />

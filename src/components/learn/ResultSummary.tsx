@@ -30,6 +30,7 @@ export default function ResultSummary({ correctCount, totalCount, message }: Res
     return (
         <ResultHeader
             graphic={<ScoreRing score={score} />}
+            spokenGraphic={t("result.scoreLabel", { score })}
             title={t(`result.headings.${getScoreBand(score)}`)}
             message={message ?? t("result.correctCount", { correctCount, totalCount })}
         />

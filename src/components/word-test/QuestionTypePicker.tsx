@@ -5,6 +5,7 @@ import { View } from "react-native";
 import Chip from "@/components/controls/Chip";
 import AppText from "@/components/ui/AppText";
 import SectionLabel from "@/components/ui/SectionLabel";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { QUESTION_TYPES, type QuestionType } from "@/models/question";
 
 type QuestionTypePickerProps = { value: QuestionType[]; onChange: (types: QuestionType[]) => void };
@@ -12,6 +13,8 @@ type QuestionTypePickerProps = { value: QuestionType[]; onChange: (types: Questi
 /** Selects any number of question types, and says so when none is selected. */
 export default function QuestionTypePicker({ value, onChange }: QuestionTypePickerProps): ReactNode {
     const { t } = useTranslation("learn");
+    const error = value.length === 0 ? t("test.noTypes") : undefined;
+    useAnnouncement(error);
 
     function handleToggle(type: QuestionType): void {
         onChange(value.includes(type) ? value.filter((otherType) => otherType !== type) : [...value, type]);
@@ -32,9 +35,9 @@ export default function QuestionTypePicker({ value, onChange }: QuestionTypePick
                     />
                 ))}
             </View>
-            {value.length === 0 && (
+            {error !== undefined && (
                 <AppText role="alert" variant="detail" color="error">
-                    {t("test.noTypes")}
+                    {error}
                 </AppText>
             )}
         </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import QuestionView from "@/components/learn/QuestionView";
 import QuestionFeedback from "@/components/word-test/QuestionFeedback";
@@ -17,6 +18,7 @@ type TestRunProps = {
 
 /** Asks `questions` one at a time, and then replaces the screen with the result. */
 export default function TestRun({ questions, saveMutation }: TestRunProps): ReactNode {
+    const { t } = useTranslation("learn");
     const navigation = useRootNavigation();
     const run = useQuestionRun(questions.length);
     const skipLeaveConfirmation = useLeaveConfirmation(true, "leaveRun");
@@ -40,6 +42,7 @@ export default function TestRun({ questions, saveMutation }: TestRunProps): Reac
         <QuestionView
             run={run}
             prompt={<QuestionPrompt question={question} />}
+            spokenPrompt={`${t(`test.instructions.${question.kind}`)} ${question.prompt.text}`}
             options={question.options.map((option) => option.text)}
             correctIndex={question.correctIndex}
             feedback={run.selectedIndex !== null && <QuestionFeedback answer={answers[run.questionIndex]} />}

@@ -37,8 +37,8 @@ export default {
         circleQuiz: {
             title: "Circle quiz",
             invitation: "Guess the word",
-            progress_one: "Level {{level}} · {{count}} star",
-            progress_other: "Level {{level}} · {{count}} stars",
+            progress_one: "Level {{level}} · {{count}}\u00a0star",
+            progress_other: "Level {{level}} · {{count}}\u00a0stars",
         },
         wordGrid: { title: "Word grid", invitation: "Connect the letters", progress: "Best {{score}}" },
     },
@@ -61,8 +61,8 @@ export default {
     },
     tooFewWords: {
         title: "Add more words",
-        test: "A test needs at least 4 words that suit its question types. Look up or star a few more, or choose other words.",
-        flashCards: "This deck is empty. Look up or star a few words, or choose other words.",
+        test: "A test needs at least 4 words that suit its question types. Look up or star a few more.",
+        flashCards: "This deck is empty. Look up or star a few words.",
         openDictionary: "Open the dictionary",
         changeSource: "Choose other words",
     },
@@ -89,6 +89,7 @@ export default {
         },
     },
     question: {
+        announcement: "Question {{position}} of {{totalCount}}: {{prompt}}",
         correctOption: "{{option}}, right answer",
         incorrectOption: "{{option}}, wrong answer",
         correct: "Right",
@@ -107,6 +108,7 @@ export default {
     flashCards: {
         roundSizeLabel: "Round size",
         start: "Start round",
+        announcement: "Card {{position}} of {{totalCount}}: {{front}}",
         flipHint: "Tap to flip",
         swipeHint: "Swipe right if you knew it, left if you didn’t.",
         showAnswer: "Show answer",

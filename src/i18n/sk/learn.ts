@@ -4,9 +4,9 @@ import type { TranslationOf } from "@/i18n/translation-of";
 export default {
     today: {
         title: "Dnes",
-        streak_one: "{{count}} deň v rade",
-        streak_few: "{{count}} dni v rade",
-        streak_other: "{{count}} dní v rade",
+        streak_one: "Séria: {{count}} deň",
+        streak_few: "Séria: {{count}} dni",
+        streak_other: "Séria: {{count}} dní",
         dueWords_one: "{{count}} slovo na opakovanie",
         dueWords_few: "{{count}} slová na opakovanie",
         dueWords_other: "{{count}} slov na opakovanie",
@@ -44,9 +44,9 @@ export default {
         circleQuiz: {
             title: "Kruhový kvíz",
             invitation: "Uhádnite slovo",
-            progress_one: "Úroveň {{level}} · {{count}} hviezda",
-            progress_few: "Úroveň {{level}} · {{count}} hviezdy",
-            progress_other: "Úroveň {{level}} · {{count}} hviezd",
+            progress_one: "Úroveň {{level}} · {{count}}\u00a0hviezda",
+            progress_few: "Úroveň {{level}} · {{count}}\u00a0hviezdy",
+            progress_other: "Úroveň {{level}} · {{count}}\u00a0hviezd",
         },
         wordGrid: { title: "Mriežka slov", invitation: "Spájajte písmená", progress: "Rekord {{score}}" },
     },
@@ -70,9 +70,8 @@ export default {
     },
     tooFewWords: {
         title: "Pridajte viac slov",
-        test: "Test potrebuje aspoň 4 slová vhodné pre zvolené typy otázok. Vyhľadajte alebo označte hviezdičkou ďalšie, prípadne vyberte iné slová.",
-        flashCards:
-            "Tento balíček je prázdny. Vyhľadajte alebo označte hviezdičkou niekoľko slov, prípadne vyberte iné slová.",
+        test: "Na test treba aspoň 4\u00a0slová vhodné na zvolené typy otázok. Vyhľadajte ďalšie alebo ich označte hviezdičkou.",
+        flashCards: "Tento balíček je prázdny. Vyhľadajte niekoľko slov alebo ich označte hviezdičkou.",
         openDictionary: "Otvoriť slovník",
         changeSource: "Vybrať iné slová",
     },
@@ -99,6 +98,7 @@ export default {
         },
     },
     question: {
+        announcement: "Otázka {{position}}, celkovo {{totalCount}}: {{prompt}}",
         correctOption: "{{option}}, správna odpoveď",
         incorrectOption: "{{option}}, nesprávna odpoveď",
         correct: "Správne",
@@ -110,13 +110,14 @@ export default {
         scoreLabel: "Skóre: {{score}} zo 100",
         maxScore: "zo 100",
         correctCount: "Správne: {{correctCount}} / {{totalCount}}",
-        headings: { perfect: "Bez chyby!", high: "Výborne!", medium: "Ide vám to", low: "Len trénujte ďalej" },
+        headings: { perfect: "Bez chyby!", high: "Výborne!", medium: "Ide vám to", low: "Chce to ešte cvik" },
         mistakes: "Nesprávne odpovede · {{mistakeCount}}",
-        retry: "Precvičiť ich znova",
+        retry: "Precvičiť chyby",
     },
     flashCards: {
         roundSizeLabel: "Počet kartičiek",
         start: "Spustiť kolo",
+        announcement: "Kartička {{position}}, celkovo {{totalCount}}: {{front}}",
         flipHint: "Ťuknutím otočíte",
         swipeHint: "Ak slovo viete, potiahnite doprava, inak doľava.",
         showAnswer: "Ukázať odpoveď",
