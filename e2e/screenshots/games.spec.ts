@@ -1,9 +1,26 @@
+import { readFileSync } from "node:fs";
+
 import { SAMPLE_BOARD } from "../../test/support/sample-board";
+import { test } from "../support/fixtures";
 import { advanceSeconds, dragThroughCells, dragWord, seedSampleBoard, tapCells, typeGuess } from "../support/games";
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario, type Scenario } from "../support/screenshot-scenario";
+import { openIdleApp } from "../support/study";
 
 const KEYBOARD_HEIGHT = 290;
+
+async function openLearnTab(scenario: Scenario) {
+    await openIdleApp(scenario);
+    await scenario.page.getByRole("tab", { name: scenario.strings.common.tabs.Learn }).click();
+}
+
+/** The preview has no keyboard, so a lower window stands in for the space above it. */
+async function captureAboveKeyboard({ page, captureScreenshot }: Scenario, name: string) {
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+    await captureScreenshot(name);
+    await page.setViewportSize(viewport);
+}
 
 async function captureCircleQuiz(scenario: Scenario) {
     const { page, strings, captureScreenshot } = scenario;
@@ -24,12 +41,8 @@ async function captureCircleQuiz(scenario: Scenario) {
     await advanceSeconds(page, 9);
     await captureScreenshot("circle-run");
 
-    // The preview has no keyboard, so a lower window stands in for the space above it.
-    const viewport = page.viewportSize()!;
-    await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
     await typeGuess(page, "maple");
-    await captureScreenshot("circle-run-keyboard");
-    await page.setViewportSize(viewport);
+    await captureAboveKeyboard(scenario, "circle-run-keyboard");
 
     await typeGuess(page, "apple");
     await page.getByRole("button", { name: /^apple,/ }).waitFor();
@@ -58,6 +71,11 @@ async function captureWordGrid(scenario: Scenario) {
     await dragThroughCells(page, paths.tree);
     await captureScreenshot("grid-run-drag");
     await page.mouse.up();
+    await pressButton(grid.typeWord);
+    await page.getByRole("textbox").fill("STREET");
+    await captureScreenshot("grid-run-typed");
+    await typeGuess(page, "HOUSE");
+    await captureScreenshot("grid-run-not-on-board");
 
     await pressButton(grid.finish);
     const showPathButton = page.getByRole("button", { name: grid.result.showOnBoard.replace("{{text}}", "cat") });
@@ -71,18 +89,51 @@ async function captureWordGrid(scenario: Scenario) {
     await pressButton(strings.common.actions.done);
     await captureScreenshot("grid-setup");
 
-    await page.getByRole("radio", { name: "8×8" }).click();
+    await page.getByRole("radio", { name: "7×7" }).click();
     await pressButton(grid.play);
-    await tapCells(page, [9, 10, 19, 27]);
+    await tapCells(page, [8, 9, 17, 24]);
     await captureScreenshot("grid-run-taps");
     await pressButton(grid.finish);
     await page.getByRole("button", { name: grid.result.showMore }).waitFor();
     await captureScreenshot("grid-result-unscored");
+    await pressButton(strings.common.actions.done);
+    await pressButton(strings.common.actions.back);
+    await page.getByText(strings.learn.direction.label).scrollIntoViewIfNeeded();
+    await captureScreenshot("learn-game-progress");
 }
 
 defineScenario("games", async (scenario) => {
-    await scenario.openApp();
-    await scenario.page.getByRole("tab", { name: scenario.strings.common.tabs.Learn }).click();
+    await openLearnTab(scenario);
     await captureCircleQuiz(scenario);
     await captureWordGrid(scenario);
+});
+
+defineScenario("largest word grid", async (scenario) => {
+    const { page, strings, captureScreenshot } = scenario;
+    await openLearnTab(scenario);
+    await page.getByRole("button", { name: strings.games.grid.title }).click();
+    await page.getByRole("radio", { name: "8×8" }).click();
+    await page.getByRole("button", { name: strings.games.grid.play, exact: true }).click();
+    await page.getByTestId("board").waitFor();
+    await captureScreenshot("grid-run-largest");
+});
+
+defineScenario("last circle quiz level", async (scenario) => {
+    test.slow();
+    const { page, strings, captureScreenshot } = scenario;
+    const { circle } = strings.games;
+    const words = readFileSync("data/games/circle-levels.txt", "utf8").match(/^\w+/gm)!;
+    await openLearnTab(scenario);
+    await page.getByRole("button", { name: circle.title }).click();
+    await page.getByRole("button", { name: circle.playLevel.replace("{{levelNumber}}", "1") }).click();
+    for (const word of words.slice(0, -1)) {
+        await typeGuess(page, word);
+        await page.getByRole("button", { name: circle.nextLevel }).click();
+    }
+    await page.getByRole("textbox").waitFor();
+    await advanceSeconds(page, 30);
+    await captureAboveKeyboard(scenario, "circle-run-revealed");
+    await typeGuess(page, words.at(-1)!);
+    await page.getByRole("button", { name: circle.levelMap }).click();
+    await captureScreenshot("circle-map-completed");
 });

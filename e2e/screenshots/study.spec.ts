@@ -1,18 +1,21 @@
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
-import { advanceDays, dragFlashCard, selectFiveQuestions } from "../support/study";
+import { advanceDays, dragFlashCard, openIdleApp, selectFiveQuestions } from "../support/study";
 
 defineScenario("multiple-choice test", async (scenario) => {
-    const { page, strings, openApp, captureScreenshot } = scenario;
+    const { page, strings, captureScreenshot } = scenario;
     const { common, learn } = strings;
     const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
-    await openApp();
+    await openIdleApp(scenario);
     await captureLoadStates(scenario, "stats", () => page.getByRole("tab", { name: common.tabs.Stats }).click());
     await page.getByText(strings.stats.empty.title).waitFor();
     await captureScreenshot("stats-empty");
     await captureLoadStates(scenario, "learn", () => page.getByRole("tab", { name: common.tabs.Learn }).click());
     await page.getByText(learn.today.new.title).waitFor();
     await captureScreenshot("learn-new");
+    await page.getByRole("button", { name: learn.direction.label }).click();
+    await captureScreenshot("learn-direction");
+    await page.keyboard.press("Escape");
 
     await page.getByRole("button", { name: learn.activities.test.invitation }).click();
     await page.getByRole("radio", { name: learn.sources.options.history }).click();
@@ -81,4 +84,37 @@ defineScenario("flash cards and stats", async (scenario) => {
     await page.getByRole("tab", { name: common.tabs.Learn }).click();
     await page.getByText(learn.today.startReview).waitFor();
     await captureScreenshot("learn-due");
+});
+
+defineScenario("study edge states", async ({ page, strings, openApp, captureScreenshot }) => {
+    const { common, learn } = strings;
+    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
+    await openApp({ settings: { studyDirection: "sk-en" } });
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await page.getByRole("button", { name: learn.activities.test.invitation }).click();
+    await page.getByRole("radio", { name: learn.sources.options.favorites }).click();
+    for (const name of Object.values(learn.test.types)) {
+        await page.getByRole("checkbox", { name }).click();
+    }
+    await page.getByText(learn.test.shortSource).scrollIntoViewIfNeeded();
+    await captureScreenshot("test-setup-invalid");
+    await clickButton(common.actions.back);
+
+    await clickButton(learn.today.new.action);
+    await page.getByRole("radio", { name: learn.sources.options.favorites }).click();
+    await clickButton(learn.flashCards.start);
+    await page.getByText(learn.tooFewWords.flashCards).waitFor();
+    await captureScreenshot("flash-empty");
+    await clickButton(learn.tooFewWords.changeSource);
+    await page.getByRole("radio", { name: learn.sources.options.important }).click();
+    await clickButton(learn.flashCards.start);
+    await page.getByTestId("flash-card").waitFor();
+    await captureScreenshot("flash-front-reversed");
+    await clickButton(common.actions.close);
+    await captureScreenshot("flash-leave-confirmation");
+
+    await openApp({ path: "/?sample=heavy" });
+    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await page.getByText(strings.stats.takeTest).waitFor();
+    await captureScreenshot("stats-heavy");
 });

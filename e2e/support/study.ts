@@ -1,10 +1,17 @@
 import type { Page } from "@playwright/test";
 
 import type { FakeServices } from "../../dev/fakes/create-fake-services";
+import type { Scenario } from "./screenshot-scenario";
 
 declare const fakeServices: FakeServices;
 
 const DAY_MS = 86_400_000;
+
+/** Opens the app and waits for the word of the day, whose write would fail during the capture of an error state. */
+export async function openIdleApp({ page, strings, openApp }: Scenario) {
+    await openApp();
+    await page.getByRole("heading", { name: strings.dictionary.wordOfDay }).waitFor();
+}
 
 /** Presses the flash card and moves the pointer by `distance` pixels to the right, without releasing it. */
 export async function dragFlashCard(page: Page, distance: number) {
