@@ -1,12 +1,26 @@
 import { nativePackages } from "@/services/native-packages";
 
-/** `size` is in bytes and available before the content is read. It is 0 when the document provider omits it. */
+/** `size` is in bytes and available before the content is read. */
 export type ReadableFile = { name: string; size: number; readBytes(): Promise<Uint8Array> };
 
 export type FilePicker = {
     /** Resolves to null when the user cancels. Any file can be picked, so the caller validates it. */
     pickFile(): Promise<ReadableFile | null>;
 };
+
+/** Measures a temporary copy, which is streamed off the main thread, so that no content is held in memory. */
+async function measureFileSize(uri: string): Promise<number> {
+    const { File, Paths } = nativePackages.loadFileSystem();
+    const cachedCopy = new File(Paths.cache, "picked-file.tmp");
+    try {
+        await new File(uri).copy(cachedCopy, { overwrite: true });
+        return cachedCopy.size;
+    } finally {
+        if (cachedCopy.exists) {
+            cachedCopy.delete();
+        }
+    }
+}
 
 /** Creates the service that opens Android's document picker. */
 export function createFilePicker(): FilePicker {
@@ -24,7 +38,8 @@ export function createFilePicker(): FilePicker {
                 return null;
             }
             const [{ name, size, uri }] = result.assets;
-            return { name, size: size ?? 0, readBytes: () => new File(uri).bytes() };
+            // A document provider that does not know the size omits it or reports 0.
+            return { name, size: size || (await measureFileSize(uri)), readBytes: () => new File(uri).bytes() };
         },
     };
 }

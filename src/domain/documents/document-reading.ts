@@ -60,7 +60,7 @@ export async function readDocument(
     encodingLabel?: string,
 ): Promise<DocumentReadResult> {
     const bytes = file.size > MAX_DOCUMENT_SIZE ? null : await file.readBytes();
-    // A document provider may omit or understate the size.
+    // A document provider may understate the size.
     if (bytes === null || bytes.length > MAX_DOCUMENT_SIZE) {
         return { status: "failed", reason: "tooLarge" };
     }

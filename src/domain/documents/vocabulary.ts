@@ -1,21 +1,23 @@
 import type { GlossedPassage, VocabularyItem } from "@/domain/documents/document";
+import type { TextRange } from "@/domain/glossing/glossed-token";
+import { findSentenceRange } from "@/domain/reading/sentence";
 import { serializeWordKey } from "@/models/word";
 
-const SENTENCE = /.+?(?:[.!?…]["'”“’)]?(?=\s)|$)/gs;
+const DIALOGUE_DASH = /^[-–—] ?/;
 
-function findSentence(text: string, offset: number): string {
-    const sentence = Array.from(text.matchAll(SENTENCE)).find((match) => offset < match.index + match[0].length);
-    return (sentence?.[0] ?? text).replace(/\s+/g, " ").trim();
+function findSentence(text: string, wordRange: TextRange): string {
+    const { start, end } = findSentenceRange(text, wordRange);
+    return text.slice(start, end).replace(/\s+/g, " ").trim().replace(DIALOGUE_DASH, "");
 }
 
 /** Counts the words and phrases of `passage` into `vocabulary`, whose keys are serialized word keys. */
 export function addToVocabulary(vocabulary: Map<string, VocabularyItem>, { text, tokens }: GlossedPassage): void {
-    tokens.forEach(({ word, start, headIndex }, index) => {
+    tokens.forEach(({ word, start, end, headIndex }, index) => {
         if (word === null || headIndex !== index) {
             return;
         }
         const key = serializeWordKey(word);
-        const item = vocabulary.get(key) ?? { word, occurrenceCount: 0, sentence: findSentence(text, start) };
+        const item = vocabulary.get(key) ?? { word, occurrenceCount: 0, sentence: findSentence(text, { start, end }) };
         vocabulary.set(key, { ...item, occurrenceCount: item.occurrenceCount + 1 });
     });
 }
