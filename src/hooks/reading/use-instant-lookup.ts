@@ -8,6 +8,7 @@ import { type InstantLookup, lookupSelection } from "@/storage/reading/instant-l
 /** Looks up `selection`. A text is glossed once, and its previous word stays available until the next is loaded. */
 export function useInstantLookup(selection: TextSelection | null): UseQueryResult<InstantLookup> {
     const { databases, queryClient } = useRuntime();
+    const text = selection?.text;
 
     async function loadLookup(currentSelection: TextSelection): Promise<InstantLookup> {
         const glossedText = await queryClient.fetchQuery({
@@ -19,9 +20,9 @@ export function useInstantLookup(selection: TextSelection | null): UseQueryResul
     }
 
     return useQuery<InstantLookup>({
-        queryKey: ["instant-lookup", selection?.text, selection?.offset, selection?.word],
+        queryKey: ["instant-lookup", text, selection?.offset, selection?.word],
         queryFn: selection ? () => loadLookup(selection) : skipToken,
         meta: { tables: ["user_entries"] },
-        placeholderData: (lookup, query) => (query?.queryKey[1] === selection?.text ? lookup : undefined),
+        placeholderData: (lookup, query) => (query && query.queryKey[1] === text ? lookup : undefined),
     });
 }
