@@ -119,3 +119,34 @@ test("a dragged crop limits recognition to the framed paragraph", async ({ page 
     await getButton(page, "book").click();
     await expect(page.getByTestId("instant-window")).toContainText("kniha");
 });
+
+test("a tap in the margin of a photo selects the nearest word, also when zoomed", async ({ page }) => {
+    await openApp(page);
+    for (const name of ["Scan text with the camera", "Choose from gallery", "Read text"]) {
+        await getButton(page, name).click();
+    }
+    const photo = page.getByRole("img", { name: "Your photo" });
+    async function tapPhoto(xRatio: number, yRatio: number) {
+        await photo.hover();
+        const { width, height } = await getBoundingBox(photo);
+        await photo.click({ position: { x: width * xRatio, y: height * yRatio } });
+    }
+
+    await tapPhoto(0.4, 0.9);
+    await expect(page.getByRole("heading", { name: "mountain" })).toBeVisible();
+    await page.keyboard.press("Escape");
+    await getButton(page, "Zoom in").click();
+    await tapPhoto(0.05, 0.8);
+    await expect(page.getByRole("heading", { name: "behind" })).toBeVisible();
+});
+
+test("the sentence opens scrolled to its selected phrase on a small screen", async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await openApp(page, { path: DEVICE_PAGE_PATH });
+
+    await sendText(page, `${"It was cold. ".repeat(7)}They gave up. ${"It was late. ".repeat(7)}`);
+
+    await expect(getButton(page, "gave")).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, "up")).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId("instant-window").getByText("vzdať sa").first()).toBeInViewport({ ratio: 1 });
+});

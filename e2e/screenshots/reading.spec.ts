@@ -16,6 +16,7 @@ const REQUESTS = {
     alternatives: "had",
     negated: "„Nefajčiť!“ je na dverách.",
     "long-text": ARTICLE_PARAGRAPHS.slice(0, 2).join("\n\n"),
+    "false-friend": "eventually",
     corrections: "recieve",
     "no-match": "qzxqzx",
     "too-long": "word ".repeat(1100),
@@ -26,6 +27,7 @@ defineScenario("instant window", async (scenario) => {
     const { page, strings, openApp, captureScreenshot } = scenario;
     await openApp({ path: DEVICE_PAGE_PATH });
     const instantWindow = page.getByTestId("instant-window");
+    const pressButton = (name: string) => instantWindow.getByRole("button", { name, exact: true }).click();
     for (const [name, text] of Object.entries(REQUESTS)) {
         await page.keyboard.press("Escape");
         await instantWindow.waitFor({ state: "detached" });
@@ -37,6 +39,19 @@ defineScenario("instant window", async (scenario) => {
     await instantWindow.getByTestId("suggestions").waitFor();
     await captureScreenshot("instant-suggestions");
     await captureLoadStates(scenario, "instant", () => sendText(page, "river"));
+
+    await sendText(page, "The qzxqzx vanished.");
+    await page.getByTestId("instant-sentence").waitFor();
+    await pressButton(strings.reading.favorite);
+    await captureScreenshot("instant-saved");
+    await pressButton("qzxqzx");
+    await captureScreenshot("instant-unknown-word");
+    await pressButton(strings.reading.searchAnother);
+    await captureScreenshot("instant-search");
+    await sendText(page, REQUESTS["no-match"]);
+    await configureFake(page, "online", { mode: "refusing" });
+    await pressButton(strings.reading.detectOnline);
+    await captureScreenshot("instant-offline");
 
     await page.keyboard.press("Escape");
     await captureScreenshot("device-reader");
@@ -51,13 +66,19 @@ defineScenario("text capture", async ({ page, strings, openApp, captureScreensho
     await pressButton(dictionary.search.camera);
     await page.getByText(ocr.cameraStates.undetermined.title).waitFor();
     await captureScreenshot("ocr-permission");
+    await configureFake(page, "camera", { permissionResponse: "denied" });
+    await pressButton(ocr.allowCamera);
+    await captureScreenshot("ocr-denied");
     await configureFake(page, "camera", { permissionResponse: "blocked" });
     await pressButton(ocr.allowCamera);
     await captureScreenshot("ocr-blocked");
 
     await pressButton(common.actions.back);
-    await configureFake(page, "camera", { permission: "granted" });
+    await configureFake(page, "camera", { permission: "granted", shouldFail: true });
     await pressButton(dictionary.search.camera);
+    await captureScreenshot("ocr-camera-failed");
+    await configureFake(page, "camera", { shouldFail: false });
+    await pressButton(common.actions.retry);
     await captureScreenshot("ocr-viewfinder");
     await pressButton(ocr.viewfinder.takePhoto);
     await dragElement(page.getByLabel(ocr.crop.corners.topLeft), 20, 45);
@@ -72,6 +93,9 @@ defineScenario("text capture", async ({ page, strings, openApp, captureScreensho
     await page.getByTestId("instant-window").waitFor();
     await captureScreenshot("ocr-sheet");
     await page.keyboard.press("Escape");
+    await captureScreenshot("ocr-selected");
+    await page.getByRole("radio", { name: settings.ocr.details.block.label }).click();
+    await captureScreenshot("ocr-blocks");
     await page.getByRole("radio", { name: settings.ocr.details.line.label }).click();
     await pressButton(ocr.result.zoomIn);
     await captureScreenshot("ocr-lines-zoomed");
@@ -83,4 +107,8 @@ defineScenario("text capture", async ({ page, strings, openApp, captureScreensho
     await configureFake(page, "ocr", { shouldFail: false, blocks: [] });
     await pressButton(ocr.crop.confirm);
     await captureScreenshot("ocr-no-text");
+    await pressButton(ocr.noText.changeCrop);
+    await page.evaluate("void (fakeServices.ocr.recognizeText = () => new Promise(() => {}))");
+    await pressButton(ocr.crop.confirm);
+    await captureScreenshot("ocr-recognizing");
 });

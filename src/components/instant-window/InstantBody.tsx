@@ -3,20 +3,21 @@ import { ScrollView } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
 
-const FIXED_LINE_COUNT = 13.5;
+/** An entry with two senses, and the default five suggestions. */
+const FIXED_LINE_COUNTS = { entry: 14, suggestions: 16 };
 const MAX_LINE_COUNT = 17;
 
 type InstantBodyProps = {
     /** Keeps the sentence or the search field above from moving while the content changes. */
-    hasFixedHeight: boolean;
+    fixedHeight?: keyof typeof FIXED_LINE_COUNTS;
     children: ReactNode;
 };
 
 /** The scrolling part of the window, low enough to leave the text behind it in view. */
-export default function InstantBody({ hasFixedHeight, children }: InstantBodyProps): ReactNode {
+export default function InstantBody({ fixedHeight, children }: InstantBodyProps): ReactNode {
     const { lineHeight } = useTheme().typography.body;
-    const size = hasFixedHeight
-        ? { height: FIXED_LINE_COUNT * lineHeight }
+    const size = fixedHeight
+        ? { height: FIXED_LINE_COUNTS[fixedHeight] * lineHeight }
         : { maxHeight: MAX_LINE_COUNT * lineHeight };
 
     return (

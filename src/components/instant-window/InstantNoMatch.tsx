@@ -11,7 +11,7 @@ import ScreenFooter from "@/components/ui/ScreenFooter";
 import Section from "@/components/ui/Section";
 import SuggestionList from "@/components/word/SuggestionList";
 import { useServices } from "@/context/runtime-context";
-import { detectLanguageOnline } from "@/hooks/dictionary/use-search-submission";
+import { detectLanguageOnline } from "@/services/online-detection";
 import { useSetting } from "@/hooks/use-settings";
 import type { LookupResult } from "@/models/lookup";
 import { MAX_HEADWORD_LENGTH } from "@/models/user-entry";
@@ -45,7 +45,7 @@ export default function InstantNoMatch({ lookup, onSelectLemma, onOpenInApp }: I
 
     return (
         <View className="shrink">
-            <InstantBody hasFixedHeight={context !== null}>
+            <InstantBody fixedHeight={context ? "entry" : undefined}>
                 <View className="gap-1 py-1">
                     <AppText role="heading" variant="title" numberOfLines={2}>
                         {t("dictionary:noMatch.title", { query })}

@@ -42,7 +42,7 @@ export default function InstantResult({
 
     return (
         <View className="shrink">
-            <InstantBody key={serializeWordKey(word)} hasFixedHeight={context !== null}>
+            <InstantBody key={serializeWordKey(word)} fixedHeight={context ? "entry" : undefined}>
                 <WordHeading isCompact word={detail} form={word.form} />
                 {!isPhrase && alternativeWords}
                 {prioritizeEntry(detail.entries, word.meanings[0]).map((entry) => (

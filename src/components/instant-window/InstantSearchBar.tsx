@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import IconButton from "@/components/controls/IconButton";
 import SearchField from "@/components/controls/SearchField";
-import TextButton from "@/components/controls/TextButton";
 import type { InstantSearch } from "@/hooks/reading/use-instant-search";
 
 type InstantSearchBarProps = { search: InstantSearch };
@@ -13,7 +13,7 @@ export default function InstantSearchBar({ search }: InstantSearchBarProps): Rea
     const { t } = useTranslation();
 
     return (
-        <View className="flex-row items-center gap-3 px-4">
+        <View className={`flex-row items-center pl-4 ${search.canCancel ? "pr-1" : "pr-4"}`}>
             <View className="flex-1">
                 <SearchField
                     autoFocus={search.selection === null}
@@ -22,7 +22,9 @@ export default function InstantSearchBar({ search }: InstantSearchBarProps): Rea
                     onSubmitEditing={search.submitText}
                 />
             </View>
-            {search.canCancel && <TextButton label={t("actions.cancel")} onPress={search.cancelSearch} />}
+            {search.canCancel && (
+                <IconButton icon="arrow-undo-outline" label={t("actions.cancel")} onPress={search.cancelSearch} />
+            )}
         </View>
     );
 }

@@ -22,7 +22,7 @@ export default function InstantSuggestions({ search }: InstantSuggestionsProps):
 
     if (query === "") {
         return (
-            <InstantBody hasFixedHeight={false}>
+            <InstantBody>
                 {search.isTooLong ? (
                     <Banner
                         tone="info"
@@ -30,7 +30,7 @@ export default function InstantSuggestions({ search }: InstantSuggestionsProps):
                         message={t("tooLong.message", { limit: MAX_INSTANT_TEXT_LENGTH })}
                     />
                 ) : (
-                    <AppText variant="detail" color="muted" className="px-4 py-4 text-center">
+                    <AppText variant="detail" color="muted" className="py-4 text-center">
                         {t("searchHint")}
                     </AppText>
                 )}
@@ -38,7 +38,7 @@ export default function InstantSuggestions({ search }: InstantSuggestionsProps):
         );
     }
     return (
-        <InstantBody hasFixedHeight={settings.on}>
+        <InstantBody fixedHeight={settings.on ? "suggestions" : undefined}>
             {results.length > 0 ? (
                 <SuggestionList results={results} onSelect={search.selectSuggestion} />
             ) : (

@@ -41,7 +41,7 @@ export default function CropStep({
     return (
         <>
             <View className="flex-row items-center gap-3 px-4 py-1">
-                <AppText variant="detail" color="muted" className="flex-1">
+                <AppText variant="detail" color="muted" className="flex-1 py-1">
                     {t("crop.hint")}
                 </AppText>
                 <TextButton

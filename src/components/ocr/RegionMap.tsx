@@ -1,56 +1,69 @@
-import { colord } from "colord";
-import type { ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import RegionOutline from "@/components/ocr/RegionOutline";
 import ScaledImage from "@/components/ocr/ScaledImage";
-import { useTheme } from "@/context/theme-context";
-import { toViewFrame } from "@/domain/ocr/crop-box";
-import type { TextRegion } from "@/domain/ocr/text-regions";
+import type { Point } from "@/domain/ocr/crop-box";
+import { findNearestBoxIndex } from "@/domain/ocr/nearest-box";
 import { useFitScale } from "@/hooks/ocr/use-fit-scale";
-import type { ImageFile } from "@/models/recognized-text";
+import type { Box, ImageFile } from "@/models/recognized-text";
 
-const IMAGE_PADDING = 12;
+const IMAGE_PADDING = 8;
 const ZOOM_FACTOR = 2.5;
-const REGION_HIT_SLOP = 4;
-const REGION_OPACITY = 0.14;
+const MAX_TAP_DISTANCE = 12;
 
 type RegionMapProps = {
     image: ImageFile;
-    regions: TextRegion[];
+    boxes: Box[];
+    selectedIndex: number | undefined;
     isZoomed: boolean;
-    onSelect: (region: TextRegion) => void;
+    onSelect: (index: number) => void;
 };
 
-/** An image with a button over each region. Zooming makes small print large enough to tap. */
-export default function RegionMap({ image, regions, isZoomed, onSelect }: RegionMapProps): ReactNode {
-    const backgroundColor = colord(useTheme().colors.accent).alpha(REGION_OPACITY).toRgbString();
+/** An image with its regions outlined. Print is smaller than a finger, so a tap anywhere selects the nearest region. */
+export default function RegionMap({ image, boxes, selectedIndex, isZoomed, onSelect }: RegionMapProps): ReactNode {
+    const { t } = useTranslation("ocr");
     const { scale: fitScale, handleLayout } = useFitScale(image, IMAGE_PADDING);
+    const [pressedIndex, setPressedIndex] = useState<number>();
     const scale = isZoomed ? fitScale * ZOOM_FACTOR : fitScale;
+    const highlightedIndex = pressedIndex ?? selectedIndex;
+
+    function findTappedIndex({ x, y }: Point): number | undefined {
+        return findNearestBoxIndex(boxes, { x: (x - IMAGE_PADDING) / scale, y: (y - IMAGE_PADDING) / scale });
+    }
+
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(MAX_TAP_DISTANCE)
+        .onBegin((point) => setPressedIndex(findTappedIndex(point)))
+        .onStart((point) => {
+            const index = findTappedIndex(point);
+            if (index !== undefined) {
+                onSelect(index);
+            }
+        })
+        .onFinalize(() => setPressedIndex(undefined));
 
     return (
-        <View testID="text-regions" onLayout={handleLayout} className="flex-1 bg-card">
+        <View onLayout={handleLayout} className="flex-1 bg-card">
             <ScrollView contentContainerClassName="grow">
                 <ScrollView horizontal contentContainerClassName="grow items-center justify-center">
-                    <View style={{ padding: IMAGE_PADDING }}>
-                        <ScaledImage image={image} scale={scale}>
-                            {regions.map((region, index) => (
-                                <Pressable
-                                    key={index}
-                                    role="button"
-                                    aria-label={region.text}
-                                    hitSlop={REGION_HIT_SLOP}
-                                    onPress={() => onSelect(region)}
-                                    className="absolute active:opacity-40"
-                                    style={toViewFrame(region.box, scale)}
-                                >
-                                    <View
-                                        className="absolute -inset-px rounded border border-accent"
-                                        style={{ backgroundColor }}
+                    <GestureDetector gesture={tap} touchAction="manipulation">
+                        <View accessible role="img" aria-label={t("result.photo")} style={{ padding: IMAGE_PADDING }}>
+                            <ScaledImage image={image} scale={scale}>
+                                {boxes.map((box, index) => (
+                                    <RegionOutline
+                                        key={index}
+                                        box={box}
+                                        scale={scale}
+                                        isHighlighted={index === highlightedIndex}
                                     />
-                                </Pressable>
-                            ))}
-                        </ScaledImage>
-                    </View>
+                                ))}
+                            </ScaledImage>
+                        </View>
+                    </GestureDetector>
                 </ScrollView>
             </ScrollView>
         </View>

@@ -5,25 +5,38 @@ import { View } from "react-native";
 import ChipGroup from "@/components/controls/ChipGroup";
 import IconButton from "@/components/controls/IconButton";
 import InstantSheet from "@/components/instant-window/InstantSheet";
+import TokenPanel from "@/components/instant-window/TokenPanel";
 import RegionMap from "@/components/ocr/RegionMap";
 import StepFooter from "@/components/ocr/StepFooter";
-import { joinBlocks, listTextRegions, toTextSelection } from "@/domain/ocr/text-regions";
+import { joinBlocks, listTextRegions, toTextSelection, unwrapLines } from "@/domain/ocr/text-regions";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import type { TextSelection } from "@/models/instant-lookup";
 import type { ImageFile, RecognizedBlock } from "@/models/recognized-text";
-import { OCR_DETAILS } from "@/models/settings";
+import { OCR_DETAILS, type Settings } from "@/models/settings";
 import { useRootNavigation } from "@/navigation/use-root-navigation";
 
 type ScanResultProps = { image: ImageFile; blocks: RecognizedBlock[]; onRetake: () => void };
 
-/** The photo with its recognized text as tappable boxes, which open the Instant Window. */
+/** The photo above its recognized text. A tap on a region in either opens the Instant Window. */
 export default function ScanResult({ image, blocks, onRetake }: ScanResultProps): ReactNode {
     const { t } = useTranslation(["ocr", "settings"]);
     const navigation = useRootNavigation();
     const detail = useSetting("ocrDetail");
     const updateSettings = useUpdateSettings();
     const [isZoomed, setIsZoomed] = useState(false);
+    const [selectedIndex, setSelectedIndex] = useState<number>();
     const [selection, setSelection] = useState<TextSelection | null>(null);
+    const regions = listTextRegions(blocks, detail);
+
+    function handleSelect(index: number): void {
+        setSelectedIndex(index);
+        setSelection(toTextSelection(regions[index]));
+    }
+
+    function handleDetailChange(ocrDetail: Settings["ocrDetail"]): void {
+        setSelectedIndex(undefined);
+        updateSettings({ ocrDetail });
+    }
 
     function handleGlossAll(): void {
         navigation.push("FileTranslator", { text: joinBlocks(blocks), title: t("result.documentTitle") });
@@ -40,7 +53,7 @@ export default function ScanResult({ image, blocks, onRetake }: ScanResultProps)
                             label: t(`settings:ocr.details.${value}.label`),
                         }))}
                         value={detail}
-                        onChange={(ocrDetail) => updateSettings({ ocrDetail })}
+                        onChange={handleDetailChange}
                     />
                 </View>
                 <IconButton
@@ -52,10 +65,20 @@ export default function ScanResult({ image, blocks, onRetake }: ScanResultProps)
             </View>
             <RegionMap
                 image={image}
-                regions={listTextRegions(blocks, detail)}
+                boxes={regions.map(({ box }) => box)}
+                selectedIndex={selectedIndex}
                 isZoomed={isZoomed}
-                onSelect={(region) => setSelection(toTextSelection(region))}
+                onSelect={handleSelect}
             />
+            <View className="border-b border-border px-3.5 pt-1">
+                <TokenPanel
+                    key={detail}
+                    testID="text-regions"
+                    tokens={regions.map(({ text }) => ({ text: unwrapLines(text), label: text }))}
+                    selectedIndexes={selectedIndex === undefined ? [] : [selectedIndex]}
+                    onSelect={handleSelect}
+                />
+            </View>
             <StepFooter label={t("result.glossAll")} onPress={handleGlossAll} onRetake={onRetake} />
             {selection && <InstantSheet selection={selection} onClose={() => setSelection(null)} />}
         </>

@@ -43,7 +43,12 @@ export function toTextSelection({ text, position }: TextRegion): TextSelection {
     return { text: blockText.slice(start, end).trimEnd(), offset: offset - start };
 }
 
+/** Joins the printed lines of `text` into running text. */
+export function unwrapLines(text: string): string {
+    return text.replace(WRAPPING_LINE_BREAK, " ");
+}
+
 /** Joins `blocks` into a text with one paragraph for each. */
 export function joinBlocks(blocks: RecognizedBlock[]): string {
-    return blocks.map(({ text }) => text.replace(WRAPPING_LINE_BREAK, " ")).join("\n\n");
+    return blocks.map(({ text }) => unwrapLines(text)).join("\n\n");
 }

@@ -48,6 +48,7 @@ export default {
     result: {
         toast_one: "{{count}} word recognized",
         toast_other: "{{count}} words recognized",
+        photo: "Your photo, with the recognized text outlined",
         glossAll: "Gloss all text",
         documentTitle: "Scanned text",
         zoomIn: "Zoom in",

@@ -8,7 +8,7 @@ export default {
     newPhoto: "Nová fotka",
     cameraStates: {
         undetermined: {
-            title: "Vyhľadajte slová z fotky",
+            title: "Vyhľadajte slová z\u00a0fotky",
             message: "Namierte fotoaparát na stranu, nápis alebo jedálny lístok. Fotka zostane vo vašom telefóne.",
         },
         denied: {
@@ -26,16 +26,16 @@ export default {
         gallery: "Obrázok sa nepodarilo otvoriť. Vyberte iný.",
     },
     viewfinder: {
-        hint: "Držte telefón pevne a text vodorovne.",
+        hint: "Držte telefón rovno a nehýbte ním.",
         takePhoto: "Odfotiť",
         torchOn: "Zapnúť svetlo",
         torchOff: "Vypnúť svetlo",
     },
     crop: {
         hint: "Potiahnutím rohov ohraničte text.",
-        reset: "Obnoviť",
-        confirm: "Prečítať text",
-        failed: "Fotku sa nepodarilo prečítať. Skúste to znova alebo urobte novú.",
+        reset: "Celá fotka",
+        confirm: "Prečítať",
+        failed: "Text sa nepodarilo prečítať. Skúste to znova alebo urobte novú fotku.",
         corners: {
             topLeft: "Ľavý horný roh",
             topRight: "Pravý horný roh",
@@ -45,13 +45,14 @@ export default {
     },
     noText: {
         title: "Nenašiel sa žiadny text",
-        message: "Priblížte sa, pridajte svetlo a vyrovnajte stranu. Najlepšie sa číta tlačený text.",
+        message: "Priblížte sa, posvieťte si a vyrovnajte stranu. Najlepšie sa číta tlačený text.",
         changeCrop: "Zmeniť výrez",
     },
     result: {
-        toast_one: "Rozpoznalo sa {{count}} slovo",
-        toast_few: "Rozpoznali sa {{count}} slová",
-        toast_other: "Rozpoznalo sa {{count}} slov",
+        toast_one: "Našlo sa {{count}} slovo",
+        toast_few: "Našli sa {{count}} slová",
+        toast_other: "Našlo sa {{count}} slov",
+        photo: "Vaša fotka s vyznačeným rozpoznaným textom",
         glossAll: "Preložiť text",
         documentTitle: "Nasnímaný text",
         zoomIn: "Priblížiť",

@@ -11,13 +11,13 @@ export default {
     moreSenses_few: "{{count}} ďalšie významy",
     moreSenses_other: "{{count}} ďalších významov",
     searchAnother: "Hľadať iné slovo",
-    searchHint: "Napíšte alebo vložte slovo, frázu či vetu.",
+    searchHint: "Napíšte alebo prilepte slovo, frázu či vetu.",
     lookUp: "Vyhľadať",
     noMatchHint: "Skontrolujte pravopis alebo vyhľadajte iné slovo.",
     detectOnline: "Zistiť jazyk online",
     tooLong: {
         title: "Text je príliš dlhý",
         message:
-            "Toto okno prečíta najviac {{limit, number}} znakov. Označte kratší úsek alebo text vložte v Slovku na karte Preklad.",
+            "Do tohto okna sa zmestí najviac {{limit, number}} znakov. Označte kratší úsek alebo text prilepte v\u00a0Slovku na karte Preklad.",
     },
 } satisfies TranslationOf<typeof en>;
