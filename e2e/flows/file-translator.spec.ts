@@ -13,8 +13,10 @@ test.beforeEach(async ({ page }) => {
 
 test("glosses subtitles, opens a word and exports a playable file", async ({ page }) => {
     await pickFile(page, "Open a file", "episode.srt", SAMPLE_SUBTITLES);
-    await page.getByRole("link", { name: "swore", exact: true }).click();
+    await page.getByText("swore", { exact: true }).click();
     await expect(page.getByRole("heading", { name: "swear", exact: true })).toBeVisible();
+    await page.getByRole("button", { name: "Open in app" }).click();
+    await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
     await page.getByRole("button", { name: "Back", exact: true }).click();
 
     const download = page.waitForEvent("download");

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 
 import * as glossStorage from "@/storage/glossing/gloss-storage";
 import { getFavorite } from "@/storage/user/favorite-storage";
@@ -43,8 +43,19 @@ describe("subtitles", () => {
     });
 
     test("open the entry of a tapped word", async () => {
-        await pressControl("link", "swore");
+        await fireEventAsync.press(screen.getByText("swore"));
         expect(await screen.findByRole("heading", { name: "swear" })).toBeOnTheScreen();
+    });
+
+    test("offer every word of a tapped line as a button", async () => {
+        await pressButton("He swore he'd testify.");
+        await fireEventAsync.press(await screen.findByLabelText("He"));
+        expect(await screen.findByRole("heading", { name: "he" })).toBeOnTheScreen();
+    });
+
+    test("open the full entry of a tapped gloss", async () => {
+        await pressControl("link", /^testify: /);
+        expect(await screen.findByRole("button", { name: "Edit" })).toBeOnTheScreen();
     });
 
     test("count a repeated word once in the vocabulary", async () => {

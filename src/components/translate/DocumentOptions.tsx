@@ -5,20 +5,20 @@ import { Pressable, View } from "react-native";
 import SwitchTrack from "@/components/controls/SwitchTrack";
 import AppText from "@/components/ui/AppText";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
-import { getOtherLanguage, type Language } from "@/models/language";
+import type { Language } from "@/models/language";
 
 type DocumentOptionsProps = { lang: Language; encoding?: string };
 
 /** The direction and encoding of a document, beside the switch that hides easy words. */
 export default function DocumentOptions({ lang, encoding }: DocumentOptionsProps): ReactNode {
-    const { t } = useTranslation(["fileTranslator", "common"]);
+    const { t } = useTranslation("fileTranslator");
     const hideEasyWords = useSetting("hideEasyWords");
     const updateSettings = useUpdateSettings();
-    const direction = `${t(`common:languages.${lang}`)} → ${t(`common:languages.${getOtherLanguage(lang)}`)}`;
+    const direction = t(`directions.${lang}`);
 
     return (
         <View className="flex-row items-center gap-3 px-4 pb-1">
-            <AppText variant="caption" color="muted" className="flex-1">
+            <AppText variant="caption" color="muted" className="flex-1 py-1">
                 {encoding === undefined ? direction : `${direction}\n${encoding.toUpperCase()}`}
             </AppText>
             <Pressable

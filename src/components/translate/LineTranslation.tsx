@@ -2,39 +2,28 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import TextButton from "@/components/controls/TextButton";
 import AppText from "@/components/ui/AppText";
-import { useLineTranslation } from "@/hooks/translate/use-line-translation";
-import type { Language } from "@/models/language";
 
-type LineTranslationProps = { text: string; lang: Language };
+type LineTranslationProps = { translation: string | undefined; isFetching: boolean; isError: boolean };
 
-/** The button that sends one line to the online service, and then its translation. */
-export default function LineTranslation({ text, lang }: LineTranslationProps): ReactNode {
+/** The online translation of a line, or the state of its request; nothing before the first request. */
+export default function LineTranslation({ translation, isFetching, isError }: LineTranslationProps): ReactNode {
     const { t } = useTranslation(["fileTranslator", "common"]);
-    const { data: translation, isFetching, isError, refetch } = useLineTranslation(text, lang);
 
-    if (translation !== undefined) {
+    if (translation !== undefined || isFetching) {
         return (
-            <View aria-live="polite" className="mt-2.5 border-l-2 border-accent pl-2.5">
-                <AppText variant="example">{translation}</AppText>
+            <View className="mb-3.5 border-l-2 border-accent pl-2.5">
+                <AppText variant="example" color={isFetching ? "muted" : "foreground"}>
+                    {translation ?? t("online.translating")}
+                </AppText>
             </View>
         );
     }
     return (
-        <View aria-live="polite" className="-mb-3.5 min-h-12 flex-row items-center justify-end gap-3">
-            {isError && !isFetching && (
-                <AppText role="alert" variant="detail" color="error" className="flex-1 py-2">
-                    {t("common:offline")}
-                </AppText>
-            )}
-            {isFetching ? (
-                <AppText variant="chip" color="muted">
-                    {t("online.translating")}
-                </AppText>
-            ) : (
-                <TextButton label={t("online.translate")} onPress={() => refetch()} />
-            )}
-        </View>
+        isError && (
+            <AppText role="alert" variant="detail" color="error" className="mb-3.5">
+                {t("common:offline")}
+            </AppText>
+        )
     );
 }

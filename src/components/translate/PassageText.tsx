@@ -5,12 +5,16 @@ import AppText from "@/components/ui/AppText";
 import type { GlossedPassage } from "@/domain/documents/document";
 import { isWordVisible } from "@/domain/glossing/gloss-format";
 import { listWordSpans } from "@/domain/glossing/word-spans";
-import type { LookupResult } from "@/models/lookup";
+import type { TextSelection } from "@/models/instant-lookup";
 
-type PassageTextProps = { passage: GlossedPassage; hideEasyWords: boolean; onWordPress: (word: LookupResult) => void };
+type PassageTextProps = {
+    passage: GlossedPassage;
+    hideEasyWords: boolean;
+    onSelect: (selection: TextSelection) => void;
+};
 
-/** A passage in which every known word opens its entry. The words that are glossed below it are underlined. */
-export default function PassageText({ passage, hideEasyWords, onWordPress }: PassageTextProps): ReactNode {
+/** The text inside a passage's button, with its glossed words underlined. A tap on a known word starts at that word. */
+export default function PassageText({ passage, hideEasyWords, onSelect }: PassageTextProps): ReactNode {
     const { text, tokens } = passage;
     const spans = listWordSpans(tokens);
 
@@ -19,9 +23,10 @@ export default function PassageText({ passage, hideEasyWords, onWordPress }: Pas
             {spans.map(({ start, end, word }, index) => (
                 <Fragment key={start}>
                     {text.slice(spans[index - 1]?.end ?? 0, start)}
+                    {/* Without a role, Android would make each word a link and a stop for screen readers. */}
                     <Text
-                        role="link"
-                        onPress={() => onWordPress(word)}
+                        role="none"
+                        onPress={() => onSelect({ text, offset: start, word })}
                         style={{ textDecorationLine: isWordVisible(word, hideEasyWords) ? "underline" : "none" }}
                     >
                         {text.slice(start, end)}

@@ -60,8 +60,10 @@ export default {
         documentTitle: "Pasted text",
         errors: { empty: "Paste or type some text first.", tooLarge: "This text is over 2 MB. Paste a shorter part." },
     },
-    views: { lines: "Lines {{count}}", vocabulary: "Vocabulary {{count}}" },
+    views: { lines: "Lines {{count, number}}", vocabulary: "Vocabulary {{count, number}}" },
+    directions: { en: "English → Slovak", sk: "Slovak → English" },
     hideEasyWords: "Harder words only",
+    lineHint: "Looks up the words of this line",
     emptyCue: "No text",
     progress: {
         label: "Lines looked up",

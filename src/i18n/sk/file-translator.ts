@@ -4,7 +4,7 @@ import type { TranslationOf } from "@/i18n/translation-of";
 export default {
     sources: {
         title: "Preložiť text",
-        footnote: "Slová sa vyhľadávajú priamo v telefóne, takže internet netreba.",
+        footnote: "Slovník máte v telefóne, internet nepotrebujete.",
         file: { label: "Otvoriť súbor", description: "Titulky (.srt) alebo text (.txt) do 2 MB" },
         paste: { label: "Prilepiť text", description: "Článok, správa alebo text piesne" },
         camera: { label: "Odfotiť text", description: "Strana z knihy, nápis alebo jedálny lístok" },
@@ -20,8 +20,8 @@ export default {
             label: "Zdieľajte vetu",
             description: "Ťuknite na Zdieľať, vyberte Slovko a potom slovo, ktoré nepoznáte.",
         },
-        bubble: { label: "Plávajúca bublina", description: "Skopírujte slovo, ťuknite na bublinu a uvidíte význam." },
-        notification: { label: "Slovo dňa", description: "Každý deň nové slovo v upozorneniach." },
+        bubble: { label: "Plávajúca bublina", description: "Skopírujte slovo a ťuknite na bublinu." },
+        notification: { label: "Slovo dňa", description: "Každý deň nové slovo v\u00a0upozorneniach." },
         wallpaper: { label: "Živá tapeta", description: "Učte sa pri každom odomknutí telefónu." },
     },
     file: {
@@ -57,7 +57,7 @@ export default {
         },
     },
     encodings: {
-        prompt: "Ťuknite na správny riadok",
+        prompt: "Vyberte čitateľnú ukážku",
         "windows-1250": "Stredoeurópske (Windows-1250)",
         "windows-1252": "Západné (Windows-1252)",
     },
@@ -73,8 +73,10 @@ export default {
             tooLarge: "Text má viac ako 2 MB. Prilepte kratšiu časť.",
         },
     },
-    views: { lines: "Riadky {{count}}", vocabulary: "Slovíčka {{count}}" },
+    views: { lines: "Riadky {{count, number}}", vocabulary: "Slovíčka {{count, number}}" },
+    directions: { en: "Z angličtiny", sk: "Zo slovenčiny" },
     hideEasyWords: "Len ťažšie slová",
+    lineHint: "Vyhľadá slová z tohto riadka",
     emptyCue: "Bez textu",
     progress: {
         label: "Spracované riadky",
@@ -85,9 +87,9 @@ export default {
     online: { translate: "Preložiť", translating: "Prekladá sa…" },
     vocabulary: {
         occurrences: "{{count}}×",
-        addAll_one: "Pridať {{count}} slovo k obľúbeným",
-        addAll_few: "Pridať {{count}} slová k obľúbeným",
-        addAll_other: "Pridať {{count}} slov k obľúbeným",
+        addAll_one: "Pridať {{count}} slovo k\u00a0obľúbeným",
+        addAll_few: "Pridať {{count}} slová k\u00a0obľúbeným",
+        addAll_other: "Pridať {{count}} slov k\u00a0obľúbeným",
         confirmMessage: "Každé slovo sa uloží aj s vetou, z ktorej pochádza.",
         confirm: "Pridať",
         added_one: "K obľúbeným pribudlo {{count}} slovo",
@@ -101,7 +103,7 @@ export default {
     },
     export: {
         title: "Exportovať",
-        txt: { label: "Text (.txt)", description: "Každý riadok a pod ním významy" },
-        srt: { label: "Titulky (.srt)", description: "Prehrajú sa s videom, s významami pod každým riadkom" },
+        txt: { label: "Text (.txt)", description: "Významy pod každým riadkom" },
+        srt: { label: "Titulky (.srt)", description: "Významy uvidíte priamo vo videu" },
     },
 } satisfies TranslationOf<typeof en>;
