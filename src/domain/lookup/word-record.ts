@@ -1,3 +1,4 @@
+import { filterEntriesByForm } from "@/domain/lookup/form-entries";
 import type { Level } from "@/models/level";
 import type { LookupResult, MatchedForm, MatchType } from "@/models/lookup";
 import type { PartOfSpeech } from "@/models/part-of-speech";
@@ -44,7 +45,8 @@ export function summarizeWord({ lang, headword, level, entries }: WordRecord): W
     return { lang, headword, partsOfSpeech: entries.map((entry) => entry.pos), meanings, level };
 }
 
-/** Builds the result of `match`. `word` is the matched word with its user entries applied. */
+/** Builds the result of `match` from the entries that can have its form. `word` has its user entries applied. */
 export function toLookupResult({ matchType, form }: WordMatch, word: WordRecord): LookupResult {
-    return Object.assign(summarizeWord(word), { matchType, form });
+    const entries = filterEntriesByForm(word.entries, form);
+    return Object.assign(summarizeWord(entries === word.entries ? word : { ...word, entries }), { matchType, form });
 }
