@@ -42,15 +42,15 @@ function getDefaultLevel({ entries }: CompiledWord): Level {
 }
 
 /**
- * Sets the level of each ranked word that has none. An English phrase is easy only if `listedLevels` says so, and a
- * Slovak one is at least as hard as its main translation.
+ * Applies `listedLevels`, which replace frequency bands, and sets the level of each word that has none. An English
+ * phrase is easy only if it is listed, and a Slovak one is at least as hard as its main translation.
  */
 export function assignPhraseLevels(words: CompiledWord[], listedLevels: Lexicon["phraseLevels"]): void {
     const englishWords = words.filter(({ lang }) => lang === "en");
     const slovakWords = words.filter(({ lang }) => lang === "sk");
     const levels = new Map(listedLevels.map((row) => [row.headword, row.level]));
-    for (const word of englishWords) {
-        word.level ??= levels.get(word.headword) ?? null;
+    for (const word of englishWords.filter(({ isImportant }) => !isImportant)) {
+        word.level = levels.get(word.headword) ?? word.level;
     }
     estimateLevels(englishWords, getDefaultLevel);
 

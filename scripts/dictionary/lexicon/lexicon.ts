@@ -12,7 +12,7 @@ const LEXICON_TABLES = {
     slovakSenses: { schema: schemas.slovakSenseSchema, paths: ["slovak"] },
     slovakGrammar: { schema: schemas.grammarSchema, paths: ["slovak-grammar"] },
     importantWords: { schema: schemas.importantWordSchema, paths: ["important"] },
-    phraseLevels: { schema: schemas.phraseLevelSchema, paths: ["phrase-levels.txt"] },
+    phraseLevels: { schema: schemas.phraseLevelSchema, paths: ["phrase-levels.txt", "word-levels.txt"] },
     examples: { schema: schemas.exampleSchema, paths: ["examples"] },
     prepositionUses: { schema: schemas.prepositionUseSchema, paths: ["preposition-uses.txt"] },
     falseFriends: { schema: schemas.falseFriendSchema, paths: ["false-friends.txt"] },
