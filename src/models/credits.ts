@@ -56,4 +56,6 @@ export const FONT_CREDITS = [
     { name: "Ionicons", role: "icons", packageName: "@expo/vector-icons", url: "https://ionic.io/ionicons" },
 ] as const;
 
+export const ML_KIT_TERMS_URL = "https://developers.google.com/ml-kit/terms";
+
 export type Credit = (typeof DATA_CREDITS | typeof FONT_CREDITS)[number];

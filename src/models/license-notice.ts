@@ -1,2 +1,2 @@
-/** The license that `packageNames` share. */
-export type LicenseNotice = { packageNames: string[]; license: string; text: string };
+/** The license of one npm package, or of one Android library named "group:artifact". */
+export type LicenseNotice = { name: string; license: string; text: string };

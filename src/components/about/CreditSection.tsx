@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import notices from "@/assets/generated/licenses.json";
+import { LICENSE_NOTICES } from "@/components/about/license-notices";
 import LicenseRow from "@/components/about/LicenseRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
@@ -11,7 +11,7 @@ import type { LicenseNotice } from "@/models/license-notice";
 type CreditSectionProps = { title: string; credits: readonly Credit[] };
 
 function getNotice(packageName: string): LicenseNotice {
-    const notice = notices.find(({ packageNames }) => packageNames.includes(packageName));
+    const notice = LICENSE_NOTICES.find(({ name }) => name === packageName);
     if (!notice) {
         throw new Error(`licenses.json has no notice for packageName "${packageName}"`);
     }

@@ -27,11 +27,11 @@ test("a credit opens its license text and its website", async () => {
     expect(services.linking.openedUrls).toEqual(["https://wordnet.princeton.edu/"]);
 });
 
-test("a library's license text can be opened", async () => {
+test("a transitive dependency's license text can be opened", async () => {
     await renderSettingsScreen("About");
 
     await pressButton("Open-source licenses");
-    await pressButton("@exodus/bytes");
+    await pressButton(/^@babel.+runtime$/);
 
     expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

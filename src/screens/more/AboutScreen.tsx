@@ -12,10 +12,8 @@ import Screen from "@/components/ui/Screen";
 import ScreenScrollView from "@/components/ui/ScreenScrollView";
 import Section from "@/components/ui/Section";
 import { useOpenUrl } from "@/hooks/use-open-url";
-import { DATA_CREDITS, FONT_CREDITS } from "@/models/credits";
+import { DATA_CREDITS, FONT_CREDITS, ML_KIT_TERMS_URL } from "@/models/credits";
 import type { RootScreenProps } from "@/navigation/root-routes";
-
-const ML_KIT_TERMS_URL = "https://developers.google.com/ml-kit/terms";
 
 /** The version, the origin of the content, privacy and credits. */
 export default function AboutScreen({ navigation }: RootScreenProps<"About">): ReactNode {
