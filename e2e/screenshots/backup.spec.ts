@@ -4,6 +4,7 @@ import { pickFile } from "../support/pick-file";
 import { defineScenario } from "../support/screenshot-scenario";
 
 const BACKUP_JSON = JSON.stringify({ ...createSampleBackup(12), settings: {} });
+const EMPTY_JSON = JSON.stringify(createSampleBackup(0));
 const UNSUPPORTED_JSON = JSON.stringify({ version: 2, favorites: [] });
 
 defineScenario("backup", async ({ page, strings: { backup, common, settings }, openApp, captureScreenshot }) => {
@@ -12,7 +13,7 @@ defineScenario("backup", async ({ page, strings: { backup, common, settings }, o
     async function selectProvider(name: string, expectedMessage: string) {
         await clickButton(backup.automatic.provider);
         await page.getByRole("radio", { name }).click();
-        await page.getByText(expectedMessage).scrollIntoViewIfNeeded();
+        await page.getByText(expectedMessage).evaluate((element) => element.scrollIntoView({ block: "end" }));
     }
 
     await openApp({ path: "/?sample=typical" });
@@ -36,12 +37,19 @@ defineScenario("backup", async ({ page, strings: { backup, common, settings }, o
     await clickButton(backup.restore.confirm);
     await captureScreenshot("backup-restoring");
     await setDatabaseMode(page, "failing");
-    await page.getByText(backup.restore.failed).scrollIntoViewIfNeeded();
+    await page.getByText(backup.restore.failed).waitFor();
     await captureScreenshot("backup-restore-error");
     await setDatabaseMode(page, "normal");
     await clickButton(backup.restore.confirm);
     await page.getByText(backup.restore.reportTitle).waitFor();
     await captureScreenshot("backup-report");
+    await clickButton(common.actions.done);
+
+    await pickFile(page, backup.restore.fromFile, "backup.json", EMPTY_JSON);
+    await captureScreenshot("backup-preview-empty");
+    await clickButton(backup.restore.confirm);
+    await page.getByText(backup.restore.noChanges).waitFor();
+    await captureScreenshot("backup-report-empty");
     await clickButton(common.actions.done);
 
     await pickFile(page, backup.restore.fromFile, "backup.json", UNSUPPORTED_JSON);
@@ -57,4 +65,7 @@ defineScenario("backup", async ({ page, strings: { backup, common, settings }, o
     await page.evaluate("fakeServices.backupDirectory.shouldFail = true");
     await selectProvider(backup.automatic.providers.directory, backup.status.messages.directoryFailed);
     await captureScreenshot("backup-failed");
+    await page.evaluate("fakeServices.network.isConnected = false");
+    await selectProvider(backup.automatic.providers.dropbox, backup.status.messages.offline);
+    await captureScreenshot("backup-offline");
 });

@@ -5,13 +5,17 @@ import SectionCountRow from "@/components/backup/SectionCountRow";
 import Button from "@/components/controls/Button";
 import Banner from "@/components/ui/Banner";
 import RowGroup from "@/components/ui/RowGroup";
+import Sheet from "@/components/ui/Sheet";
 import type { RestoreResult } from "@/hooks/backup/use-restore";
 import type { SectionChange } from "@/models/backup-file";
 
-type RestoreReportProps = { result: RestoreResult; onClose: () => void };
+type RestoreReportSheetProps = { result: RestoreResult; onClose: () => void };
 
 /** What a restore added and updated. */
-export default function RestoreReport({ result: { changes, settingsStatus }, onClose }: RestoreReportProps): ReactNode {
+export default function RestoreReportSheet({
+    result: { changes, settingsStatus },
+    onClose,
+}: RestoreReportSheetProps): ReactNode {
     const { t } = useTranslation(["backup", "common"]);
 
     function describeChange({ addedCount, updatedCount }: SectionChange): string {
@@ -21,7 +25,11 @@ export default function RestoreReport({ result: { changes, settingsStatus }, onC
     }
 
     return (
-        <>
+        <Sheet
+            title={t("restore.reportTitle")}
+            footer={<Button label={t("common:actions.done")} onPress={onClose} />}
+            onClose={onClose}
+        >
             {changes.length === 0 ? (
                 <Banner tone="info" message={t("restore.noChanges")} />
             ) : (
@@ -37,7 +45,6 @@ export default function RestoreReport({ result: { changes, settingsStatus }, onC
             )}
             {settingsStatus === "restored" && <Banner tone="success" message={t("restore.settingsRestored")} />}
             {settingsStatus === "failed" && <Banner tone="error" message={t("restore.settingsFailed")} />}
-            <Button label={t("common:actions.done")} onPress={onClose} />
-        </>
+        </Sheet>
     );
 }
