@@ -63,14 +63,20 @@ defineScenario("other settings", async ({ page, strings: { common, settings }, o
     }
 
     await clickButton(page, settings.notifications.title);
+    await captureScreenshot("settings-notifications");
     await page.evaluate("fakeServices.notifications.permissionResponse = 'blocked'");
     await page.getByRole("switch", { name: settings.notifications.notify }).click();
     await captureScreenshot("settings-notifications-denied");
     await clickButton(page, common.actions.back);
+    await page.getByRole("alert").scrollIntoViewIfNeeded();
+    await captureScreenshot("more-notifications-denied");
 
     await clickButton(page, settings.wallpaper.title);
     await page.getByText(settings.wallpaper.previewHint).waitFor();
     await captureScreenshot("wallpaper");
+    await clickButton(page, settings.wallpaper.interval);
+    await captureScreenshot("wallpaper-intervals");
+    await page.getByRole("radio").first().click();
     await clickButton(page, settings.wallpaper.sourceList);
     await page.getByRole("radio", { name: settings.wallpaper.sourceLists.favorites }).click();
     await clickButton(page, settings.wallpaper.activate);
@@ -85,7 +91,9 @@ defineScenario("other settings", async ({ page, strings: { common, settings }, o
     await captureScreenshot("about-credits");
     await clickButton(page, "WordNet 3.1");
     await captureScreenshot("about-license-text");
-    await page.keyboard.press("Escape");
+    await clickButton(page, common.actions.done);
+    await scrollToText(page, settings.about.licenses);
+    await captureScreenshot("about-software");
     await clickButton(page, settings.about.licenses);
     await captureScreenshot("licenses");
 });
@@ -94,8 +102,6 @@ defineScenario("settings with queries", async (scenario) => {
     const { page, openApp, captureScreenshot } = scenario;
     const { common, settings } = scenario.strings;
     await openApp({ path: "/?sample=heavy" });
-    // The start-up sync logs a warning if it meets the failing database.
-    await page.waitForFunction("fakeServices.wallpaper.content !== null");
     await page.getByRole("tab", { name: common.tabs.More }).click();
     await captureLoadStates(scenario, "custom-words", () => clickButton(page, settings.customWords.title));
     await page.getByTestId("custom-entries").waitFor();
@@ -105,5 +111,8 @@ defineScenario("settings with queries", async (scenario) => {
     await clickButton(page, common.actions.back);
 
     await captureLoadStates(scenario, "wallpaper", () => clickButton(page, settings.wallpaper.title));
-    await page.getByText(settings.wallpaper.previewHint).waitFor();
+    await page.evaluate("fakeServices.wallpaper.isSupported = false");
+    await clickButton(page, settings.wallpaper.activate);
+    await page.getByText(settings.wallpaper.unsupported).waitFor();
+    await captureScreenshot("wallpaper-unsupported");
 });

@@ -48,7 +48,7 @@ export default function ColorRow<Default extends string | null>({
             <SettingsRow
                 icon={icon}
                 label={label}
-                value={colorName ?? t("display.theme")}
+                value={colorName ?? t("display.themeColor")}
                 description={note}
                 onPress={() => setIsOpen(true)}
             />

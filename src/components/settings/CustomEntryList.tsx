@@ -13,12 +13,14 @@ import type { CustomEntry } from "@/storage/words/custom-entry-storage";
 
 type CustomEntryListProps = { entries: CustomEntry[] };
 
-/** A virtualized list of `entries`, filtered by the search field above it. */
+/** A virtualized list of `entries`, under a search field that matches headwords and meanings. */
 export default function CustomEntryList({ entries }: CustomEntryListProps): ReactNode {
     const { t } = useTranslation(["settings", "dictionary"]);
     const [text, setText] = useState("");
     const filterKey = toSearchKey(useDeferredValue(text));
-    const matchingEntries = entries.filter(({ headword }) => toSearchKey(headword).includes(filterKey));
+    const matchingEntries = entries.filter(({ headword, meanings }) =>
+        [headword, ...meanings].some((term) => toSearchKey(term).includes(filterKey)),
+    );
 
     return (
         <>

@@ -5,7 +5,7 @@ import { createTestDevice, renderApp } from "../../../test/support/render-app";
 import { saveTestEntry } from "../../../test/support/save-test-entry";
 import { openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
 
-const OWN_ROW = "brblošiť, Verb · Your word, grumble";
+const OWN_ROW = "brblošiť, Verb, grumble";
 const OVERRIDE_ROW = "house, Noun · Edited, barak";
 
 async function renderEntries(extraEntryCount = 0) {
@@ -69,10 +69,13 @@ test.each([
     expect(screen.getByLabelText(remainingRow)).toBeOnTheScreen();
 });
 
-test("the search field ignores case and diacritics", async () => {
+test.each([
+    ["a headword, ignoring case and diacritics", "LOSIT"],
+    ["a meaning", "grumb"],
+])("the search field matches %s", async (_description, query) => {
     await renderEntries();
 
-    await enterText("Search your words", "LOSIT");
+    await enterText("Search your words", query);
 
     expect(await screen.findByText("1 entry")).toBeOnTheScreen();
     expect(screen.getByLabelText(OWN_ROW)).toBeOnTheScreen();

@@ -74,7 +74,7 @@ test("a custom background decides the color scheme until it is reset", async () 
 test("a screen reader mixes a color from white with sliders named in the interface language", async () => {
     await renderSettingsScreen("Display");
     await selectOption("App language", "Slovenčina");
-    await pressButton("Pozadie, Motív");
+    await pressButton("Pozadie, Podľa motívu");
 
     for (const [name, actionName] of Object.entries({ Odtieň: "increment", Sýtosť: "increment", Jas: "decrement" })) {
         const slider = screen.getByRole("slider", { name });

@@ -24,18 +24,25 @@ export default function WallpaperSettingsScreen(): ReactNode {
         <Screen title={t("wallpaper.title")}>
             <QueryView query={query} skeleton={<CardsSkeleton rows={SKELETON_ROWS} />}>
                 {({ words, isFallback }) => (
-                    <ScreenScrollView>
-                        {isActive && <Banner tone="success" message={t("wallpaper.active")} />}
-                        <WallpaperPreview words={words} />
-                        <WallpaperOptions isFallback={isFallback} />
-                    </ScreenScrollView>
+                    <>
+                        <ScreenScrollView>
+                            <WallpaperPreview words={words} />
+                            <WallpaperOptions isFallback={isFallback} />
+                        </ScreenScrollView>
+                        <ScreenFooter>
+                            {isActive ? (
+                                <Banner tone="success" message={t("wallpaper.active")} />
+                            ) : (
+                                <Button
+                                    label={t("wallpaper.activate")}
+                                    isBusy={isPending}
+                                    onPress={activateWallpaper}
+                                />
+                            )}
+                        </ScreenFooter>
+                    </>
                 )}
             </QueryView>
-            {!isActive && (
-                <ScreenFooter>
-                    <Button label={t("wallpaper.activate")} isBusy={isPending} onPress={activateWallpaper} />
-                </ScreenFooter>
-            )}
         </Screen>
     );
 }
