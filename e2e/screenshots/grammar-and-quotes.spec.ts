@@ -1,5 +1,22 @@
+import fs from "node:fs";
+
+import { createSampleBackup } from "../../dev/fakes/sample-backup";
 import { captureLoadStates } from "../support/load-states";
+import { pickFile } from "../support/pick-file";
 import { defineScenario, type Scenario } from "../support/screenshot-scenario";
+
+/** React Query evicts a result that has had no observer for five minutes. */
+const QUERY_EVICTION_DELAY_MS = 6 * 60_000;
+
+function createCompletedLessonsBackup() {
+    const backup = createSampleBackup(0);
+    const lessonProgress = fs.readdirSync("data/grammar").map((fileName) => ({
+        lessonId: fileName.replace(/^\d+-|\.txt$/g, ""),
+        bestScore: 100,
+        completedAt: backup.createdAt,
+    }));
+    return JSON.stringify({ ...backup, lessonProgress });
+}
 
 async function captureQuotes({ page, strings: { common, quotes }, captureScreenshot }: Scenario) {
     const getButton = (name: string) => page.getByRole("button", { name }).first();
@@ -61,4 +78,30 @@ defineScenario("quotes and grammar", async (scenario) => {
     await scenario.openApp();
     await captureQuotes(scenario);
     await captureGrammar(scenario);
+});
+
+defineScenario("completed grammar and quote load states", async (scenario) => {
+    const { page, openApp, captureScreenshot } = scenario;
+    const { backup, common, dictionary, grammar, learn, settings } = scenario.strings;
+    const clickButton = (name: string) => page.getByRole("button", { name }).last().click();
+    await page.clock.install();
+    await openApp();
+    // A search unmounts Home's quote card, which is the query's only observer.
+    await page.getByLabel(dictionary.search.label).fill("house");
+    await page.getByRole("tab", { name: common.tabs.More }).click();
+    await page.clock.fastForward(QUERY_EVICTION_DELAY_MS);
+
+    await clickButton(settings.backup.title);
+    await pickFile(page, backup.restore.fromFile, "backup.json", createCompletedLessonsBackup());
+    await clickButton(backup.restore.confirm);
+    await clickButton(common.actions.done);
+    await clickButton(common.actions.back);
+    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await clickButton(learn.activities.grammar.title);
+    await page.getByText(grammar.allCompleted).waitFor();
+    await captureScreenshot("grammar-completed");
+    await clickButton(common.actions.back);
+
+    await captureLoadStates(scenario, "quote-list", () => clickButton(learn.activities.quotes.invitation));
+    await page.getByTestId("quote-card").first().waitFor();
 });

@@ -42,7 +42,7 @@ export default function QuoteList({ quotes, filter, onAdd, onEdit }: QuoteListPr
             data={visibleQuotes}
             keyExtractor={(quote) => String(quote.id)}
             renderItem={({ item }) => <QuoteCard quote={item} isDaily={item === dailyQuote} onEdit={onEdit} />}
-            contentContainerClassName="gap-2.5 px-4 pb-4"
+            contentContainerClassName="gap-3 px-4 pb-4"
         />
     );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import IconButton from "@/components/controls/IconButton";
 import QuoteFilterBar from "@/components/quotes/QuoteFilterBar";
@@ -17,6 +18,12 @@ export default function QuotesScreen({ route, navigation }: RootScreenProps<"Quo
     const { t } = useTranslation("quotes");
     const query = useQuotes();
     const filter = route.params?.filter ?? "all";
+    // The list has no top padding, because the filter bar provides it.
+    const skeleton = (
+        <View className="pointer-events-none -mt-4 flex-1">
+            <CardsSkeleton rows={SKELETON_ROWS} />
+        </View>
+    );
 
     function handleAdd(): void {
         navigation.navigate("QuoteEditor");
@@ -25,7 +32,7 @@ export default function QuotesScreen({ route, navigation }: RootScreenProps<"Quo
     return (
         <Screen title={t("title")} actions={<IconButton icon="add" label={t("add")} size={26} onPress={handleAdd} />}>
             <QuoteFilterBar value={filter} onChange={(value) => navigation.setParams({ filter: value })} />
-            <QueryView query={query} skeleton={<CardsSkeleton rows={SKELETON_ROWS} />}>
+            <QueryView query={query} skeleton={skeleton}>
                 {(quotes) => (
                     <QuoteList
                         quotes={quotes}
