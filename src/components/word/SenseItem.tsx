@@ -23,7 +23,7 @@ export default function SenseItem({ sense, number, showsPronunciation }: SenseIt
                 {number}
             </AppText>
             <View className="flex-1 gap-1">
-                <View className="flex-row flex-wrap items-center gap-x-2">
+                <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
                     {showsPronunciation && <Pronunciation ipa={sense.ipa} />}
                     <TranslationsText translations={sense.translations} />
                     {sense.labels.map((label) => (

@@ -8,6 +8,7 @@ import type { GrammarMark, Translation } from "@/models/word-detail";
 /** The gutters, the card's padding and the sense number at the largest font size. */
 const HORIZONTAL_INSET = 94;
 const NO_BREAK_SPACE = "\u00a0";
+const SPACE_BEFORE_REFLEXIVE = / (?=s[ai]$)/;
 
 type TranslationsTextProps = { translations: Translation[] };
 
@@ -21,7 +22,7 @@ export default function TranslationsText({ translations }: TranslationsTextProps
     }
 
     const items = translations.map(({ text, hint, grammarMarks }, index) => ({
-        text,
+        text: text.replace(SPACE_BEFORE_REFLEXIVE, NO_BREAK_SPACE),
         hint,
         marks: formatMarks(grammarMarks),
         separator: index < translations.length - 1 ? ", " : "",

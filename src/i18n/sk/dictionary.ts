@@ -42,7 +42,7 @@ export default {
         },
     },
     favorites: {
-        empty: "Ťuknite pri slove na hviezdičku",
+        empty: "Označte slovo hviezdičkou",
         remove: "Odobrať {{headword}} z obľúbených",
         removed: "Odobrali ste slovo „{{headword}}“",
         undo: "Vrátiť",
@@ -51,7 +51,7 @@ export default {
         level: { title: "Úroveň", allLabel: "Všetky úrovne" },
         topic: { title: "Téma", allLabel: "Všetky témy" },
         category: { title: "Kategória", allLabel: "Všetky kategórie" },
-        empty: "Týmto filtrom nezodpovedá žiadne slovo",
+        empty: "Filtrom nič nezodpovedá",
         reset: "Zobraziť všetko",
     },
     categories: {
