@@ -1,5 +1,38 @@
+import type { Page } from "@playwright/test";
+
+import type { FakeServices } from "../../dev/fakes/create-fake-services";
+import { setDatabaseMode } from "../support/database-failures";
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
+
+declare const fakeServices: FakeServices;
+
+const SEARCH_QUERIES = {
+    suggestions: "had",
+    corrections: "recieve",
+    "no-match": "qzxqzx",
+    "too-long": "long text ".repeat(25),
+};
+const ENTRY_QUERIES = {
+    common: "book",
+    long: "ran",
+    bare: "marigold",
+    slovak: "čas",
+    negated: "nefajčiť",
+    "false-friend": "actual",
+    heteronym: "estimate",
+    "heteronym-senses": "row",
+    "long-word": "internationalization",
+    idiom: "kick the bucket",
+};
+
+function clickButton(page: Page, name: string) {
+    return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+function openDeepLink(page: Page, path: string) {
+    return page.evaluate((url) => fakeServices.linking.receiveUrl(url), `slovko://${path}`);
+}
 
 defineScenario("search and entries", async ({ page, strings, openApp, captureScreenshot }) => {
     await openApp();
@@ -7,25 +40,17 @@ defineScenario("search and entries", async ({ page, strings, openApp, captureScr
     await captureScreenshot("home");
 
     const searchField = page.getByLabel(strings.dictionary.search.label);
-    for (const [name, query] of Object.entries({ suggestions: "had", corrections: "recieve", "no-match": "qzxqzx" })) {
+    for (const [name, query] of Object.entries(SEARCH_QUERIES)) {
         await searchField.fill(query);
         await captureScreenshot(`home-${name}`);
     }
 
-    const entries = {
-        common: "book",
-        long: "ran",
-        bare: "marigold",
-        slovak: "čas",
-        negated: "nefajčiť",
-        "false-friend": "actual",
-    };
-    for (const [name, query] of Object.entries(entries)) {
+    for (const [name, query] of Object.entries(ENTRY_QUERIES)) {
         await searchField.fill(query);
         await searchField.press("Enter");
         await page.getByRole("button", { name: strings.common.actions.share }).waitFor();
         await captureScreenshot(`entry-${name}`);
-        await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
+        await clickButton(page, strings.common.actions.back);
     }
 
     await searchField.clear();
@@ -37,25 +62,79 @@ defineScenario("search and entries", async ({ page, strings, openApp, captureScr
     await captureScreenshot("home-filter-sheet");
 });
 
-defineScenario("list states and the editor", async (scenario) => {
+defineScenario("list and entry states", async (scenario) => {
     const { page, strings, openApp, captureScreenshot } = scenario;
+    const { tabs, filters, categories, search } = strings.dictionary;
     await openApp();
-    await captureLoadStates(scenario, "home", () =>
-        page.getByRole("tab", { name: strings.dictionary.tabs.history }).click(),
-    );
+    await captureLoadStates(scenario, "home", () => page.getByRole("tab", { name: tabs.history }).click());
     await captureScreenshot("home-history-empty");
-    await page.getByRole("button", { name: strings.word.addFavorite }).click();
-    await page.getByRole("tab", { name: strings.dictionary.tabs.favorites }).click();
+    await clickButton(page, strings.word.addFavorite);
+    await page.getByRole("tab", { name: tabs.favorites }).click();
     await captureScreenshot("home-favorites-full");
+    await page.getByLabel(search.label).fill("marigold");
+    await captureScreenshot("home-list-no-match");
+    await page.getByLabel(search.label).clear();
 
-    await page.getByRole("tab", { name: strings.dictionary.tabs.words, exact: true }).click();
-    await captureLoadStates(scenario, "entry", () => page.getByTestId("word-list").getByRole("button").first().click());
-    await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
+    await page.getByRole("tab", { name: tabs.important }).click();
+    await page.getByRole("button", { name: filters.topic.allLabel }).click();
+    await page.getByRole("radio", { name: categories.law }).click();
+    await page.getByRole("button", { name: filters.level.allLabel }).click();
+    await page.getByRole("radio", { name: "A1" }).click();
+    await captureScreenshot("home-filter-empty");
 
-    await page.getByRole("button", { name: strings.dictionary.addWord }).click();
-    await page.getByRole("textbox", { name: strings.editor.fields.headword, exact: true }).fill("brblať");
-    await page.getByRole("button", { name: strings.common.actions.save }).click();
-    await captureScreenshot("editor-error");
-    await page.getByRole("button", { name: strings.common.actions.close }).click();
+    await captureLoadStates(scenario, "entry", () => openDeepLink(page, "word/en/big"));
+    await page.getByRole("link", { name: /, / }).first().click();
+    await captureScreenshot("entry-translations");
+    await page.keyboard.press("Escape");
+    await page.getByRole("heading", { name: strings.word.phrases }).scrollIntoViewIfNeeded();
+    await captureScreenshot("entry-end");
+
+    await openDeepLink(page, "word/en/qzxqzx");
+    await page.getByRole("heading", { name: strings.word.missing.title }).waitFor();
+    await captureScreenshot("entry-missing");
+
+    await openDeepLink(page, "word/en/color");
+    await page.evaluate(() => (fakeServices.speech.installedLanguages = []));
+    await clickButton(page, strings.word.speech.label.replace("{{headword}}", "color"));
+    await captureScreenshot("entry-no-voice");
+});
+
+defineScenario("word editor", async (scenario) => {
+    const { page, strings, openApp, captureScreenshot } = scenario;
+    const { actions } = strings.common;
+    const { fields, merge, removeButton } = strings.editor;
+    const getField = (name: string) => page.getByRole("textbox", { name, exact: true });
+    await openApp();
+    await captureLoadStates(scenario, "editor", () => clickButton(page, strings.dictionary.addWord));
+    await getField(fields.headword).waitFor();
+    await captureScreenshot("editor-empty");
+    await getField(fields.headword).fill("book");
+    await clickButton(page, actions.save);
+    await captureScreenshot("editor-invalid");
+    await page.getByRole("button", { name: fields.pos }).click();
+    await captureScreenshot("editor-parts-of-speech");
+    await page.keyboard.press("Escape");
+
+    await getField(fields.meanings).fill("bichľa");
+    await clickButton(page, actions.save);
+    await captureScreenshot("editor-merge");
+    await clickButton(page, merge.confirmLabel);
+    await page.getByText(strings.word.sources.override).waitFor();
+    await captureScreenshot("entry-edited");
+
+    await clickButton(page, actions.edit);
+    await captureScreenshot("entry-edit-sheet");
+    await page.getByRole("radio", { name: strings.word.partsOfSpeech.noun }).click();
+    await captureScreenshot("editor-full");
+    await clickButton(page, removeButton.override);
+    await captureScreenshot("editor-reset");
+    await clickButton(page, actions.cancel);
+
+    await getField(fields.antonyms).fill("e-book");
+    await clickButton(page, actions.close);
     await captureScreenshot("editor-discard");
+    await page.keyboard.press("Escape");
+    await setDatabaseMode(page, "failing");
+    await clickButton(page, actions.save);
+    await captureScreenshot("editor-save-failed");
 });
