@@ -2,8 +2,9 @@ import { expect, type Page } from "@playwright/test";
 
 const MIN_TARGET_SIZE = 48;
 const CONTROL_ROLES = ["button", "link", "tab", "radio", "checkbox", "switch", "slider", "searchbox", "textbox"];
-// react-native-web gives every Pressable a tab index, with or without a role.
-const CONTROL_SELECTOR = ['[tabindex="0"]', "input", "textarea", ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
+// react-native-web gives a tab index to every Pressable, with or without a role, and to a modal's focus trap.
+const FOCUSABLE_SELECTOR = '[tabindex="0"]:not([role="presentation"])';
+const CONTROL_SELECTOR = [FOCUSABLE_SELECTOR, "input", "textarea", ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
 
 type Control = { role: string | null; label: string; width: number; height: number };
 
