@@ -84,6 +84,7 @@ defineScenario("completed grammar and quote load states", async (scenario) => {
     const { page, openApp, captureScreenshot } = scenario;
     const { backup, common, dictionary, grammar, learn, settings } = scenario.strings;
     const clickButton = (name: string) => page.getByRole("button", { name }).last().click();
+    const backButton = page.getByRole("button", { name: common.actions.back, exact: true });
     await page.clock.install();
     await openApp();
     // A search unmounts Home's quote card, which is the query's only observer.
@@ -95,12 +96,12 @@ defineScenario("completed grammar and quote load states", async (scenario) => {
     await pickFile(page, backup.restore.fromFile, "backup.json", createCompletedLessonsBackup());
     await clickButton(backup.restore.confirm);
     await clickButton(common.actions.done);
-    await clickButton(common.actions.back);
+    await backButton.click();
     await page.getByRole("tab", { name: common.tabs.Learn }).click();
     await clickButton(learn.activities.grammar.title);
     await page.getByText(grammar.allCompleted).waitFor();
     await captureScreenshot("grammar-completed");
-    await clickButton(common.actions.back);
+    await backButton.click();
 
     await captureLoadStates(scenario, "quote-list", () => clickButton(learn.activities.quotes.invitation));
     await page.getByTestId("quote-card").first().waitFor();
