@@ -216,7 +216,7 @@ export default {
         },
         website: "Otvoriť webovú stránku",
         licenses: "Licencie otvoreného softvéru",
-        mlKitTerms: "Podmienky a súkromie v Google ML Kit",
+        mlKitTerms: "Podmienky služby Google ML Kit",
         licensesTitle: "Licencie",
         license: "Licencia: {{license}}",
     },
