@@ -9,6 +9,8 @@ export type CompiledSense = Omit<Sense, "translations"> & {
     translations: string[];
     synonyms: string[];
     antonyms: string[];
+    /** The members of `translations` that only the full entry shows. */
+    marginalTranslations?: string[];
 };
 
 export type Inflection = {

@@ -6,6 +6,7 @@ import { listEnglishPatterns } from "./english/english-patterns";
 import type { Lexicon } from "./lexicon/lexicon";
 import type { Pattern } from "./pattern-element";
 import { isInfinitive } from "./slovak/phrase-structure";
+import { mapPluralCases } from "./slovak/plural-cases";
 import { listSlovakPatterns } from "./slovak/slovak-patterns";
 
 export type CompiledPhrase = { word: CompiledWord; pattern: Pattern; isNegated: boolean };
@@ -38,10 +39,11 @@ export function compilePhrases(
     flagsByRoot: Map<string, string>,
 ): CompiledPhrase[] {
     const verbLemmas = mapVerbLemmas(words);
+    const casesByPlural = mapPluralCases(words);
     const intransitivePhrases = new Set(lexicon.intransitivePhrases.map((row) => row.headword));
     const listPatterns = ({ lang, headword }: CompiledWord, entry: CompiledEntry): Pattern[] => {
         if (lang === "sk") {
-            return listSlovakPatterns(headword, entry.pos, flagsByRoot);
+            return listSlovakPatterns(headword, entry.pos, { flagsByRoot, casesByPlural });
         }
         const phrase = { headword, pos: entry.pos, isInfinitive: isCitedAsInfinitive(entry) };
         const [mainPattern, ...otherPatterns] = listEnglishPatterns(phrase, verbLemmas);

@@ -6,8 +6,8 @@ import { groupBy } from "@/utils/collections";
 import type { Inflector } from "../compiled-word";
 import type { Lexicon, LexiconRow } from "../lexicon/lexicon";
 import type { SlovakSpelling } from "../sources/slovak-spelling";
-import { createFlagPredictor, filterFlagsByPos, NOUN_CLASSES } from "./affix-flags";
 import type { GrammarMarker } from "./grammar-marks";
+import { createFlagResolver } from "./lemma-flags";
 import { removeReflexivePronoun } from "./phrase-structure";
 
 type FormSet = Pick<LexiconRow<"slovakForms">, "type" | "forms">;
@@ -70,6 +70,11 @@ function applyRule(
     };
 }
 
+/** A derived word among `nouns` is a lemma of its own, so "sa poistenie nevzťahuje" does not contain "poistiť sa". */
+function omitDerivedNouns({ type, forms }: FormSet, nouns: Set<string>): FormSet {
+    return { type, forms: type === "declined" ? forms.filter((form) => !nouns.has(form)) : forms };
+}
+
 /** "nemať" is not listed itself, whereas "nechať" is. */
 function isNegatedVerb(verb: string, { flagsByRoot }: SlovakSpelling): boolean {
     return (
@@ -93,29 +98,18 @@ export function createSlovakInflector(
 ): Inflector {
     const tableRowsByLemma = groupBy(lexicon.slovakForms, (row) => row.headword);
     const rulesByPos = groupBy(lexicon.slovakRules, (rule) => rule.pos);
-    const predictFlags = createFlagPredictor(spelling.flagsByRoot);
-
-    const getFlags = (lemma: string, pos: PartOfSpeech): string => {
-        const listedFlags = filterFlagsByPos(spelling.flagsByRoot.get(lemma) ?? "", pos);
-        if (listedFlags !== "" || tableRowsByLemma.has(lemma) || !/\p{Ll}{3}$/u.test(lemma)) {
-            return listedFlags;
-        }
-        if (pos === "noun") {
-            const genders = NOUN_CLASSES.filter((gender) => getGrammarMarks(lemma, pos).includes(gender));
-            return predictFlags(lemma, genders.length > 0 ? genders.slice(-1) : NOUN_CLASSES);
-        }
-        return pos === "verb" || pos === "adj" ? predictFlags(lemma, [pos]) : "";
-    };
+    const resolveFlags = createFlagResolver(spelling.flagsByRoot, getGrammarMarks);
+    const writtenNouns = new Set(lexicon.slovakSenses.filter((row) => row.pos === "noun").map((row) => row.headword));
 
     const listParadigms = (lemma: string, pos: PartOfSpeech): MatchedForm[][] => {
         const rules = (rulesByPos.get(pos) ?? []).filter((rule) => rule.suffix.test(lemma));
         const tableRows = tableRowsByLemma.get(lemma) ?? [];
         const isAdjectival = ["pron", "det", "num"].includes(pos) && /..[ýyí]$/.test(lemma) && tableRows.length === 0;
         const formSets: FormSet[] = [
-            { type: "form", forms: applyFlags(lemma, getFlags(lemma, pos), spelling) },
+            { type: "form", forms: applyFlags(lemma, resolveFlags(lemma, pos, tableRows.length > 0), spelling) },
             { type: "declined", forms: isAdjectival ? [lemma] : [] },
             ...tableRows,
-            ...rules.map((rule) => applyRule(lemma, rule, spelling)),
+            ...rules.map((rule) => omitDerivedNouns(applyRule(lemma, rule, spelling), writtenNouns)),
         ];
         return formSets.filter(({ forms }) => forms.length > 0).flatMap((formSet) => expandFormSet(formSet, spelling));
     };

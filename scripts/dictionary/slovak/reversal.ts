@@ -13,6 +13,12 @@ export type ReversedSense = {
     pos: PartOfSpeech;
     englishHeadword: string;
     englishSense: CompiledSense;
+    /** The English word's estimated share of running text. */
+    wordFrequency: number;
+    /** Whether this is the first sense of the English word's first part of speech. */
+    isMainSense: boolean;
+    /** The product of the 1-based indexes of the part of speech, the sense and the translation. */
+    position: number;
     /** The estimated share of English text that this translation of this sense renders. */
     frequency: number;
     /** Orders the senses of one Slovak word, highest first. */
@@ -64,10 +70,19 @@ function reverseWord(word: WeightedWord): ReversedSense[] {
                     return [];
                 }
                 const labelFactor = Math.min(1, ...englishSense.labels.map((label) => LABEL_FACTORS[label] ?? 1));
-                const prominence = labelFactor / ((entryIndex + 1) * (senseIndex + 1) * (translationIndex + 1));
-                const frequency = wordFrequency * prominence ** 2.5;
-                const score = wordFrequency ** FREQUENCY_EXPONENT * prominence;
-                return { headword, pos, englishHeadword: word.headword, englishSense, frequency, score };
+                const position = (entryIndex + 1) * (senseIndex + 1) * (translationIndex + 1);
+                const prominence = labelFactor / position;
+                return {
+                    headword,
+                    pos,
+                    englishHeadword: word.headword,
+                    englishSense,
+                    wordFrequency,
+                    isMainSense: entryIndex === 0 && senseIndex === 0,
+                    position,
+                    frequency: wordFrequency * prominence ** 2.5,
+                    score: wordFrequency ** FREQUENCY_EXPONENT * prominence,
+                };
             }),
         ),
     );

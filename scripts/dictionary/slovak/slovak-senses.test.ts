@@ -32,3 +32,10 @@ test("written senses come first and absorb the reversed senses that they cover",
         { translations: ["house"] },
     ]);
 });
+
+test("an informal sense follows the plain sense of a less frequent word", () => {
+    const informalWord = createWord("pad", 0.1);
+    informalWord.entries[0].senses[0].labels = ["informal"];
+    const reversedSenses = reverseSenses([informalWord, createWord("house", 0.001)]).get("dom");
+    expect(mergeSlovakSenses([], reversedSenses).map((sense) => sense.translations)).toEqual([["house"], ["pad"]]);
+});

@@ -5,12 +5,15 @@ import { groupBy, uniqueBy } from "@/utils/collections";
 import { type CompiledSense, isVulgarSense } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
 import { hasTranslation } from "../lexicon/validation";
+import { deferMarkedSenses } from "./marginal-senses";
 import { isExpressionPos, type ReversedSense } from "./reversal";
 
 /** `sharedSenses` are the English senses that this one corresponds to. */
 export type SlovakSense = Pick<CompiledSense, "translations" | "definition" | "labels"> & {
     pos: PartOfSpeech;
     sharedSenses: ReversedSense[];
+    /** Whether the sense was written from Slovak, rather than reversed. */
+    isWritten: boolean;
 };
 
 const MAX_REVERSED_SENSE_COUNT = 8;
@@ -39,6 +42,7 @@ function mergeReversedSenses(senses: ReversedSense[]): SlovakSense[] {
         definition: sharedSenses[0].englishSense.definition,
         labels: sharedSenses[0].englishSense.labels,
         sharedSenses,
+        isWritten: false,
     }));
 }
 
@@ -73,6 +77,7 @@ export function mergeSlovakSenses(
             labels,
             definition: row.sense || (mainSense?.englishSense.definition ?? null),
             sharedSenses,
+            isWritten: true,
         };
     });
     const uncoveredSenses = candidates.filter(
@@ -85,5 +90,5 @@ export function mergeSlovakSenses(
                 sharedSenses[0].score >= candidates[0].score * MIN_RELATIVE_SCORE,
         )
         .slice(0, MAX_REVERSED_SENSE_COUNT);
-    return [...writtenSenses, ...deferVulgarSenses(additionalSenses)];
+    return deferMarkedSenses([...writtenSenses, ...deferVulgarSenses(additionalSenses)]);
 }

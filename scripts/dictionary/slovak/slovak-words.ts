@@ -12,6 +12,7 @@ import {
 } from "../compiled-word";
 import type { Lexicon } from "../lexicon/lexicon";
 import type { GrammarMarker } from "./grammar-marks";
+import { listMarginalTranslations } from "./marginal-senses";
 import type { ReversedSense } from "./reversal";
 import { mergeSlovakSenses, type SlovakSense } from "./slovak-senses";
 
@@ -77,7 +78,10 @@ export function compileSlovakWords(inputs: SlovakInputs): UnrankedWord[] {
                     pos,
                     grammarMarks: inputs.getGrammarMarks(headword, pos),
                     ...inflection,
-                    senses: entrySenses.map((sense) => compileSense(sense, locateHeadword, englishWords)),
+                    senses: entrySenses.map((sense) => ({
+                        ...compileSense(sense, locateHeadword, englishWords),
+                        marginalTranslations: listMarginalTranslations(sense, senses),
+                    })),
                 };
             },
         );
