@@ -62,17 +62,35 @@ export function detectLanguage(text: string, matches: WordMatch[]): Language | n
     return null;
 }
 
+/** Tests whether a negated noun or adjective has an entry of its own among `matches`, as "nejasnosť" has. */
+function hasNegatedEntry({ word, form }: WordMatch, matches: WordMatch[]): boolean {
+    const isNegated = form?.isNegated === true && !isSlovakVerb(word);
+    return isNegated && matches.some((other) => other.word.headword === `ne${word.headword}`);
+}
+
 /**
- * Orders search results by match type, then the detected language `lang`, then frequency.
+ * Orders search results by match type, then the detected language `lang`, then the closest lemma, then frequency.
  * Among completions `lang` is only a weight, so that its rare words do not displace the other language's common ones.
  */
 export function rankSearchMatches(query: string, lang: Language | null, matches: WordMatch[]): WordMatch[] {
     const typedText = query.trim();
     const prefix = normalizeText(query);
-    return sortMatches(matches, ({ word, matchType, form }) => {
+    const wholeMatches = matches.filter(({ matchType }) => matchType !== "prefix");
+    const closestMatches = removeRedundantMatches(wholeMatches).filter(
+        (match) => !hasNegatedEntry(match, wholeMatches),
+    );
+    return sortMatches(matches, (match) => {
+        const { word, matchType, form } = match;
         const typeIndex = MATCH_TYPE_ORDER.indexOf(matchType);
         if (matchType !== "prefix") {
-            return [typeIndex, form !== null, word.lang !== lang, word.headword !== typedText, word.frequencyRank];
+            return [
+                typeIndex,
+                form !== null,
+                word.lang !== lang,
+                word.headword !== typedText,
+                !closestMatches.includes(match),
+                word.frequencyRank,
+            ];
         }
         const rankFactor = word.lang === lang ? 1 : OTHER_LANGUAGE_RANK_FACTOR;
         return [typeIndex, !hasTypedDiacritics(prefix, word.headword), word.frequencyRank * rankFactor];

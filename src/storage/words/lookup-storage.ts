@@ -2,6 +2,7 @@ import { appendCorrections, mayBeMisspelled } from "@/domain/lookup/accidental-m
 import type { PhraseMatch } from "@/domain/lookup/phrase-matching";
 import { splitPhrase } from "@/domain/lookup/phrase-pattern";
 import { isPhraseContext } from "@/domain/lookup/phrase-slots";
+import { insertQueryWords } from "@/domain/lookup/query-words";
 import { detectLanguage, matchHeadword, rankSearchMatches } from "@/domain/lookup/ranking";
 import { listWordMatches } from "@/domain/lookup/token-analysis";
 import { toLookupResult, type WordMatch, type WordRecord } from "@/domain/lookup/word-record";
@@ -58,20 +59,29 @@ function toCorrection(word: WordRecord): WordMatch {
     return { word, matchType: "typo", form: null };
 }
 
+/** Finds the corrections of a query without a match, and the lemmas of its separate words. */
+async function findAlternatives(dictionary: Database, text: string, limit: number): Promise<WordMatch[]> {
+    const tokens = splitPhrase(text);
+    const [corrections, analyzedTokens] = await Promise.all([
+        findCorrections(dictionary, toSearchKey(text), limit),
+        tokens.length > 1 ? analyzeTokens(dictionary, tokens) : [],
+    ]);
+    return insertQueryWords(corrections.map(toCorrection), analyzedTokens).slice(0, limit);
+}
+
 async function addCorrections(
     dictionary: Database,
     text: string,
     matches: WordMatch[],
     limit: number,
 ): Promise<WordMatch[]> {
-    const searchKey = toSearchKey(text);
     if (matches.length === 0) {
-        return (await findCorrections(dictionary, searchKey, limit)).map(toCorrection);
+        return findAlternatives(dictionary, text, limit);
     }
     if (!mayBeMisspelled(text, matches)) {
         return matches;
     }
-    const corrections = await findNearestCorrections(dictionary, searchKey, limit);
+    const corrections = await findNearestCorrections(dictionary, toSearchKey(text), limit);
     return appendCorrections(matches, corrections.map(toCorrection), limit);
 }
 
