@@ -9,7 +9,9 @@ export default {
     },
     noMatch: {
         title: "No entry for “{{query}}”",
-        tooLong: "That’s too long for the dictionary. Paste longer text on the Translate tab.",
+        tooLong: "That’s too long for the dictionary.",
+        gloss: "Explain each word",
+        documentTitle: "Your text",
         corrections: "Did you mean",
         detected: {
             en: "It looks like English.",

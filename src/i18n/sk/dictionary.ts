@@ -11,8 +11,10 @@ export default {
         start: "Vyhľadať slovo",
     },
     noMatch: {
-        title: "Slovo „{{query}}“ sa nenašlo",
-        tooLong: "Na slovník je to pridlhé. Dlhší text vložte na karte Preklad.",
+        title: "Heslo „{{query}}“ sa nenašlo",
+        tooLong: "Na slovník je to pridlhé.",
+        gloss: "Preložiť po slovách",
+        documentTitle: "Váš text",
         corrections: "Mali ste na mysli",
         detected: {
             en: "Vyzerá to na angličtinu.",

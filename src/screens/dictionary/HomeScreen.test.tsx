@@ -143,3 +143,12 @@ describe("online language detection", () => {
         expect(detectLanguage).not.toHaveBeenCalled();
     });
 });
+
+test("a sentence in the search field opens with its glosses", async () => {
+    await renderHome();
+    await enterText(SEARCH_LABEL, "the reluctant witness testified");
+
+    await pressButton("Explain each word");
+
+    expect(await screen.findByRole("link", { name: /^reluctant: / })).toBeOnTheScreen();
+});
