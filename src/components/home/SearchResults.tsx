@@ -26,7 +26,7 @@ export default function SearchResults({ lookupQuery, submission }: SearchResults
         }
         const hasMatch = results.some(({ matchType }) => matchType !== "typo");
         return (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
                 {!hasMatch && results.length > 0 && <SectionLabel>{t("noMatch.corrections")}</SectionLabel>}
                 {results.length > 0 && <SuggestionList results={results} onSelect={openWord} />}
                 {!hasMatch && <NoMatchCard query={query} lang={lang} onlineDetection={submission.onlineDetection} />}
@@ -38,7 +38,7 @@ export default function SearchResults({ lookupQuery, submission }: SearchResults
         return null;
     }
     return (
-        <View className="mb-1 max-h-[42%]">
+        <View className="mx-4 mb-1 max-h-[42%] overflow-hidden rounded-card">
             <QueryView query={lookupQuery} skeleton={null}>
                 {renderLookup}
             </QueryView>
