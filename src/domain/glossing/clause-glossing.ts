@@ -22,9 +22,9 @@ export function glossClauses(
     for (const clause of clauses) {
         const firstIndex = glossedTokens.length;
         const phrases = phrasesByClause.get(clause)?.filter(({ result }) => result.lang === lang) ?? [];
-        const phrasesByIndex = selectPhrases(phrases, clause);
         const tokens = clause.map(({ text }) => getMatchedToken(text));
         const readings = selectReadings(tokens, lang);
+        const phrasesByIndex = selectPhrases(phrases, clause, readings);
         clause.forEach(({ start, end }, index) => {
             const phrase = phrasesByIndex.get(index);
             const word = (phrase ?? readings[index])?.result ?? null;

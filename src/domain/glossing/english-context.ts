@@ -1,74 +1,121 @@
-import type { MatchedToken } from "@/domain/glossing/matched-token";
-import type { PartOfSpeech } from "@/models/part-of-speech";
+import type { Tag } from "@/domain/glossing/english-tags";
+import type { TokenReading } from "@/domain/glossing/matched-token";
 
-type Context = { previous: MatchedToken; current: MatchedToken; next: MatchedToken };
-type ContextRule = { expected: PartOfSpeech[]; matchesContext: (context: Context) => boolean };
+/**
+ * `previous` is tested against the selected reading of the previous token, `current` and `next` against the likeliest
+ * readings of the token and of the next one. An omitted condition always holds.
+ */
+type ContextRule = { previous?: Tag[]; current?: Tag[]; next?: Tag[]; expected: Tag[] };
 
-const CLAUSE_BOUNDARY: MatchedToken = { text: "", readings: [], pos: undefined };
+const NOUNS: Tag[] = ["noun", "plural", "possessive"];
+const VERBS: Tag[] = ["verb", "presentVerb", "pastVerb", "ingVerb"];
+const AUXILIARIES: Tag[] = ["be", "have", "modal"];
+const PREPOSITIONS: Tag[] = ["prep", "of"];
+const MODIFIERS: Tag[] = ["article", "possessive", "adj", "num"];
+const OBJECT_STARTS: Tag[] = ["article", "object"];
+const NOMINALS: Tag[] = [...NOUNS, "adj", "name"];
+const NOUN_PHRASE_ENDS: Tag[] = [
+    ...AUXILIARIES,
+    ...PREPOSITIONS,
+    ...OBJECT_STARTS,
+    ...(["boundary", "to", "conj", "pron", "subject", "demonstrative", "medial"] as const),
+];
+const TAGS_BEFORE_SUBJECT: Tag[] = ["boundary", "conj", "modal", "demonstrative", "adv"];
+const CONTENT_WORDS: Tag[] = [...NOUNS, ...VERBS, "adj", "interj"];
 
-export const DETERMINER = /^(an?|the|my|your|his|its|our|their|every|another)$/i;
-const SUBJECT_PRONOUN = /^(i|he|she|we|they|who)$/i;
-const OBJECT_PRONOUN = /^(me|you|him|her|it|us|them)$/i;
-const AUXILIARY =
-    /^(will|would|can|cannot|could|shall|should|may|might|must|gonna|wanna|please|let.s)$|.n['’]t$|['’]ll$/i;
-const COPULA = /^(am|be|been|(is|are|was|were)(n.t)?)$|['’](m|re)$/i;
-const MEDIAL_ADVERB = /^(not|never|really|just|always|also|ever|even|still|only)$/i;
-const PERFECT_AUXILIARY = /^ha(ve|s|d)(n.t)?$|['’]ve$/i;
-
-function hasPartOfSpeech({ pos }: MatchedToken, partsOfSpeech: PartOfSpeech[]): boolean {
-    return pos !== undefined && partsOfSpeech.includes(pos);
-}
-
-function endsNounPhrase({ next }: Context): boolean {
-    return next.text === "" || COPULA.test(next.text) || hasPartOfSpeech(next, ["prep", "conj", "pron", "det"]);
-}
-
-function followsSubjectOrAuxiliary({ previous, current }: Context): boolean {
-    if (COPULA.test(previous.text)) {
-        return (
-            current.pos === "noun" && current.readings.some(({ result }) => result.form?.kind === "presentParticiple")
-        );
-    }
-    if (PERFECT_AUXILIARY.test(previous.text)) {
-        return /[^e]ed$|^left$/i.test(current.text);
-    }
-    return current.pos !== "adv" && (SUBJECT_PRONOUN.test(previous.text) || AUXILIARY.test(previous.text));
-}
-
-function precedesObject({ previous, current, next }: Context): boolean {
-    const isInsideNounPhrase = hasPartOfSpeech(previous, ["prep", "det", "adj", "num", "verb"]);
-    return (
-        hasPartOfSpeech(current, ["noun", "adj", "interj"]) &&
-        (DETERMINER.test(next.text) || OBJECT_PRONOUN.test(next.text)) &&
-        (!isInsideNounPhrase || /^to$/i.test(previous.text))
-    );
-}
-
-/** The first rule that matches applies. */
+/** The first rule applies whose conditions hold and whose `expected` tags include one of the token's. */
 const CONTEXT_RULES: ContextRule[] = [
-    // "a saw", "the back of"
+    // "a saw", "the back of", "his will"
+    { previous: ["article"], next: NOUN_PHRASE_ENDS, expected: [...NOUNS, "num", "det", "pron", "demonstrative"] },
+    // "will book"
+    { previous: ["modal"], current: CONTENT_WORDS, expected: ["verb"] },
+    // "they love", "he'd left"
+    { previous: ["subject", "modal"], current: CONTENT_WORDS, expected: VERBS },
+    // "has left"
+    { previous: ["have"], expected: ["pastVerb"] },
+    // "is building", "was shot"
+    { previous: ["be"], current: ["noun"], expected: ["ingVerb", "pastVerb"] },
+    // "pretty tired"
+    { previous: ["be"], current: ["adj"], next: ["adj", "pastVerb"], expected: ["adv"] },
+    // "will back the plan", "to rate my"
+    { previous: ["modal", "to"], current: [...CONTENT_WORDS, "adv"], next: OBJECT_STARTS, expected: ["verb"] },
+    // "to fund new research"
+    { previous: ["to"], current: ["noun"], next: [...NOMINALS, "det", "demonstrative"], expected: ["verb"] },
+    // "left the room", "the judge fined him"
     {
-        expected: ["noun", "num", "pron"],
-        matchesContext: (context) => DETERMINER.test(context.previous.text) && endsNounPhrase(context),
+        previous: ["boundary", "conj", "noun", "plural", "name", "pron", "demonstrative", "adv", "object"],
+        current: CONTENT_WORDS,
+        next: OBJECT_STARTS,
+        expected: VERBS,
     },
-    // "the left door", "an open window"
+    // "by building a wall", "he's lost a lot"
+    { previous: ["be", "to", ...PREPOSITIONS, ...VERBS], next: OBJECT_STARTS, expected: ["ingVerb", "pastVerb"] },
+    // "the ruling party", "in early trading"
     {
-        expected: ["noun", "adj", "adv", "num", "det", "pron"],
-        matchesContext: ({ previous }) => DETERMINER.test(previous.text),
+        previous: [...MODIFIERS, ...PREPOSITIONS],
+        current: [...CONTENT_WORDS, "adv"],
+        next: NOUNS,
+        expected: ["adj"],
     },
-    // "they love", "will book", "is building", "has booked"
-    { expected: ["verb"], matchesContext: followsSubjectOrAuxiliary },
-    // "left the room", "to rate my"
-    { expected: ["verb"], matchesContext: precedesObject },
+    // "the negotiating table"
+    { previous: MODIFIERS, current: ["pastVerb", "ingVerb"], next: NOMINALS, expected: ["adj", "pastVerb", "ingVerb"] },
+    // "a public hearing", "a basic right"
+    { previous: ["adj"], current: ["ingVerb", "adj"], next: NOUN_PHRASE_ENDS, expected: ["noun"] },
+    // "the left door", "my call"
+    { previous: ["article"], expected: [...NOUNS, "adj", "adv", "num", "det", "pron", "demonstrative", "medial"] },
+    // "first wash your hands"
+    { current: ["verb", "presentVerb"], next: ["article"], expected: VERBS },
+    // "a tough call", "without help", "this year's gains"
+    { previous: [...MODIFIERS, ...PREPOSITIONS], current: ["verb", "presentVerb"], expected: NOUNS },
+    // "is close", "it's work"
+    { previous: ["be"], current: ["verb"], next: ["boundary", "conj", ...PREPOSITIONS], expected: ["adj", "noun"] },
+    // "feels relaxed", "got married"
+    { previous: VERBS, current: ["pastVerb"], next: ["boundary", "conj", "prep"], expected: ["adj"] },
+    // "repairs were", "support has"
+    { current: ["verb", "presentVerb"], next: AUXILIARIES, expected: NOUNS },
+    // "hopes of"
+    { current: ["presentVerb"], next: ["of"], expected: ["plural"] },
+    // "trade talks failed"
+    { previous: ["noun"], current: ["presentVerb"], next: ["verb", "pastVerb"], expected: ["plural"] },
+    // "Sounds good", "Takes time"
+    { previous: ["boundary"], current: ["presentVerb"], next: ["noun", "adj", "det", "pron"], expected: VERBS },
+    // "Shares in", "some leads": a present tense needs a singular subject.
+    {
+        previous: ["boundary", "det", "to", "plural", "be", "have", ...VERBS],
+        current: ["presentVerb"],
+        expected: NOUNS,
+    },
+    // "commuters face long delays", "firms plan to"
+    { previous: ["plural"], current: ["noun"], next: [...NOMINALS, "to", "det", "demonstrative"], expected: ["verb"] },
+    // "a tax rise of"
+    { previous: ["noun"], current: ["verb"], next: ["of", "pastVerb", "presentVerb"], expected: ["noun"] },
+    // "feels like rain", "something like that"
+    { previous: ["boundary", "be", "noun", "adj", "pron", "det", ...VERBS], current: ["verb"], expected: ["prep"] },
 ];
 
-/** Lists the parts of speech that fit the token at `index` of an English clause; empty when its neighbors allow any. */
-export function listExpectedPartsOfSpeech(tokens: MatchedToken[], index: number): PartOfSpeech[] {
-    const previousIndex = index > 1 && MEDIAL_ADVERB.test(tokens[index - 1].text) ? index - 2 : index - 1;
-    const context = {
-        previous: index > 0 ? tokens[previousIndex] : CLAUSE_BOUNDARY,
-        current: tokens[index],
-        next: tokens[index + 1] ?? CLAUSE_BOUNDARY,
-    };
-    return CONTEXT_RULES.find((rule) => rule.matchesContext(context))?.expected ?? [];
+/** Selects the reading that fits between tokens with `previousTag` and `nextTag`. `readings` must not be empty. */
+export function selectByContext(readings: TokenReading[], previousTag: Tag, nextTag: Tag): TokenReading {
+    for (const { previous, current, next, expected } of CONTEXT_RULES) {
+        const isMatch =
+            (previous?.includes(previousTag) ?? true) &&
+            (current?.includes(readings[0].tag) ?? true) &&
+            (next?.includes(nextTag) ?? true);
+        const reading = isMatch && readings.find(({ tag }) => expected.includes(tag));
+        if (reading) {
+            return reading;
+        }
+    }
+    return readings[0];
+}
+
+/**
+ * Returns the `previousTag` of the token after `text`, given the `tag` and the `previousTag` of `text` itself.
+ * An adverb such as "never" is skipped, and "you" or "it" is a subject unless it follows a word that takes an object.
+ */
+export function getFollowingContext(text: string, tag: Tag, previousTag: Tag): Tag {
+    if (tag === "medial") {
+        return previousTag;
+    }
+    const isSubject = tag === "object" && TAGS_BEFORE_SUBJECT.includes(previousTag) && /^(you|it)$/i.test(text);
+    return isSubject ? "subject" : tag;
 }

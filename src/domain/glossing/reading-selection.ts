@@ -1,38 +1,39 @@
-import { listExpectedPartsOfSpeech } from "@/domain/glossing/english-context";
+import { getFollowingContext, selectByContext } from "@/domain/glossing/english-context";
+import { isPersonalName } from "@/domain/glossing/english-names";
+import type { Tag } from "@/domain/glossing/english-tags";
 import type { MatchedToken, TokenReading } from "@/domain/glossing/matched-token";
 import { hasDiacritics } from "@/domain/glossing/tokenization";
 import type { Language } from "@/models/language";
 import { LEVELS } from "@/models/level";
-import type { FormKind } from "@/models/lookup";
-import type { PartOfSpeech } from "@/models/part-of-speech";
 
-const PARTS_OF_SPEECH_BY_FORM_KIND: Partial<Record<FormKind, PartOfSpeech[]>> = {
-    plural: ["noun"],
-    possessive: ["noun"],
-    present: ["verb"],
-    past: ["verb"],
-    pastParticiple: ["verb"],
-    presentParticiple: ["verb"],
-    comparative: ["adj", "adv"],
-    superlative: ["adj", "adv"],
-};
+const LOWERCASE_LETTER = /[a-z]/;
 
-function matchesFormKind({ result: { form }, pos }: TokenReading): boolean {
-    return form === null || (PARTS_OF_SPEECH_BY_FORM_KIND[form.kind]?.includes(pos) ?? true);
+/** Inside a clause that is not in uppercase, a capital letter selects a capitalized headword: "in May", "the US". */
+function findProperNoun(tokens: MatchedToken[], index: number): TokenReading | undefined {
+    const { text, readings, isCapitalized } = tokens[index];
+    const isCaseSignificant = isCapitalized && index > 0 && LOWERCASE_LETTER.test(tokens[index - 1].text);
+    return isCaseSignificant ? readings.find(({ result }) => result.headword === text) : undefined;
 }
 
-function selectEnglishReading(tokens: MatchedToken[], index: number): TokenReading | null {
-    const { readings } = tokens[index];
+function selectEnglishReading(tokens: MatchedToken[], index: number, previousTag: Tag): TokenReading | null {
+    const { text, readings, isCapitalized } = tokens[index];
+    const nextTag = tokens[index + 1]?.lookaheadTag ?? "boundary";
+    if (isCapitalized && isPersonalName(text, index, nextTag)) {
+        return null;
+    }
     if (readings.length < 2) {
         return readings[0] ?? null;
     }
-    const expectedPartsOfSpeech = listExpectedPartsOfSpeech(tokens, index);
-    const expectedReadings = readings.filter(({ pos }) => expectedPartsOfSpeech.includes(pos));
-    // A form that is both a plural and a present tense, such as "books", is indexed under only one of the two kinds.
-    const alternativeReading = tokens[index].text.endsWith("s") ? expectedReadings[0] : undefined;
-    return (
-        expectedReadings.find(matchesFormKind) ?? alternativeReading ?? readings.find(matchesFormKind) ?? readings[0]
-    );
+    return findProperNoun(tokens, index) ?? selectByContext(readings, previousTag, nextTag);
+}
+
+function selectEnglishReadings(tokens: MatchedToken[]): (TokenReading | null)[] {
+    let previousTag: Tag = "boundary";
+    return tokens.map(({ text }, index) => {
+        const reading = selectEnglishReading(tokens, index, previousTag);
+        previousTag = getFollowingContext(text, reading?.tag ?? "name", previousTag);
+        return reading;
+    });
 }
 
 function findEasiestReading(readings: TokenReading[]): TokenReading | undefined {
@@ -47,7 +48,7 @@ function selectSlovakReadings(tokens: MatchedToken[]): (TokenReading | null)[] {
     return tokens.map(({ readings }) => (isUnaccented ? findEasiestReading(readings) : readings[0]) ?? null);
 }
 
-/** Selects the likeliest reading of each of a clause's `tokens`; null for an unknown token. */
+/** Selects the likeliest reading of each of a clause's `tokens`; null for an unknown token or a name. */
 export function selectReadings(tokens: MatchedToken[], lang: Language): (TokenReading | null)[] {
-    return lang === "sk" ? selectSlovakReadings(tokens) : tokens.map((_, index) => selectEnglishReading(tokens, index));
+    return lang === "sk" ? selectSlovakReadings(tokens) : selectEnglishReadings(tokens);
 }

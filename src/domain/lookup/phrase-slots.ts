@@ -8,7 +8,8 @@ export type PhraseSlot = {
 
 export const MAX_SLOT_LENGTH = 3;
 
-function createWordSet(...lines: string[]): Set<string> {
+/** Creates the set of the space-separated words in `lines`. */
+export function createWordSet(...lines: string[]): Set<string> {
     return new Set(lines.join(" ").split(" "));
 }
 
