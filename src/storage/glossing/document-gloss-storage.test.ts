@@ -32,6 +32,11 @@ test("counts all forms of a phrase as one vocabulary item with its first sentenc
     ]);
 });
 
+test("saves a word with its own speaker's sentence, without the dialogue dash", async () => {
+    const [{ vocabulary }] = await listSnapshots("1\n00:00:01,000 --> 00:00:02,000\n- Why?\n- Mrs. Hale had a hunch.");
+    expect(vocabulary.at(-1)).toMatchObject({ word: { headword: "hunch" }, sentence: "Mrs. Hale had a hunch." });
+});
+
 test("analyzes a token once, so its occurrences in all batches share one result", async () => {
     const { passages } = (await listSnapshots("The house.\n".repeat(1_000))).at(-1);
     expect(passages.at(-1).tokens[1].word).toBe(passages[0].tokens[1].word);
