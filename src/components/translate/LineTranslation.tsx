@@ -12,7 +12,7 @@ export default function LineTranslation({ translation, isFetching, isError }: Li
 
     if (translation !== undefined || isFetching) {
         return (
-            <View className="mb-3.5 border-l-2 border-accent pl-2.5">
+            <View className="mb-1.5 border-l-2 border-accent pl-2.5">
                 <AppText variant="example" color={isFetching ? "muted" : "foreground"}>
                     {translation ?? t("online.translating")}
                 </AppText>
@@ -21,7 +21,7 @@ export default function LineTranslation({ translation, isFetching, isError }: Li
     }
     return (
         isError && (
-            <AppText role="alert" variant="detail" color="error" className="mb-3.5">
+            <AppText role="alert" variant="detail" color="error" className="mb-1.5">
                 {t("common:offline")}
             </AppText>
         )

@@ -30,11 +30,10 @@ export default function PassageCard({ passage, lang, onSelect }: PassageCardProp
     const { block, text, tokens, glosses } = passage;
     const { data: translation, isFetching, isError, refetch } = useLineTranslation(text, lang);
     const visibleGlosses = glosses.filter((word) => isWordVisible(word, hideEasyWords));
-    const hasGlosses = visibleGlosses.length > 0;
     const isTranslatable = online !== null && tokens.length > 0;
 
     return (
-        <View className="mx-4 mb-3 overflow-hidden rounded-card bg-card">
+        <View className="mx-4 mb-3 overflow-hidden rounded-card bg-card pb-2">
             <View className="flex-row items-start">
                 <Pressable
                     role="button"
@@ -42,7 +41,7 @@ export default function PassageCard({ passage, lang, onSelect }: PassageCardProp
                     accessibilityHint={t("lineHint")}
                     disabled={tokens.length === 0}
                     onPress={() => onSelect({ text })}
-                    className={`min-h-12 flex-1 pl-3.5 pt-3.5 active:bg-border ${hasGlosses ? "pb-1.5" : "pb-3.5"} ${isTranslatable ? "" : "pr-3.5"}`}
+                    className={`min-h-12 flex-1 pb-1.5 pl-3.5 pt-3.5 active:bg-border ${isTranslatable ? "" : "pr-3.5"}`}
                 >
                     {block.cue && (
                         <AppText variant="mono" color="muted" numberOfLines={2} className="mb-1" style={TIMING_STYLE}>
@@ -67,16 +66,16 @@ export default function PassageCard({ passage, lang, onSelect }: PassageCardProp
                     />
                 )}
             </View>
-            {hasGlosses && (
-                <View className="flex-row flex-wrap gap-x-2 px-3.5 pb-2.5">
+            <View aria-live="polite" className="px-3.5">
+                <LineTranslation translation={translation} isFetching={isFetching} isError={isError} />
+            </View>
+            {visibleGlosses.length > 0 && (
+                <View className="flex-row flex-wrap gap-x-2 px-3.5 pb-0.5">
                     {visibleGlosses.map((word) => (
                         <GlossChip key={serializeGlossKey(word)} word={word} onPress={() => openWord(word)} />
                     ))}
                 </View>
             )}
-            <View aria-live="polite" className="px-3.5">
-                <LineTranslation translation={translation} isFetching={isFetching} isError={isError} />
-            </View>
         </View>
     );
 }
