@@ -2,21 +2,20 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 
 import { useRuntime } from "@/context/runtime-context";
 import type { TextSelection } from "@/models/instant-lookup";
-import { glossText } from "@/storage/glossing/gloss-storage";
-import { type InstantLookup, lookupSelection } from "@/storage/reading/instant-lookup-storage";
+import { analyzeText, type InstantLookup, lookupSelection } from "@/storage/reading/instant-lookup-storage";
 
-/** Looks up `selection`. A text is glossed once, and its previous word stays available until the next is loaded. */
+/** Looks up `selection`. A text is analyzed once, and its previous word stays available until the next is loaded. */
 export function useInstantLookup(selection: TextSelection | null): UseQueryResult<InstantLookup> {
     const { databases, queryClient } = useRuntime();
     const text = selection?.text;
 
     async function loadLookup(currentSelection: TextSelection): Promise<InstantLookup> {
-        const glossedText = await queryClient.fetchQuery({
-            queryKey: ["glossed-text", currentSelection.text],
-            queryFn: () => glossText(databases, currentSelection.text),
+        const analysis = await queryClient.fetchQuery({
+            queryKey: ["text-analysis", currentSelection.text],
+            queryFn: () => analyzeText(databases, currentSelection.text),
             meta: { tables: ["user_entries"] },
         });
-        return lookupSelection(databases, currentSelection, glossedText);
+        return lookupSelection(databases, currentSelection, analysis);
     }
 
     return useQuery<InstantLookup>({

@@ -1,13 +1,12 @@
 import { serializeWordKey } from "@/models/word";
-import { glossText } from "@/storage/glossing/gloss-storage";
-import { lookupSelection } from "@/storage/reading/instant-lookup-storage";
+import { analyzeText, lookupSelection } from "@/storage/reading/instant-lookup-storage";
 
 import { openTestDatabases } from "../../../test/support/test-databases";
 
 async function lookupText(text: string, selectedWord?: string) {
     const databases = await openTestDatabases();
     const offset = selectedWord === undefined ? undefined : text.indexOf(selectedWord);
-    const lookup = await lookupSelection(databases, { text, offset }, await glossText(databases, text));
+    const lookup = await lookupSelection(databases, { text, offset }, await analyzeText(databases, text));
     const words = lookup.match ? [lookup.match.word, ...lookup.match.alternatives] : [];
     return { ...lookup, wordKeys: words.map(serializeWordKey) };
 }

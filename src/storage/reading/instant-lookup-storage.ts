@@ -4,12 +4,12 @@ import { selectToken } from "@/domain/reading/token-selection";
 import { selectWholeWordResults } from "@/domain/reading/whole-word-results";
 import type { TextSelection } from "@/models/instant-lookup";
 import type { Language } from "@/models/language";
-import type { LookupResult } from "@/models/lookup";
+import type { LookupResponse, LookupResult } from "@/models/lookup";
 import { MAX_SUGGESTION_COUNT } from "@/models/settings";
 import { serializeWordKey } from "@/models/word";
 import type { WordDetail } from "@/models/word-detail";
 import type { Databases } from "@/storage/database";
-import type { GlossedText } from "@/storage/glossing/gloss-storage";
+import { type GlossedText, glossText } from "@/storage/glossing/gloss-storage";
 import { lookupWord } from "@/storage/words/lookup-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 import { uniqueBy } from "@/utils/collections";
@@ -36,19 +36,23 @@ export type InstantLookup = {
 
 type LookupTarget = Pick<InstantLookup, "query" | "context"> & { gloss: LookupResult | null };
 
-/** Catches the headwords that glossing splits, such as a proverb with a comma. */
-async function isHeadword(databases: Databases, text: string): Promise<boolean> {
-    const { results } = await lookupWord(databases, text, 1);
-    return results[0]?.matchType === "exact";
+/** What all selections within one text share. `wholeTextLookup` treats the text as one query. */
+type TextAnalysis = GlossedText & { wholeTextLookup: LookupResponse };
+
+/** Glosses `text` and looks it up as a whole, concurrently. */
+export async function analyzeText(databases: Databases, text: string): Promise<TextAnalysis> {
+    const [glossedText, wholeTextLookup] = await Promise.all([
+        glossText(databases, text),
+        lookupWord(databases, text, MAX_SUGGESTION_COUNT),
+    ]);
+    return { ...glossedText, wholeTextLookup };
 }
 
-async function resolveTarget(
-    databases: Databases,
-    { text, offset }: TextSelection,
-    tokens: GlossedToken[],
-): Promise<LookupTarget> {
+function resolveTarget({ text, offset }: TextSelection, { tokens, wholeTextLookup }: TextAnalysis): LookupTarget {
     const selectedToken = selectToken(tokens, offset);
-    if (selectedToken === undefined || (tokens.length > 1 && (await isHeadword(databases, text)))) {
+    // Glossing splits some headwords, such as a proverb with a comma.
+    const isSplitHeadword = tokens.length > 1 && wholeTextLookup.results[0]?.matchType === "exact";
+    if (selectedToken === undefined || isSplitHeadword) {
         return { query: text, context: null, gloss: null };
     }
     const isSinglePhrase = tokens.every(({ headIndex }) => headIndex === selectedToken.headIndex);
@@ -60,21 +64,25 @@ async function resolveTarget(
     };
 }
 
-/** Looks up the selected word or phrase. `glossedText` is the result of glossing `selection.text`. */
+/** Looks up the selected word or phrase. `analysis` is the result of `analyzeText` for `selection.text`. */
 export async function lookupSelection(
     databases: Databases,
     selection: TextSelection,
-    glossedText: GlossedText,
+    analysis: TextAnalysis,
 ): Promise<InstantLookup> {
-    const { query, context, gloss } = await resolveTarget(databases, selection, glossedText.tokens);
-    const { lang, results } = await lookupWord(databases, query, MAX_SUGGESTION_COUNT);
+    const { query, context, gloss } = resolveTarget(selection, analysis);
+    const preferredWord = selection.word ?? gloss;
+    const [{ lang, results }, preferredDetail] = await Promise.all([
+        query === selection.text ? analysis.wholeTextLookup : lookupWord(databases, query, MAX_SUGGESTION_COUNT),
+        preferredWord && getWordDetail(databases, preferredWord),
+    ]);
     const wholeWordResults = selectWholeWordResults(query, results);
     const candidates = [selection.word, gloss, ...wholeWordResults].flatMap((candidate) => candidate ?? []);
     const [word, ...alternatives] = uniqueBy(candidates, serializeWordKey);
-    const detail = candidates.length > 0 ? await getWordDetail(databases, word) : null;
+    const detail = !preferredWord && candidates.length > 0 ? await getWordDetail(databases, word) : preferredDetail;
     return {
         query,
-        lang: context ? glossedText.lang : lang,
+        lang: context ? analysis.lang : lang,
         context,
         match: detail && { word, detail, alternatives },
         suggestions: detail ? [] : results,
