@@ -26,3 +26,13 @@ test.each([
 ])("%s is summarized as %s", (notation, expected) => {
     expect(summarizeEntries({ entries: [createEntry("verb", [notation])] })[0].meanings).toEqual([expected]);
 });
+
+test("spellings that differ only in a hyphen or a space are one meaning", () => {
+    const entries = [createEntry("noun", ["goosebumps", "goose bumps", "goose-bumps"])];
+    expect(summarizeEntries({ entries })[0].meanings).toEqual(["goosebumps"]);
+});
+
+test("an entry whose translations are all marginal keeps the first", () => {
+    const senses = [{ translations: ["ya", "ye"], marginalTranslations: ["ya", "ye"], labels: [] }];
+    expect(summarizeEntries({ entries: [{ pos: "pron", senses }] })[0].meanings).toEqual(["ya"]);
+});

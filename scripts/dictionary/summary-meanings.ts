@@ -3,6 +3,10 @@ import { formatSummaryMeaning, parseTranslation, type TranslationText } from "@/
 import { uniqueBy } from "@/utils/collections";
 
 import { type CompiledSense, type CompiledWord, isVulgarSense } from "./compiled-word";
+import { prependGlossSenses } from "./english/gloss-senses";
+
+/** Ignored when comparing meanings, so that "nonsmoker" and "non-smoker" are one. */
+const COMPOUND_SEPARATOR = /[- ]/g;
 
 /** Paraphrases go last, except that of a main sense without a real translation, which no other sense may replace. */
 function listMeanings(senses: CompiledSense[]): string[] {
@@ -14,15 +18,23 @@ function listMeanings(senses: CompiledSense[]): string[] {
     const translations = translationLists
         .flat()
         .sort((left, right) => Number(isDeferred(left)) - Number(isDeferred(right)));
-    return uniqueBy(translations, ({ text }) => text)
+    const marginalTexts = senses.flatMap((sense) => sense.marginalTranslations ?? []);
+    return uniqueBy(translations, ({ text }) => text.replace(COMPOUND_SEPARATOR, ""))
         .slice(0, SUMMARY_MEANING_COUNT)
+        .filter(({ text }, index) => index === 0 || !marginalTexts.includes(text))
         .map(formatSummaryMeaning);
 }
 
 /** Lists the first meanings of each entry, for rows, glosses and games. Only a vulgar word shows vulgar senses. */
-export function summarizeEntries({ entries, isVulgar }: CompiledWord): EntryMeanings[] {
+export function summarizeEntries({ lang, headword, entries, isVulgar }: CompiledWord): EntryMeanings[] {
     return entries.flatMap(({ pos, senses }) => {
         const visibleSenses = senses.filter((sense) => isVulgar || !isVulgarSense(sense));
-        return visibleSenses.length > 0 ? { pos, meanings: listMeanings(visibleSenses) } : [];
+        if (visibleSenses.length === 0) {
+            return [];
+        }
+        return {
+            pos,
+            meanings: listMeanings(lang === "en" ? prependGlossSenses(headword, pos, visibleSenses) : visibleSenses),
+        };
     });
 }

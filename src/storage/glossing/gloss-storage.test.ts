@@ -48,6 +48,16 @@ test.each([
     ["We are *goin' home.", "go"],
     ["I saw *nothin’.", "nothing"],
     ["She ate a *raisin.", "raisin"],
+    ["It opens in *May.", "May"],
+    ["*Does anyone know?", "do"],
+    ["*May I come in?", "may"],
+    ["THEY *MAY BE LATE.", "may"],
+    ["A public *hearing on Monday", "hearing"],
+    ["*It's over.", "be over"],
+    ["It is *due to rain damage.", "be due to"],
+    ["The trial, *due to begin soon", "due"],
+    ["We saw a new *play at the theatre.", "play"],
+    ["It was *built in the Gothic style.", "build"],
     ["Mama ma *má rada.", "mať rád"],
     ["*Máme ho radi.", "mať rád"],
     ["*Mám ťa rád.", "mať rád"],
@@ -73,8 +83,42 @@ test.each([
     ["I *booked two seats.", "rezervovať"],
     ["They *forfeit the deposit.", "prísť (o)"],
     ["She *books two seats.", "rezervovať"],
+    ["The trade *talks failed.", "rozhovor"],
+    ["She *talks fast.", "hovoriť"],
+    ["They played down *hopes of peace.", "nádej"],
+    ["*Shares in the bank fell.", "podiel"],
+    ["It found that *repairs were late.", "oprava"],
+    ["Commuters *face long delays.", "čeliť"],
+    ["They refused to *sign contracts.", "podpísať"],
+    ["The *ruling coalition", "vládnuci"],
+    ["*Takes time.", "vziať"],
+    ["Nice *watch!", "hodinky"],
+    ["He read his *will.", "vôľa"],
+    ["*Guess who's here.", "hádať"],
+    ["It's *pretty cold.", "dosť"],
+    ["Call me if it *rains.", "pršať"],
+    ["Don't drive *like that.", "ako"],
+    ["I really *like that.", "mať rád"],
 ])("selects the part of speech in %j", async (markedText, expectedMeaning) => {
     expect((await glossMarkedWord(markedText)).meanings[0]).toContain(expectedMeaning);
+});
+
+test.each([
+    ["Ask *Grace.", null],
+    ["Where were you, *Jack?", null],
+    ["*Frank's late.", null],
+    ["*NICK: Stop!", null],
+    ["*Stone denied it.", null],
+    ["*Stone is heavy.", "stone"],
+    ["*Mark the page.", "mark"],
+    ["PAY THE *BILL.", "bill"],
+    ["Thanks, *Detective.", "detective"],
+])("tells a name from a word in %j", async (markedText, expectedHeadword) => {
+    expect((await glossMarkedWord(markedText))?.headword ?? null).toBe(expectedHeadword);
+});
+
+test("shows two senses of an English word", async () => {
+    expect(formatGloss(await glossMarkedWord("He denied the *charges.")).meaning).toBe("poplatok, obvinenie");
 });
 
 test.each([
@@ -119,7 +163,7 @@ test("detects the language of a long text from all its parts", async () => {
 test("uses the meanings of an entry that the user overrode", async () => {
     const entry = { lang: "en", headword: "book", pos: "noun", updatedAt: "2026-01-01T00:00:00.000Z" } as const;
     const lists = { meanings: ["bichľa"], synonyms: [], antonyms: [], examples: [] };
-    await saveUserEntry(databases.user, { ...entry, ...lists }, null);
+    await saveUserEntry(databases.user, { ...entry, ...lists });
     expect((await glossMarkedWord("Read the *books.")).meanings).toEqual(["bichľa"]);
 });
 
