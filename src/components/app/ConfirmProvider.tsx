@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Button from "@/components/controls/Button";
 import AppText from "@/components/ui/AppText";
@@ -32,20 +31,25 @@ export default function ConfirmProvider({ children }: ConfirmProviderProps): Rea
         <ConfirmContext value={requestConfirmation}>
             {children}
             {pending && (
-                <Dialog title={pending.title} onClose={() => handleAnswer(false)}>
+                <Dialog
+                    title={pending.title}
+                    buttons={
+                        <>
+                            <Button
+                                variant={pending.isDestructive ? "destructive" : "primary"}
+                                label={pending.confirmLabel}
+                                onPress={() => handleAnswer(true)}
+                            />
+                            <Button
+                                variant="secondary"
+                                label={pending.cancelLabel ?? t("actions.cancel")}
+                                onPress={() => handleAnswer(false)}
+                            />
+                        </>
+                    }
+                    onClose={() => handleAnswer(false)}
+                >
                     <AppText color="muted">{pending.message}</AppText>
-                    <View className="mt-2 gap-2">
-                        <Button
-                            variant={pending.isDestructive ? "destructive" : "primary"}
-                            label={pending.confirmLabel}
-                            onPress={() => handleAnswer(true)}
-                        />
-                        <Button
-                            variant="secondary"
-                            label={pending.cancelLabel ?? t("actions.cancel")}
-                            onPress={() => handleAnswer(false)}
-                        />
-                    </View>
                 </Dialog>
             )}
         </ConfirmContext>

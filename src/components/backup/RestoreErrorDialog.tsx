@@ -14,10 +14,13 @@ export default function RestoreErrorDialog({ error, onClose }: RestoreErrorDialo
     const describeError = useDescribeBackupError();
 
     return (
-        <Dialog title={t("errors.title")} onClose={onClose}>
+        <Dialog
+            title={t("errors.title")}
+            buttons={<Button label={t("common:actions.ok")} onPress={onClose} />}
+            onClose={onClose}
+        >
             <AppText>{describeError(error) ?? t("errors.readFailed")}</AppText>
             <AppText color="muted">{t("errors.unchanged")}</AppText>
-            <Button label={t("common:actions.ok")} onPress={onClose} className="mt-2" />
         </Dialog>
     );
 }
