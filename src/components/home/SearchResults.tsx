@@ -29,7 +29,13 @@ export default function SearchResults({ lookupQuery, submission }: SearchResults
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
                 {!hasMatch && results.length > 0 && <SectionLabel>{t("noMatch.corrections")}</SectionLabel>}
                 {results.length > 0 && <SuggestionList results={results} onSelect={openWord} />}
-                {!hasMatch && <NoMatchCard query={query} lang={lang} onlineDetection={submission.onlineDetection} />}
+                {!hasMatch && (
+                    <NoMatchCard
+                        query={query}
+                        lang={lang ?? results.at(0)?.lang ?? null}
+                        onlineDetection={submission.onlineDetection}
+                    />
+                )}
             </ScrollView>
         );
     }
