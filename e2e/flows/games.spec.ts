@@ -26,6 +26,13 @@ async function startSampleBoard(page: Page) {
     await page.getByRole("button", { name: "Play", exact: true }).click();
 }
 
+async function startBoard(page: Page, sizeLabel: string) {
+    await openGame(page, "Word grid");
+    await page.getByRole("radio", { name: sizeLabel }).click();
+    await page.getByRole("button", { name: "Play", exact: true }).click();
+    return page.getByTestId("board").getByRole("button");
+}
+
 test("a circle quiz level is played to its end and unlocks the next", async ({ page }) => {
     await openGame(page, "Circle quiz");
     await page.getByRole("button", { name: "Play level 1" }).click();
@@ -105,16 +112,22 @@ test("a word can be typed instead of selected", async ({ page }) => {
 
 test("a tap selects its cell on an 8×8 board of 42×48 dp cells", async ({ page }) => {
     await page.setViewportSize({ width: 360, height: 640 });
-    await openGame(page, "Word grid");
-    await page.getByRole("radio", { name: "8×8" }).click();
-    await page.getByRole("button", { name: "Play", exact: true }).click();
-    const cells = page.getByTestId("board").getByRole("button");
+    const cells = await startBoard(page, "8×8");
 
     for (const cellIndex of [0, 7, 48, 63]) {
         await tapCells(page, [cellIndex]);
         await expect(cells.nth(cellIndex)).toHaveAttribute("aria-selected", "true");
     }
     expect(await cells.first().boundingBox()).toMatchObject({ x: 12, width: 42, height: 48 });
+});
+
+test("a 7×7 board has 48 dp cells between the system bars of a small phone", async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 568 });
+    const cells = await startBoard(page, "7×7");
+    await tapCells(page, [0]);
+
+    expect(await cells.first().boundingBox()).toMatchObject({ width: 48, height: 48 });
+    await expect(page.getByRole("button", { name: "Finish" })).toBeInViewport({ ratio: 1 });
 });
 
 test.describe("on a touch screen", () => {

@@ -93,7 +93,7 @@ async function captureWordGrid(scenario: Scenario) {
     await pressButton(grid.play);
     await tapCells(page, [8, 9, 17, 24]);
     await captureScreenshot("grid-run-taps");
-    await pressButton(grid.finish);
+    await captureLoadStates(scenario, "grid-result", () => pressButton(grid.finish));
     await page.getByRole("button", { name: grid.result.showMore }).waitFor();
     await captureScreenshot("grid-result-unscored");
     await pressButton(strings.common.actions.done);

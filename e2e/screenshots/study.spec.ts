@@ -1,3 +1,5 @@
+import { DEFAULT_ROUND_SIZE } from "@/models/flash-card";
+
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 import { advanceDays, dragFlashCard, openIdleApp, selectFiveQuestions } from "../support/study";
@@ -112,6 +114,13 @@ defineScenario("study edge states", async ({ page, strings, openApp, captureScre
     await captureScreenshot("flash-front-reversed");
     await clickButton(common.actions.close);
     await captureScreenshot("flash-leave-confirmation");
+    await page.keyboard.press("Escape");
+    for (let position = 1; position <= DEFAULT_ROUND_SIZE; position++) {
+        await clickButton(learn.flashCards.showAnswer);
+        await clickButton(learn.flashCards.known);
+    }
+    await page.getByText(learn.result.headings.perfect).waitFor();
+    await captureScreenshot("flash-summary-perfect");
 
     await openApp({ path: "/?sample=heavy" });
     await page.getByRole("tab", { name: common.tabs.Stats }).click();

@@ -81,7 +81,7 @@ export default function QuestionView({
             >
                 {/* The two spacers collapse before the feedback makes the content scroll. */}
                 <View className="max-h-8 grow" />
-                <View testID="question-prompt" className="min-h-32 items-center justify-center gap-1 pb-3">
+                <View testID="question-prompt" className="min-h-32 items-center justify-center gap-1 pb-3 pt-1">
                     {prompt}
                 </View>
                 <View className="max-h-8 grow" />

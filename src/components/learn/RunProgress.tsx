@@ -11,7 +11,7 @@ export default function RunProgress({ completedCount, totalCount }: RunProgressP
     const { t } = useTranslation("learn");
 
     return (
-        <View className="px-4 pb-2 pt-3">
+        <View className="px-4 pb-1 pt-3">
             <ProgressBar value={completedCount} max={totalCount} label={t("progress")} />
         </View>
     );

@@ -29,7 +29,11 @@ export default function SelectionBar({ board, state, onAction }: SelectionBarPro
         <View className="h-16 flex-row items-center gap-2">
             <View className="w-12">
                 {canSubmit && (
-                    <IconButton icon="close" label={t("grid.clearWord")} onPress={() => onAction({ type: "clear" })} />
+                    <IconButton
+                        icon="backspace-outline"
+                        label={t("grid.clearWord")}
+                        onPress={() => onAction({ type: "clear" })}
+                    />
                 )}
             </View>
             <View testID="selection" className="flex-1 items-center">
