@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
-import type { Box, ImageFile } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile } from "@/models/recognized-text";
 import type { Camera, CameraPreviewProps } from "@/services/camera";
 import { toPixelBox } from "@/services/pixel-box";
 

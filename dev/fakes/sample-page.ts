@@ -1,4 +1,5 @@
-import type { Box, RecognizedBlock, RecognizedLine, RecognizedWord } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { RecognizedBlock, RecognizedLine, RecognizedWord } from "@/models/recognized-text";
 
 export const SAMPLE_PAGE_SIZE = { width: 1200, height: 1600 };
 export const SAMPLE_FONT_SIZE = 54;

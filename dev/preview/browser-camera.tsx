@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Image, StyleSheet } from "react-native";
 
-import type { Box, ImageFile, RecognizedBlock } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile, RecognizedBlock } from "@/models/recognized-text";
 import type { CameraPreviewProps } from "@/services/camera";
 import { toPixelBox } from "@/services/pixel-box";
 

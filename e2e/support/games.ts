@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { getCellCenter, type Point } from "@/domain/word-grid/geometry";
+import { getCellCenter } from "@/domain/word-grid/geometry";
+import type { Point } from "@/models/geometry";
 
 import type { FakeServices } from "../../dev/fakes/create-fake-services";
 import { SAMPLE_BOARD } from "../../test/support/sample-board";

@@ -1,9 +1,9 @@
-/** A rectangle in image pixels, with the origin at the top left corner. */
-export type Box = { x: number; y: number; width: number; height: number };
+import type { Box } from "@/models/geometry";
 
 /** An upright image file and its size in pixels. */
 export type ImageFile = { uri: string; width: number; height: number };
 
+/** `box` is in image pixels. */
 export type RecognizedWord = { text: string; box: Box };
 export type RecognizedLine = RecognizedWord & { words: RecognizedWord[] };
 

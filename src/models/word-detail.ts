@@ -1,5 +1,6 @@
 import type { Level } from "@/models/level";
 import type { PartOfSpeech } from "@/models/part-of-speech";
+import type { TextRange } from "@/models/text-range";
 import type { WordKey, WordSummary } from "@/models/word";
 
 export const USAGE_LABELS = ["informal", "formal", "vulgar", "offensive", "dated", "British", "American"] as const;
@@ -21,8 +22,8 @@ export type Translation = {
 export type Example = {
     text: string;
     translation: string | null;
-    /** The character range of the headword's form in `text`, with an exclusive end. */
-    headwordRange: { start: number; end: number } | null;
+    /** The range of the headword's form in `text`. */
+    headwordRange: TextRange | null;
 };
 
 export type Sense = {

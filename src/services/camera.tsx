@@ -3,7 +3,8 @@ import type { ImageManipulatorContext } from "expo-image-manipulator";
 import { type ComponentType, createRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Box, ImageFile } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile } from "@/models/recognized-text";
 import { nativePackages } from "@/services/native-packages";
 import { type PermissionState, toPermissionState } from "@/services/permission";
 import { toPixelBox } from "@/services/pixel-box";

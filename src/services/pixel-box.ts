@@ -1,7 +1,9 @@
-import type { Box, ImageFile } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile } from "@/models/recognized-text";
+import { clampValue } from "@/utils/clamp";
 
 function roundIntoRange(value: number, minimum: number, maximum: number): number {
-    return Math.min(Math.max(Math.round(value), minimum), maximum);
+    return clampValue(Math.round(value), minimum, maximum);
 }
 
 /** Rounds `box` to whole pixels inside `image`. The native crop rejects an empty or overflowing rectangle. */

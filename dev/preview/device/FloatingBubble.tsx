@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import { clampValue } from "@/utils/clamp";
 
 const BUBBLE_SIZE = 56;
 const DISMISS_TARGET_OFFSET = 180;
@@ -33,7 +34,7 @@ export default function FloatingBubble({ onPress, onDismiss }: FloatingBubblePro
             return;
         }
         const maxTop = screenSize.height - BUBBLE_SIZE;
-        setRestPosition({ isOnLeft: left < maxLeft / 2, top: Math.min(Math.max(top, 0), maxTop) });
+        setRestPosition({ isOnLeft: left < maxLeft / 2, top: clampValue(top, 0, maxTop) });
     }
 
     const pan = Gesture.Pan()

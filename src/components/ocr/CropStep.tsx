@@ -11,7 +11,8 @@ import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import { createFullBox } from "@/domain/ocr/crop-box";
 import { useFitScale } from "@/hooks/ocr/use-fit-scale";
-import type { Box, ImageFile } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile } from "@/models/recognized-text";
 
 /** Keeps the corner handles out of the screen edges, where a drag is Android's back gesture. */
 const IMAGE_PADDING = 36;

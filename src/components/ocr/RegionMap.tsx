@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import RegionOutline from "@/components/ocr/RegionOutline";
 import ScaledImage from "@/components/ocr/ScaledImage";
-import type { Point } from "@/domain/ocr/crop-box";
 import { findNearestBoxIndex } from "@/domain/ocr/nearest-box";
 import { useFitScale } from "@/hooks/ocr/use-fit-scale";
-import type { Box, ImageFile } from "@/models/recognized-text";
+import type { Box, Point } from "@/models/geometry";
+import type { ImageFile } from "@/models/recognized-text";
 
 const IMAGE_PADDING = 8;
 const ZOOM_FACTOR = 2.5;

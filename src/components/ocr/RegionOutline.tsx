@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
 import { toViewFrame } from "@/domain/ocr/crop-box";
-import type { Box } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
 
 const STYLES = { normal: { borderWidth: 1, alpha: 0.1 }, highlighted: { borderWidth: 2, alpha: 0.35 } };
 

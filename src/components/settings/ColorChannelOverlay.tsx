@@ -3,6 +3,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { clampValue } from "@/utils/clamp";
+
 const CHANNELS = [
     { key: "s", name: "saturation", max: 100, step: 10 },
     { key: "v", name: "brightness", max: 100, step: 10 },
@@ -26,7 +28,7 @@ export default function ColorChannelOverlay({ value, onChange }: ColorChannelOve
 
     function handleAction({ key, max, step }: (typeof CHANNELS)[number], actionName: string): void {
         const channelValue = hsv[key] + (actionName === "increment" ? step : -step);
-        const nextHsv = { ...hsv, [key]: Math.min(max, Math.max(0, channelValue)) };
+        const nextHsv = { ...hsv, [key]: clampValue(channelValue, 0, max) };
         setAdjustedHsv(nextHsv);
         onChange(colord(nextHsv).toHex());
     }

@@ -1,3 +1,5 @@
+import type { Size } from "@/models/geometry";
+
 export const MAX_STAR_COUNT = 3;
 export const FINAL_STEP = 10;
 
@@ -16,7 +18,7 @@ export function getSecondsToNextStep(elapsedSec: number): number | null {
 }
 
 /** Returns the circle's radius: 10% of the container's half-diagonal for each step. */
-export function getRevealRadius(step: number, container: { width: number; height: number }): number {
+export function getRevealRadius(step: number, container: Size): number {
     return (Math.hypot(container.width, container.height) * step) / (2 * FINAL_STEP);
 }
 

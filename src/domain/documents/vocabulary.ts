@@ -1,6 +1,6 @@
 import type { GlossedPassage, VocabularyItem } from "@/domain/documents/document";
-import type { TextRange } from "@/domain/glossing/glossed-token";
 import { findSentenceRange } from "@/domain/reading/sentence";
+import type { TextRange } from "@/models/text-range";
 import { serializeWordKey } from "@/models/word";
 
 const DIALOGUE_DASH = /^[-–—] ?/;

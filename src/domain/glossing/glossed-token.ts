@@ -1,7 +1,5 @@
 import type { LookupResult } from "@/models/lookup";
-
-/** UTF-16 offsets into a text. `end` is exclusive. */
-export type TextRange = { start: number; end: number };
+import type { TextRange } from "@/models/text-range";
 
 /** One word of a text, as written. */
 export type GlossedToken = TextRange & {

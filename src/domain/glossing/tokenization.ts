@@ -1,5 +1,5 @@
-import type { TextRange } from "@/domain/glossing/glossed-token";
 import { removeDiacritics } from "@/domain/text/search-key";
+import type { TextRange } from "@/models/text-range";
 
 /** `text` is the spelling to look up, which differs from the range's text when a line break divides the word. */
 export type Token = TextRange & { text: string };

@@ -1,5 +1,6 @@
-import type { GlossedToken, TextRange } from "@/domain/glossing/glossed-token";
+import type { GlossedToken } from "@/domain/glossing/glossed-token";
 import type { LookupResult } from "@/models/lookup";
+import type { TextRange } from "@/models/text-range";
 
 type WordSpan = TextRange & { word: LookupResult };
 

@@ -1,17 +1,11 @@
-import type { Box } from "@/models/recognized-text";
+import type { Box, Point, Size } from "@/models/geometry";
+import { clampValue } from "@/utils/clamp";
 
 export const CORNERS = ["topLeft", "topRight", "bottomLeft", "bottomRight"] as const;
 export type Corner = (typeof CORNERS)[number];
-export type Point = Pick<Box, "x" | "y">;
-export type Size = Pick<Box, "width" | "height">;
 
 /** The least share of each side of the image that a crop keeps. */
 const MIN_CROP_RATIO = 0.08;
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-    "worklet";
-    return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the signs of the direction from `corner` to the center of its box. */
 export function getInwardDirection(corner: Corner): Point {

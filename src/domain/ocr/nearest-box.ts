@@ -1,5 +1,4 @@
-import type { Point } from "@/domain/ocr/crop-box";
-import type { Box } from "@/models/recognized-text";
+import type { Box, Point } from "@/models/geometry";
 
 /** Returns the index of the box nearest to `point`. Among overlapping boxes, as in a tilted photo, the center decides. */
 export function findNearestBoxIndex(boxes: Box[], point: Point): number | undefined {

@@ -1,5 +1,6 @@
-import type { GlossedToken, TextRange } from "@/domain/glossing/glossed-token";
+import type { GlossedToken } from "@/domain/glossing/glossed-token";
 import { listCompoundSpellings } from "@/domain/glossing/tokenization";
+import type { TextRange } from "@/models/text-range";
 
 /** The most characters kept on each side of a word, which bounds text without punctuation. */
 const MAX_CONTEXT_LENGTH = 140;

@@ -1,9 +1,10 @@
 import { normalizeText } from "@/domain/text/search-key";
+import type { TextRange } from "@/models/text-range";
 
 const LETTER_RUN = /[\p{L}\p{N}]+/gu;
 
 /** Finds the first whole-word occurrence in `sentence` of any of `spellings`, ignoring case. The end is exclusive. */
-export function findWordRange(sentence: string, spellings: string[]): { start: number; end: number } | null {
+export function findWordRange(sentence: string, spellings: string[]): TextRange | null {
     const runs = Array.from(sentence.matchAll(LETTER_RUN), (match) => ({
         text: normalizeText(match[0]),
         start: match.index,

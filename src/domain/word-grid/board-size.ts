@@ -1,8 +1,8 @@
+import type { Size } from "@/models/geometry";
+
 const MIN_CELL_SIZE = 48;
 /** Keeps the centers of the outer cells over 30 dp from the window's edges, where Android's back gesture starts. */
 const MIN_EDGE_MARGIN = 12;
-
-export type BoardSize = { width: number; height: number };
 
 type BoardConstraints = { contentWidth: number; windowWidth: number; maxHeight?: number };
 
@@ -10,7 +10,7 @@ type BoardConstraints = { contentWidth: number; windowWidth: number; maxHeight?:
 export function getBoardSize(
     gridSize: number,
     { contentWidth, windowWidth, maxHeight = Infinity }: BoardConstraints,
-): BoardSize {
+): Size {
     const sideLength = Math.max(gridSize * MIN_CELL_SIZE, Math.min(contentWidth, maxHeight));
     return {
         width: Math.min(sideLength, windowWidth - 2 * MIN_EDGE_MARGIN),

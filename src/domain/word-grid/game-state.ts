@@ -1,6 +1,7 @@
-import { getNearestCell, type Point } from "@/domain/word-grid/geometry";
+import { getNearestCell } from "@/domain/word-grid/geometry";
 import { MIN_WORD_LENGTH } from "@/domain/word-grid/scoring";
 import { applyDrag, applyTap, findPath, spellPath } from "@/domain/word-grid/selection";
+import type { Point } from "@/models/geometry";
 import type { CellPath, Puzzle } from "@/models/word-grid";
 
 export type Attempt = {

@@ -1,14 +1,14 @@
-/** A position on the board in cell units: the first cell spans 0 to 1 on both axes. */
-export type Point = { x: number; y: number };
+import type { Point } from "@/models/geometry";
+import { clampValue } from "@/utils/clamp";
 
-/** Returns the center of the cell at `cellIndex`. */
+/** Returns the center of the cell at `cellIndex` in cell units: the first cell spans 0 to 1 on both axes. */
 export function getCellCenter(cellIndex: number, gridSize: number): Point {
     return { x: (cellIndex % gridSize) + 0.5, y: Math.floor(cellIndex / gridSize) + 0.5 };
 }
 
 /** Returns the index of the cell nearest to `point`, which may lie outside the board. */
 export function getNearestCell({ x, y }: Point, gridSize: number): number {
-    const toLineIndex = (coordinate: number): number => Math.min(gridSize - 1, Math.max(0, Math.floor(coordinate)));
+    const toLineIndex = (coordinate: number): number => clampValue(Math.floor(coordinate), 0, gridSize - 1);
     return toLineIndex(y) * gridSize + toLineIndex(x);
 }
 

@@ -1,4 +1,5 @@
-import { areCellsAdjacent, getCellCenter, getDistance, getNearestCell, type Point } from "@/domain/word-grid/geometry";
+import { areCellsAdjacent, getCellCenter, getDistance, getNearestCell } from "@/domain/word-grid/geometry";
+import type { Point } from "@/models/geometry";
 import type { Board, CellPath } from "@/models/word-grid";
 
 /** In cell units. The corners of a cell are inactive, so that an imprecise diagonal selects no cell beside it. */

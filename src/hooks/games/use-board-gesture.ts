@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
-import type { BoardSize } from "@/domain/word-grid/board-size";
 import type { GameAction } from "@/domain/word-grid/game-state";
-import { getNearestCell, type Point } from "@/domain/word-grid/geometry";
+import { getNearestCell } from "@/domain/word-grid/geometry";
+import type { Point, Size } from "@/models/geometry";
 
 /** In cell units. A shorter movement is a tap. */
 const MIN_DRAG_DISTANCE = 0.3;
@@ -14,7 +14,7 @@ type BoardGesture = { gesture: ComposedGesture; pressedCellIndex: number | null 
 /** Translates drags and taps on a board of `boardSize` into game actions. */
 export function useBoardGesture(
     gridSize: number,
-    boardSize: BoardSize,
+    boardSize: Size,
     onAction: (action: GameAction) => void,
 ): BoardGesture {
     const [pressedCellIndex, setPressedCellIndex] = useState<number | null>(null);

@@ -1,8 +1,8 @@
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import { type Corner, moveBox, moveCorner, type Size } from "@/domain/ocr/crop-box";
-import type { Box } from "@/models/recognized-text";
+import { type Corner, moveBox, moveCorner } from "@/domain/ocr/crop-box";
+import type { Box, Size } from "@/models/geometry";
 
 /** `box` is in the pixels of an image of `imageSize`, which is drawn at `scale`. */
 export type CropState = { box: SharedValue<Box>; imageSize: Size; scale: number };

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
-import type { Size } from "@/domain/ocr/crop-box";
+import type { Size } from "@/models/geometry";
 
 /** Returns the scale at which `image` fits, inside `padding`, the view that gets `handleLayout`; 0 before layout. */
 export function useFitScale(

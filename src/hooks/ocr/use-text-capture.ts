@@ -8,7 +8,8 @@ import { useShowToast } from "@/context/toast-context";
 import { createFullBox } from "@/domain/ocr/crop-box";
 import { listTextRegions } from "@/domain/ocr/text-regions";
 import { useSetting } from "@/hooks/use-settings";
-import type { Box, ImageFile, RecognizedBlock } from "@/models/recognized-text";
+import type { Box } from "@/models/geometry";
+import type { ImageFile, RecognizedBlock } from "@/models/recognized-text";
 
 type Photo = { image: ImageFile; cropBox: Box };
 type Scan = { image: ImageFile; blocks: RecognizedBlock[]; wordCount: number };
