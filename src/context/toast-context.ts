@@ -1,8 +1,9 @@
 import { createContext } from "react";
 
 import { useRequiredContext } from "@/context/use-required-context";
+import type { Action } from "@/models/action";
 
-export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+export type Toast = { message: string; action?: Action };
 
 export type ToastState = {
     toast: Toast | null;

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-const GUTTER = 16;
+import { GUTTER } from "@/styles/layout";
+
 const MAX_WIDTH = 480;
 
 /** Returns the window's width inside the gutters, at most 480 dp on a tablet. */

@@ -27,6 +27,14 @@ const VARIANTS = {
 export type TextVariant = keyof typeof VARIANTS;
 export type Typography = Record<TextVariant, { fontFamily: FontFamily; fontSize: number; lineHeight: number }>;
 
+/** A longer text does not fit on one line of a small phone in the large size. */
+const MAX_LARGE_HEADWORD_LENGTH = 13;
+
+/** Returns the variant in which `headword` heads a screen or a card. */
+export function getHeadwordVariant(headword: string): TextVariant {
+    return headword.length > MAX_LARGE_HEADWORD_LENGTH ? "headwordMedium" : "headwordLarge";
+}
+
 /** Scales every text variant so that `body` has `bodyFontSize`. */
 export function createTypography(bodyFontSize: number): Typography {
     const entries = Object.entries(VARIANTS).map(([variant, { fontFamily, size, lineHeight, growth }]) => {

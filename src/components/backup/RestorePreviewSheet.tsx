@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import SectionCountRow from "@/components/backup/SectionCountRow";
-import Button from "@/components/controls/Button";
+import ButtonPair from "@/components/controls/ButtonPair";
 import SwitchRow from "@/components/controls/SwitchRow";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
@@ -45,21 +44,14 @@ export default function RestorePreviewSheet({
     const footer = (
         <>
             {hasFailed && <Banner tone="error" message={t("restore.failed")} />}
-            <View className="flex-row gap-2.5">
-                <Button
-                    variant="secondary"
-                    label={t("common:actions.cancel")}
-                    isDisabled={isRestoring}
-                    onPress={onClose}
-                    className="flex-1"
-                />
-                <Button
-                    label={t("restore.confirm")}
-                    isBusy={isRestoring}
-                    onPress={() => onRestore({ shouldRestoreSettings })}
-                    className="flex-1"
-                />
-            </View>
+            <ButtonPair
+                secondary={{ label: t("common:actions.cancel"), isDisabled: isRestoring, onPress: onClose }}
+                primary={{
+                    label: t("restore.confirm"),
+                    isBusy: isRestoring,
+                    onPress: () => onRestore({ shouldRestoreSettings }),
+                }}
+            />
         </>
     );
 

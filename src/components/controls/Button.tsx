@@ -13,7 +13,7 @@ const VARIANTS = {
     text: { surfaceClassName: "border-transparent", color: "accent" },
 } as const;
 
-type ButtonProps = {
+export type ButtonProps = {
     label: string;
     onPress: () => void;
     variant?: keyof typeof VARIANTS;

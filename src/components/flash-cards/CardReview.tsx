@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import Button from "@/components/controls/Button";
+import ButtonPair from "@/components/controls/ButtonPair";
 import TextButton from "@/components/controls/TextButton";
 import FlipCard from "@/components/flash-cards/FlipCard";
 import SwipeableCard from "@/components/flash-cards/SwipeableCard";
@@ -41,15 +42,10 @@ export default function CardReview({ card, onRate }: CardReviewProps): ReactNode
             </ScrollView>
             <ScreenFooter>
                 {isRevealed ? (
-                    <View className="flex-row gap-2.5">
-                        <Button
-                            variant="secondary"
-                            label={t("flashCards.unknown")}
-                            onPress={() => onRate(false)}
-                            className="flex-1"
-                        />
-                        <Button label={t("flashCards.known")} onPress={() => onRate(true)} className="flex-1" />
-                    </View>
+                    <ButtonPair
+                        secondary={{ label: t("flashCards.unknown"), onPress: () => onRate(false) }}
+                        primary={{ label: t("flashCards.known"), onPress: () => onRate(true) }}
+                    />
                 ) : (
                     <Button label={t("flashCards.showAnswer")} onPress={handleFlip} />
                 )}

@@ -6,8 +6,8 @@ import DailyQuoteCard from "@/components/quotes/DailyQuoteCard";
 import Card from "@/components/ui/Card";
 import { useWordOfDay } from "@/hooks/dictionary/use-word-of-day";
 import { useSetting } from "@/hooks/use-settings";
+import { GUTTER } from "@/styles/layout";
 
-const GUTTER = 16;
 const CARD_GAP = 10;
 const NEXT_CARD_VISIBLE_WIDTH = 40;
 

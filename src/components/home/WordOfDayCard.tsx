@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import SectionLabel from "@/components/ui/SectionLabel";
 import FavoriteButton from "@/components/word/FavoriteButton";
+import Pronunciation from "@/components/word/Pronunciation";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import type { WordDetail } from "@/models/word-detail";
 
@@ -29,7 +30,7 @@ export default function WordOfDayCard({ word }: WordOfDayCardProps): ReactNode {
                     <AppText variant="headwordMedium" className="max-w-full">
                         {word.headword}
                     </AppText>
-                    {word.ipa !== null && <AppText variant="mono" color="muted">{`/${word.ipa}/`}</AppText>}
+                    <Pronunciation ipa={word.ipa} />
                 </View>
                 <AppText variant="detail" numberOfLines={1}>
                     {meanings}

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Button from "@/components/controls/Button";
+import ButtonPair from "@/components/controls/ButtonPair";
 import AlternativeWords from "@/components/instant-window/AlternativeWords";
 import CompactEntryCard from "@/components/instant-window/CompactEntryCard";
 import InstantBody from "@/components/instant-window/InstantBody";
 import type { OpenInAppHandler } from "@/components/instant-window/open-in-app-handler";
+import ScreenFooter from "@/components/ui/ScreenFooter";
 import FalseFriendCard from "@/components/word/FalseFriendCard";
 import WordHeading from "@/components/word/WordHeading";
 import { prioritizeEntry } from "@/domain/reading/entry-order";
@@ -51,16 +52,16 @@ export default function InstantResult({
                 {detail.falseFriend && <FalseFriendCard falseFriend={detail.falseFriend} />}
                 {isPhrase && alternativeWords}
             </InstantBody>
-            <View className="flex-row gap-2.5 px-4 pb-4 pt-2">
-                <Button
-                    variant="secondary"
-                    icon={isFavorite ? "star" : "star-outline"}
-                    label={t(isFavorite ? "saved" : "favorite")}
-                    onPress={toggleFavorite}
-                    className="flex-1"
+            <ScreenFooter>
+                <ButtonPair
+                    secondary={{
+                        icon: isFavorite ? "star" : "star-outline",
+                        label: t(isFavorite ? "saved" : "favorite"),
+                        onPress: toggleFavorite,
+                    }}
+                    primary={{ label: t("openInApp"), onPress: () => onOpenInApp("word", wordKey) }}
                 />
-                <Button label={t("openInApp")} onPress={() => onOpenInApp("word", wordKey)} className="flex-1" />
-            </View>
+            </ScreenFooter>
         </View>
     );
 }

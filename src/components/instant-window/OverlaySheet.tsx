@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Scrim from "@/components/ui/Scrim";
 import SheetSurface from "@/components/ui/SheetSurface";
+import { MIN_TARGET_SIZE } from "@/styles/layout";
 
-const MIN_SCRIM_HEIGHT = 48;
 const MAX_SHEET_WIDTH = 640;
 const ENTRANCE_DISTANCE = 48;
 const ENTRANCE_DURATION_MS = 180;
@@ -26,7 +26,7 @@ export default function OverlaySheet({ onClose, children }: OverlaySheetProps): 
         progress.set(withTiming(1, { duration: ENTRANCE_DURATION_MS }));
     }, [progress]);
 
-    const padding = { paddingTop: insets.top + MIN_SCRIM_HEIGHT, paddingLeft: insets.left, paddingRight: insets.right };
+    const padding = { paddingTop: insets.top + MIN_TARGET_SIZE, paddingLeft: insets.left, paddingRight: insets.right };
     return (
         <KeyboardAvoidingView
             behavior="padding"

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
+import { MIN_TARGET_SIZE } from "@/styles/layout";
 
-const MIN_HEIGHT = 48;
 const VERTICAL_PADDING = 4;
 
 /** `label` is the accessible name, which may omit the punctuation of `text`. */
@@ -20,7 +20,7 @@ type TokenButtonProps = Token & {
 
 /** Returns the height of a button with one line of text. */
 export function getTokenHeight(lineHeight: number): number {
-    return Math.max(MIN_HEIGHT, lineHeight + 2 * VERTICAL_PADDING);
+    return Math.max(MIN_TARGET_SIZE, lineHeight + 2 * VERTICAL_PADDING);
 }
 
 /** A word, line or block as a tile inside a 48 dp target. Selection keeps its width, so that the rows do not reflow. */
@@ -43,7 +43,7 @@ export default function TokenButton({
             onPress={() => onSelect(index)}
             onLayout={onLayout}
             className="min-w-12 max-w-full justify-center px-0.5 active:opacity-50"
-            style={{ minHeight: MIN_HEIGHT, paddingVertical: VERTICAL_PADDING }}
+            style={{ minHeight: MIN_TARGET_SIZE, paddingVertical: VERTICAL_PADDING }}
         >
             <View
                 style={{ paddingVertical: textPadding }}

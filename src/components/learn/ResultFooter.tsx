@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import Button from "@/components/controls/Button";
 import ScreenFooter from "@/components/ui/ScreenFooter";
+import type { Action } from "@/models/action";
 
-type FooterAction = { label: string; onPress: () => void };
-type ResultFooterProps = { primaryAction: FooterAction; secondaryAction?: FooterAction };
+type ResultFooterProps = { primaryAction: Action; secondaryAction?: Action };
 
 /** The buttons under a result: side by side while their labels fit, and otherwise the primary one on top. */
 export default function ResultFooter({ primaryAction, secondaryAction }: ResultFooterProps): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Button from "@/components/controls/Button";
+import ButtonPair from "@/components/controls/ButtonPair";
 
 type StepFooterProps = { label: string; isBusy?: boolean; onPress: () => void; onRetake: () => void };
 
@@ -11,9 +11,8 @@ export default function StepFooter({ onRetake, ...mainAction }: StepFooterProps)
     const { t } = useTranslation("ocr");
 
     return (
-        <View className="flex-row gap-2.5 px-4 pb-4 pt-3">
-            <Button variant="secondary" label={t("newPhoto")} onPress={onRetake} className="flex-1" />
-            <Button {...mainAction} className="flex-1" />
+        <View className="px-4 pb-4 pt-3">
+            <ButtonPair secondary={{ label: t("newPhoto"), onPress: onRetake }} primary={mainAction} />
         </View>
     );
 }

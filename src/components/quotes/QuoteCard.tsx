@@ -5,26 +5,22 @@ import { View } from "react-native";
 import IconButton from "@/components/controls/IconButton";
 import AppText from "@/components/ui/AppText";
 import SectionLabel from "@/components/ui/SectionLabel";
-import { useServices } from "@/context/runtime-context";
-import { useShowToast } from "@/context/toast-context";
 import { useFormatAttribution } from "@/hooks/quotes/use-format-attribution";
+import { useShareText } from "@/hooks/use-share-text";
 import type { Quote, UserQuote } from "@/models/quote";
 
 type QuoteCardProps = { quote: Quote; isDaily: boolean; onEdit: (quote: UserQuote) => void };
 
 /** A quote with its translation and author. Any quote can be shared, and the user's own edited. */
 export default function QuoteCard({ quote, isDaily, onEdit }: QuoteCardProps): ReactNode {
-    const { t } = useTranslation(["quotes", "common"]);
-    const { sharing } = useServices();
-    const showToast = useShowToast();
+    const { t } = useTranslation("quotes");
+    const shareText = useShareText();
     const formatAttribution = useFormatAttribution();
     const translation = quote.kind === "user" ? null : quote.translation;
 
     function handleShare(): void {
         const lines = [quote.text, translation, quote.author && `— ${formatAttribution(quote)}`];
-        sharing
-            .shareText(lines.filter(Boolean).join("\n"))
-            .catch(() => showToast({ message: t("common:shareFailed") }));
+        shareText(lines.filter(Boolean).join("\n"));
     }
 
     return (

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import Button from "@/components/controls/Button";
+import ButtonPair from "@/components/controls/ButtonPair";
 import Sheet from "@/components/ui/Sheet";
 
 type SettingSheetProps = {
@@ -17,16 +16,10 @@ type SettingSheetProps = {
 export default function SettingSheet({ title, isDefault, onReset, onClose, children }: SettingSheetProps): ReactNode {
     const { t } = useTranslation(["settings", "common"]);
     const footer = (
-        <View className="flex-row gap-2.5">
-            <Button
-                variant="secondary"
-                label={t("reset")}
-                isDisabled={isDefault}
-                onPress={onReset}
-                className="flex-1"
-            />
-            <Button label={t("common:actions.done")} onPress={onClose} className="flex-1" />
-        </View>
+        <ButtonPair
+            secondary={{ label: t("reset"), isDisabled: isDefault, onPress: onReset }}
+            primary={{ label: t("common:actions.done"), onPress: onClose }}
+        />
     );
 
     return (

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Button from "@/components/controls/Button";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import type { Action } from "@/models/action";
 
 const TONES = {
     info: { className: "bg-accent-soft", icon: "information-circle", color: "accent" },
@@ -15,7 +16,7 @@ type BannerProps = {
     tone: keyof typeof TONES;
     title?: string;
     message: string;
-    action?: { label: string; onPress: () => void };
+    action?: Action;
 };
 
 /** An inline notice, such as a denied permission with its link to system settings. */

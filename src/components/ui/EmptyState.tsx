@@ -6,6 +6,7 @@ import AppText from "@/components/ui/AppText";
 import type { IconName } from "@/components/ui/Icon";
 import IconBadge from "@/components/ui/IconBadge";
 import { useTheme } from "@/context/theme-context";
+import type { Action } from "@/models/action";
 
 /** In lines of the title. In a lower area the icon would push the action out of view. */
 const MIN_LINE_COUNT_WITH_ICON = 9;
@@ -14,7 +15,7 @@ type EmptyStateProps = {
     icon: IconName;
     title: string;
     message?: string;
-    action: { label: string; onPress: () => void };
+    action: Action;
     children?: ReactNode;
 };
 

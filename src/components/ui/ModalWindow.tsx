@@ -7,8 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ThemeVariables from "@/components/app/ThemeVariables";
 import Scrim from "@/components/ui/Scrim";
 import ToastViewport from "@/components/ui/ToastViewport";
-
-const MIN_SCRIM_HEIGHT = 48;
+import { MIN_TARGET_SIZE } from "@/styles/layout";
 
 type ModalWindowProps = { justifyContent: "center" | "flex-end"; onClose: () => void; children: ReactNode };
 
@@ -22,7 +21,7 @@ export default function ModalWindow({ justifyContent, onClose, children }: Modal
                 <ThemeVariables>
                     <KeyboardAvoidingView
                         behavior="padding"
-                        style={{ flex: 1, justifyContent, paddingTop: insets.top + MIN_SCRIM_HEIGHT }}
+                        style={{ flex: 1, justifyContent, paddingTop: insets.top + MIN_TARGET_SIZE }}
                     >
                         <Scrim onPress={onClose} />
                         {children}

@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import IconButton from "@/components/controls/IconButton";
-import { useServices } from "@/context/runtime-context";
-import { useShowToast } from "@/context/toast-context";
 import { hasSeveralPronunciations, joinPronunciations } from "@/domain/text/pronunciation";
+import { useShareText } from "@/hooks/use-share-text";
 import type { WordDetail } from "@/models/word-detail";
 
 type ShareWordButtonProps = { word: WordDetail };
@@ -16,8 +15,7 @@ function appendPronunciation(text: string, ipa: string | null): string {
 /** Sends a word and its meanings to the system share sheet. */
 export default function ShareWordButton({ word }: ShareWordButtonProps): ReactNode {
     const { t } = useTranslation(["word", "common"]);
-    const { sharing } = useServices();
-    const showToast = useShowToast();
+    const shareText = useShareText();
 
     function handlePress(): void {
         const isHeteronym = hasSeveralPronunciations(word.entries.flatMap((entry) => entry.senses));
@@ -26,9 +24,7 @@ export default function ShareWordButton({ word }: ShareWordButtonProps): ReactNo
             const meanings = senses.map((sense) => sense.translations.map(({ text }) => text).join(", "));
             return `${appendPronunciation(t(`partsOfSpeech.${pos}`), joinPronunciations(senses))}: ${meanings.join("; ")}`;
         });
-        sharing
-            .shareText([heading, ...entryLines].join("\n"))
-            .catch(() => showToast({ message: t("common:shareFailed") }));
+        shareText([heading, ...entryLines].join("\n"));
     }
 
     return <IconButton icon="share-social-outline" label={t("common:actions.share")} onPress={handlePress} />;

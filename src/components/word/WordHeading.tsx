@@ -11,8 +11,8 @@ import { joinPronunciations } from "@/domain/text/pronunciation";
 import { useFittedTextStyle } from "@/hooks/use-fitted-text-style";
 import type { MatchedForm } from "@/models/lookup";
 import type { WordDetail } from "@/models/word-detail";
+import { getHeadwordVariant } from "@/styles/typography";
 
-const MAX_LARGE_HEADWORD_LENGTH = 13;
 /** The gutters and the speak button. */
 const HORIZONTAL_INSET = 92;
 
@@ -21,9 +21,7 @@ type WordHeadingProps = { word: WordDetail; form?: MatchedForm | null; isCompact
 /** The headword with its pronunciation, language, level and the form that led to it. */
 export default function WordHeading({ word, form, isCompact = false }: WordHeadingProps): ReactNode {
     const { t } = useTranslation("word");
-    const { t: tCommon } = useTranslation();
-    const isLarge = !isCompact && word.headword.length <= MAX_LARGE_HEADWORD_LENGTH;
-    const headwordVariant = isLarge ? "headwordLarge" : "headwordMedium";
+    const headwordVariant = isCompact ? "headwordMedium" : getHeadwordVariant(word.headword);
     const headwordStyle = useFittedTextStyle(word.headword, headwordVariant, HORIZONTAL_INSET);
     const variants = word.variants.map(({ headword, labels }) =>
         labels.length === 0 ? headword : `${headword} (${labels.map((label) => t(`labels.${label}`)).join(", ")})`,
@@ -33,7 +31,7 @@ export default function WordHeading({ word, form, isCompact = false }: WordHeadi
         <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Pronunciation ipa={joinPronunciations(word.entries.flatMap((entry) => entry.senses)) ?? word.ipa} />
             <View className="max-w-full flex-row flex-wrap gap-x-2 gap-y-1">
-                <Badge label={tCommon(`languages.${word.lang}`)} />
+                <Badge label={t(`languages.${word.lang}`, { ns: "common" })} />
                 {!isCompact && word.level !== null && <Badge label={word.level} />}
                 {!isCompact && word.isImportant && <Badge label={t("important")} color="accent" />}
             </View>
