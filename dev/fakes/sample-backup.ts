@@ -1,12 +1,13 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { BackupFile } from "@/models/backup-file";
 
 const START_TIME = Date.UTC(2026, 2, 1, 12);
-const DAY_MS = 86_400_000;
 
 /** Creates a backup with `rowCount` distinct rows in every section. */
 export function createSampleBackup(rowCount: number): BackupFile {
     const rows = Array.from({ length: rowCount }, (_, index) => {
-        const timestamp = new Date(START_TIME - index * DAY_MS).toISOString();
+        const timestamp = new Date(START_TIME - index * millisecondsInDay).toISOString();
         const word = { lang: "sk" as const, headword: `slovíčko ${String(index).padStart(4, "0")}` };
         return { index, timestamp, date: timestamp.slice(0, 10), word };
     });

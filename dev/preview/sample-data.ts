@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { toSearchKey } from "@/domain/text/search-key";
 import type { WordKey } from "@/models/word";
 import type { Database, Databases } from "@/storage/database";
@@ -14,7 +16,7 @@ export const SAMPLE_SIZES = {
 
 type SampleSize = (typeof SAMPLE_SIZES)["typical"];
 
-const PERIOD_MS = 42 * 86_400_000;
+const PERIOD_MS = 42 * millisecondsInDay;
 const ALL_IMPORTANT_WORDS = {
     collection: "important",
     category: null,

@@ -1,11 +1,10 @@
 import type { Page } from "@playwright/test";
+import { millisecondsInDay } from "date-fns/constants";
 
 import type { FakeServices } from "../../dev/fakes/create-fake-services";
 import type { Scenario } from "./screenshot-scenario";
 
 declare const fakeServices: FakeServices;
-
-const DAY_MS = 86_400_000;
 
 /** Opens the app and waits for the word of the day, whose write would fail during the capture of an error state. */
 export async function openIdleApp({ page, strings, openApp }: Scenario) {
@@ -27,7 +26,7 @@ export function advanceDays(page: Page, dayCount: number) {
     return page.evaluate((durationMs) => {
         fakeServices.clock.advanceTime(durationMs);
         document.dispatchEvent(new Event("visibilitychange"));
-    }, dayCount * DAY_MS);
+    }, dayCount * millisecondsInDay);
 }
 
 /** Lowers the question count of the test setup from its default of 10 to 5. */

@@ -36,15 +36,15 @@ export type QuestionFact = {
 };
 
 /** `gloss` is the translation of `text`, shown after the question is answered. */
-export type GlossedText = { text: string; gloss: string | null };
+export type QuestionText = { text: string; gloss: string | null };
 
 export type Question = {
     kind: "meaning" | QuestionFact["kind"];
     /** The word of the test's source that the question is about. */
     word: WordKey;
     pos: PartOfSpeech;
-    prompt: GlossedText & { lang: Language; ipa: string | null; hint: string | null };
-    options: GlossedText[];
+    prompt: QuestionText & { lang: Language; ipa: string | null; hint: string | null };
+    options: QuestionText[];
     correctIndex: number;
     falseFriend: FalseFriend | null;
 };

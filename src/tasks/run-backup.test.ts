@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { loadRuntime } from "@/context/runtime";
 import { parseBackup } from "@/domain/backup/backup-parsing";
 import { DEFAULT_SETTINGS } from "@/models/settings";
@@ -10,7 +12,6 @@ import { createSampleBackup } from "../../dev/fakes/sample-backup";
 import { loadHeadlessRuntime } from "../../test/support/headless-runtime";
 import { runBackup, runScheduledBackup } from "./run-backup";
 
-const DAY_MS = 86_400_000;
 const DIRECTORY_URI = "content://documents/Backups";
 const HOUSE = { lang: "en", headword: "house" } as const;
 const OTHER_BACKUP = JSON.stringify(createSampleBackup(3));
@@ -34,7 +35,7 @@ async function createDevice(provider: "directory" | "drive") {
         getStatus: () => runtime.settingsStore.getSettings().backup,
         async runDays(dayCount: number) {
             for (let day = 0; day < dayCount; day++) {
-                services.clock.advanceTime(DAY_MS);
+                services.clock.advanceTime(millisecondsInDay);
                 await runScheduledBackup(runtime);
             }
         },

@@ -22,3 +22,8 @@ export function uniqueBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) 
 export function sum(values: number[]): number {
     return values.reduce((total, value) => total + value, 0);
 }
+
+/** Creates the set of the space-separated words in `lines`. */
+export function createWordSet(...lines: string[]): Set<string> {
+    return new Set(lines.join(" ").split(" "));
+}

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { millisecondsInDay } from "date-fns/constants";
 
 /** A stride of this fraction of the list keeps the indexes of nearby days far apart. */
 const GOLDEN_RATIO_CONJUGATE = 0.618;
@@ -13,6 +13,6 @@ export function getDailyIndex(dateKey: string, itemCount: number): number {
     while (getGreatestCommonDivisor(stride, itemCount) !== 1) {
         stride += 1;
     }
-    const dayNumber = Math.abs(Date.parse(dateKey) / DAY_MS);
+    const dayNumber = Math.abs(Date.parse(dateKey) / millisecondsInDay);
     return (dayNumber * stride) % itemCount;
 }

@@ -1,4 +1,4 @@
-import { createWordSet } from "@/domain/lookup/phrase-slots";
+import { createWordSet } from "@/utils/collections";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 
 /** Common words whose other senses are too rare for a gloss: "kozľa" for "kid". Model-labelled. */

@@ -1,4 +1,4 @@
-import type { Level } from "@/models/level";
+import { isEasyLevel } from "@/models/level";
 import type { PartOfSpeech } from "@/models/part-of-speech";
 import { type InflectionKind, OPTION_COUNT, type QuestionFact } from "@/models/question";
 
@@ -13,7 +13,6 @@ type InflectionRule = {
     listMistakes: (form: string, kind: InflectionKind, paradigm: Paradigm) => string[];
 };
 
-const BASIC_LEVELS: (Level | null)[] = ["A1", "A2"];
 /** Other classical plurals are left out, because an English one is accepted too: "cacti" and "cactuses". */
 const IRREGULAR_PLURAL = /(ves|oes|zzes|en|ice|eet|eeth|eese|people|criteria|phenomena)$/;
 
@@ -87,7 +86,7 @@ export function listInflectionFacts({ headword: lemma, level, entries }: Compile
         }
         const listForms = (kind: InflectionKind): string[] =>
             paradigms.flat().flatMap((form) => (form.kind === kind && !form.isNegated ? form.text : []));
-        const paradigm = { lemma, isBasic: BASIC_LEVELS.includes(level), listForms };
+        const paradigm = { lemma, isBasic: isEasyLevel(level), listForms };
 
         return rule.kinds.flatMap((kind) => {
             const validForms = listForms(kind);

@@ -50,8 +50,7 @@ CREATE TABLE examples (
     headword_start INTEGER,
     headword_end INTEGER,
     PRIMARY KEY (word_id, sense_index, example_index)
-) WITHOUT ROWID;
-CREATE INDEX translated_examples ON examples (word_id) WHERE translation IS NOT NULL;`;
+) WITHOUT ROWID;`;
 
 function isVulgarSynonym({ isVulgar, entries }: CompiledWord, { headword }: CompiledWord): boolean {
     return (

@@ -1,15 +1,14 @@
 import type { JSValue } from "node-sqlite3-wasm";
 
 import { LEMMA_MARKER, parsePattern } from "@/domain/lookup/phrase-pattern";
-import type { PartOfSpeech } from "@/models/part-of-speech";
 import { serializeList } from "@/storage/dictionary/list-column";
 import { groupBy, uniqueBy } from "@/utils/collections";
 
 import type { BuildContext } from "../build-context";
+import { isContentWord } from "../study/word-filters";
 import { insertRows, type TableWriter } from "./table-writer";
 
 const MAX_RELATED_PHRASE_COUNT = 30;
-const CONTENT_WORD_POS: PartOfSpeech[] = ["noun", "verb", "adj", "adv"];
 
 // A pattern is indexed under its word that the fewest patterns contain, so "up" and "sa" fetch almost none.
 const SCHEMA = `
@@ -60,7 +59,7 @@ function listRelatedPhraseRows({ phrases, findWord }: BuildContext): JSValue[][]
                 .flatMap(
                     (element) => findWord(phrase.lang, typeof element === "string" ? element : element.lemma) ?? [],
                 )
-                .filter((word) => CONTENT_WORD_POS.includes(word.entries[0].pos))
+                .filter(isContentWord)
                 .filter((word) => !phrase.isVulgar || word.isVulgar)
                 .map((word) => [word.id, phrase.id]),
         );

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import * as fc from "fast-check";
 
 import { scheduleReview } from "@/domain/study/card-scheduling";
@@ -14,7 +15,6 @@ import { readBackup } from "./backup-reading";
 
 const BACKUP = createSampleBackup(2);
 const JSON_TEXT = JSON.stringify(BACKUP, null, 2);
-const DAY_MS = 86_400_000;
 
 function readContent(content: string | Uint8Array) {
     return readBackup(createReadableFile("backup.json", content));
@@ -118,7 +118,7 @@ test("accepts every card schedule that ratings produce from a new or a restored 
             let schedule: CardSchedule | null = initialSchedule;
             let time = Date.UTC(2026, 0);
             for (const [isKnown, elapsedDayCount] of answers) {
-                time += elapsedDayCount * DAY_MS;
+                time += elapsedDayCount * millisecondsInDay;
                 schedule = scheduleReview(schedule, isKnown, new Date(time));
                 const row = { lang: "en", headword: "house", ...schedule };
                 expect(ROW_SCHEMAS.cardSchedules.parse(row)).toEqual(row);

@@ -1,5 +1,5 @@
 import type { Tag } from "@/domain/glossing/english-tags";
-import { createWordSet } from "@/domain/lookup/phrase-slots";
+import { createWordSet } from "@/utils/collections";
 
 /** First names and surnames that are spelled like a word, and are commoner than it when capitalized. */
 const LIKELY_NAMES = createWordSet(

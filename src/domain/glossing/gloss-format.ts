@@ -1,11 +1,10 @@
 import type { GlossedToken } from "@/domain/glossing/glossed-token";
 import type { Language } from "@/models/language";
-import type { Level } from "@/models/level";
+import { isEasyLevel } from "@/models/level";
 import type { LookupResult } from "@/models/lookup";
 import { serializeWordKey, type WordSummary } from "@/models/word";
 import { uniqueBy } from "@/utils/collections";
 
-const EASY_LEVELS: (Level | null)[] = ["A1", "A2"];
 const GLOSS_MEANING_COUNT = 2;
 
 /** By the word's language. The marker is in the language of the meanings, which the reader knows. */
@@ -16,7 +15,7 @@ const NEGATED_MEANING_FORMATTERS: Record<Language, (meanings: string[]) => strin
 
 /** Tests whether `word` is listed under the `hideEasyWords` setting. */
 export function isWordVisible({ level }: WordSummary, hideEasyWords: boolean): boolean {
-    return !hideEasyWords || !EASY_LEVELS.includes(level);
+    return !hideEasyWords || !isEasyLevel(level);
 }
 
 /** Serializes the identity of a gloss. A negated form and each part of speech of a word are separate glosses. */

@@ -10,9 +10,9 @@ import { uniqueBy } from "@/utils/collections";
 /** `tokenIndexes` ascend, and skip the tokens that only interrupt the phrase, such as "it" in "look it up". */
 export type PhraseMatch = WordMatch & { tokenIndexes: number[] };
 
-type MatchedToken = { index: number; form: MatchedForm | null; isUnaccented: boolean };
+type PhraseToken = { index: number; form: MatchedForm | null; isUnaccented: boolean };
 
-function matchWord(element: WordElement, token: AnalyzedToken, index: number): MatchedToken | null {
+function matchWord(element: WordElement, token: AnalyzedToken, index: number): PhraseToken | null {
     if (token.text === element.text) {
         return { index, form: null, isUnaccented: false };
     }
@@ -37,7 +37,7 @@ function matchSlot(
     rest: PatternElement[],
     tokens: AnalyzedToken[],
     start: number,
-): MatchedToken[] | null {
+): PhraseToken[] | null {
     for (let end = start; end <= Math.min(start + MAX_SLOT_LENGTH, tokens.length); end++) {
         const keys = tokens.slice(start, end).map((token) => token.searchKey);
         const tail = slot.accepts(keys, tokens[end]?.searchKey) ? matchElements(rest, tokens, end) : null;
@@ -49,7 +49,7 @@ function matchSlot(
     return null;
 }
 
-function matchElements(elements: PatternElement[], tokens: AnalyzedToken[], start: number): MatchedToken[] | null {
+function matchElements(elements: PatternElement[], tokens: AnalyzedToken[], start: number): PhraseToken[] | null {
     if (elements.length === 0) {
         return [];
     }
@@ -65,7 +65,7 @@ function matchElements(elements: PatternElement[], tokens: AnalyzedToken[], star
     return head && tail ? [head, ...tail] : null;
 }
 
-function createMatch(pattern: PhrasePattern, matchedTokens: MatchedToken[], tokens: AnalyzedToken[]): PhraseMatch {
+function createMatch(pattern: PhrasePattern, matchedTokens: PhraseToken[], tokens: AnalyzedToken[]): PhraseMatch {
     const word = pattern.getWord();
     const tokenIndexes = matchedTokens.map(({ index }) => index);
     const span = tokens.slice(tokenIndexes[0], tokenIndexes[tokenIndexes.length - 1] + 1);

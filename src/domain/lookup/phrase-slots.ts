@@ -1,3 +1,5 @@
+import { createWordSet } from "@/utils/collections";
+
 /** A variable part of a phrase. */
 export type PhraseSlot = {
     /** Whether the slot's tokens belong to the phrase, or keep their own meaning, like the object of a verb. */
@@ -7,11 +9,6 @@ export type PhraseSlot = {
 };
 
 export const MAX_SLOT_LENGTH = 3;
-
-/** Creates the set of the space-separated words in `lines`. */
-export function createWordSet(...lines: string[]): Set<string> {
-    return new Set(lines.join(" ").split(" "));
-}
 
 const POSSESSIVES = createWordSet("my your his her its our their");
 const DETERMINERS = createWordSet("a an the this that these those some any all both each every no another two three");

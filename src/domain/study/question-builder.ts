@@ -3,7 +3,7 @@ import { areWordsRelated, selectTranslation, type StudyWord } from "@/domain/stu
 import type { PlannedQuestion } from "@/domain/study/test-plan";
 import { toSearchKey } from "@/domain/text/search-key";
 import type { PartOfSpeech } from "@/models/part-of-speech";
-import { type GlossedText, OPTION_COUNT, type Question, type QuestionFact } from "@/models/question";
+import { type QuestionText, OPTION_COUNT, type Question, type QuestionFact } from "@/models/question";
 import { uniqueBy } from "@/utils/collections";
 import { type Random, shuffleItems } from "@/utils/random";
 
@@ -17,9 +17,9 @@ export type QuestionWords = {
     candidates: StudyWord[];
 };
 
-type QuestionDraft = { prompt: GlossedText; answer: GlossedText; distractors: GlossedText[] };
+type QuestionDraft = { prompt: QuestionText; answer: QuestionText; distractors: QuestionText[] };
 
-function glossHeadword({ headword, meanings }: StudyWord, pos: PartOfSpeech): GlossedText {
+function glossHeadword({ headword, meanings }: StudyWord, pos: PartOfSpeech): QuestionText {
     return { text: headword, gloss: meanings[pos]?.[0] ?? null };
 }
 

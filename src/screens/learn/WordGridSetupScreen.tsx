@@ -12,7 +12,6 @@ import GridRules from "@/components/word-grid/GridRules";
 import GridSizePicker from "@/components/word-grid/GridSizePicker";
 import { useServices } from "@/context/runtime-context";
 import { useGameScores } from "@/hooks/games/use-game-scores";
-import { GRID_SIZES } from "@/models/word-grid";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
 const DEFAULT_GRID_SIZE = 5;
@@ -24,9 +23,7 @@ export default function WordGridSetupScreen({ navigation }: RootScreenProps<"Wor
     const { random } = useServices();
     const query = useGameScores();
     const [selectedSize, setSelectedSize] = useState<number | null>(null);
-    // A restored score can have a size that is not offered.
-    const lastGridSize = GRID_SIZES.find((size) => size === query.data?.lastGridSize);
-    const gridSize = selectedSize ?? lastGridSize ?? DEFAULT_GRID_SIZE;
+    const gridSize = selectedSize ?? query.data?.lastGridSize ?? DEFAULT_GRID_SIZE;
 
     function handlePlay(): void {
         navigation.navigate("WordGridRun", { gridSize, seed: random.createSeed() });
