@@ -30,3 +30,17 @@ test("gives each part of speech of a heteronym its pronunciation", () => {
 
     expect(buildCardEntries(entries).map(({ ipa }) => ipa)).toEqual(["wɪnd", "waɪnd"]);
 });
+
+test("prefers a second sense to a third synonym of the first", () => {
+    const [sense] = createEntry("verb", "", null, []).senses;
+    const senses = [["vyzliecť si", "dať si dole", "vyzuť si"], ["vzlietnuť"]].map((texts) => ({
+        ...sense,
+        translations: texts.map((text) => ({ text, hint: null })),
+    }));
+
+    expect(buildCardEntries([{ pos: "verb", senses }])[0].meanings).toEqual([
+        "vyzliecť si",
+        "dať si dole",
+        "vzlietnuť",
+    ]);
+});

@@ -6,7 +6,9 @@ import type { Language } from "@/models/language";
 import type { Entry, Sense, WordDetail } from "@/models/word-detail";
 
 const MAX_ENTRY_COUNT = 2;
-const MAX_MEANING_COUNT = 3;
+const MAX_MEANING_COUNT = 4;
+/** Leaves room for further senses, in one of which the user may have met the word. */
+const MAX_SYNONYM_COUNT = 2;
 
 /** A later sense with a usage label is too marginal for a card. */
 function listMainEntries({ entries }: WordDetail): Entry[] {
@@ -17,8 +19,10 @@ function listMainEntries({ entries }: WordDetail): Entry[] {
 }
 
 function listMainMeanings(entry: Entry): string[] {
-    const meanings = entry.senses.flatMap((sense) => sense.translations.map(formatSummaryMeaning));
-    return [...new Set(meanings)].slice(0, MAX_MEANING_COUNT);
+    const translations = entry.senses.flatMap((sense, index) =>
+        sense.translations.slice(0, index === 0 ? MAX_SYNONYM_COUNT : 1),
+    );
+    return [...new Set(translations.map(formatSummaryMeaning))].slice(0, MAX_MEANING_COUNT);
 }
 
 /** Lists the first sense of each main meaning. */
