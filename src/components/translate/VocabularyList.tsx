@@ -32,18 +32,19 @@ export default function VocabularyList({ items, hasHiddenItems, onShowLines }: V
         const action = { label: t("vocabulary.showLines"), onPress: onShowLines };
         return <EmptyState icon="search-outline" title={t("vocabulary.noWords")} action={action} />;
     }
+    const sortedItems = sortVocabulary(items);
     return (
         <>
             <FlatList
                 testID="vocabulary-list"
-                data={sortVocabulary(items)}
+                data={sortedItems}
                 keyExtractor={(item) => serializeWordKey(item.word)}
                 renderItem={({ item }) => <VocabularyRow item={item} />}
                 ItemSeparatorComponent={ListSeparator}
                 windowSize={5}
             />
             <ScreenFooter>
-                <AddVocabularyButton items={items} />
+                <AddVocabularyButton items={sortedItems} />
             </ScreenFooter>
         </>
     );

@@ -1,4 +1,4 @@
-import { addFavorites, getFavorite } from "@/storage/user/favorite-storage";
+import { addFavorites, getFavorite, listFavorites } from "@/storage/user/favorite-storage";
 
 import { openTestDatabases } from "../../../test/support/test-databases";
 
@@ -21,4 +21,13 @@ test("keeps the sentence of a favorite that is added again", async () => {
     await addFavorites(user, [{ ...HOUSE, sentence: null }], NOW);
 
     expect(await getFavorite(user, HOUSE)).toMatchObject({ sentence: "A house by the sea." });
+});
+
+test("lists favorites that were added together in their given order", async () => {
+    const databases = await openTestDatabases();
+    const words = ["witness", "court", "credits"].map((headword) => ({ lang: "en", headword, sentence: null }));
+
+    await addFavorites(databases.user, words, NOW);
+
+    expect(await listFavorites(databases, { filter: "", offset: 0, limit: 3 })).toMatchObject(words);
 });

@@ -17,13 +17,13 @@ export function getFavorite(user: Database, { lang, headword }: WordKey): Promis
     return user.getFirstAsync(`${SELECT_FAVORITES} WHERE lang = ? AND headword = ?`, [lang, headword]);
 }
 
-/** Adds those of `favorites` that are not saved yet, and returns their count. */
+/** Adds those of `favorites` that are not saved yet, so that they list in this order, and returns their count. */
 export function addFavorites(user: Database, favorites: NewFavorite[], addedAt: Date): Promise<number> {
     const rows = favorites.map(({ lang, headword, sentence }) => [lang, headword, toSearchKey(headword), sentence]);
     return runInTransaction(user, async () => {
         const { changes } = await user.runAsync(
             `INSERT OR IGNORE INTO favorites (lang, headword, search_key, sentence, added_at)
-             SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ? FROM json_each(?)`,
+             SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ? FROM json_each(?) ORDER BY key DESC`,
             [addedAt.toISOString(), JSON.stringify(rows)],
         );
         return changes;
