@@ -61,6 +61,14 @@ test("opens the editor with a word that has no entry", async () => {
     expect(await screen.findByLabelText("Word")).toHaveDisplayValue("qzxqzx");
 });
 
+test("negates the meanings of a negated suggestion", async () => {
+    await renderHome();
+
+    const suggestions = await searchDictionary("nefajčiť");
+
+    expect(await suggestions.findByText(/^not smoke/)).toBeOnTheScreen();
+});
+
 test("shows the negation of a submitted form on its entry", async () => {
     await renderHome();
 
