@@ -18,7 +18,7 @@ import { listHistory } from "@/storage/user/history-storage";
 export default function HistoryList(): ReactNode {
     const { t } = useTranslation("dictionary");
     const query = useHomeList({ queryKey: ["history"], tables: ["history", "user_entries"], listPage: listHistory });
-    const { focusSearchField } = useHomeSearch();
+    const { query: filter, focusSearchField } = useHomeSearch();
     const openWord = useOpenWord();
     const formatDay = useFormatDay();
     const requestConfirmation = useRequestConfirmation();
@@ -37,7 +37,9 @@ export default function HistoryList(): ReactNode {
             query={query}
             getKey={(item) => String(item.id)}
             getSectionTitle={(item) => formatDay(new Date(item.viewedAt))}
-            headerAction={<TextButton label={t("history.clear")} onPress={handleClear} className="px-4" />}
+            headerAction={
+                filter === "" && <TextButton label={t("history.clear")} onPress={handleClear} className="px-4" />
+            }
             renderRow={(item) => (
                 <WordRow
                     word={item}
