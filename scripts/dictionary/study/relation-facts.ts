@@ -1,3 +1,4 @@
+import { getSpellingDistance } from "@/domain/lookup/edit-distance";
 import { toSearchKey } from "@/domain/text/search-key";
 import { hasSpellingOverlap } from "@/domain/text/spelling-overlap";
 import { parseTranslation } from "@/domain/text/translation-text";
@@ -63,10 +64,15 @@ function hasSameMeaning(word: CompiledWord, other: CompiledWord): boolean {
     );
 }
 
+/** The lexicon does not link two spellings that both have senses of their own, such as "tire" and "tyre". */
+function isSpellingVariant(word: CompiledWord, other: CompiledWord): boolean {
+    const isLinked = word.variants.some(({ headword }) => headword === other.headword);
+    return isLinked || getSpellingDistance(word.headword, other.headword) <= 1;
+}
+
 /** The thesaurus also links rare senses, so the main senses must agree. A common root would give the answer away. */
 const isUnambiguousSynonym: RelationTest = (word, other) => {
-    const isVariant = word.variants.some(({ headword }) => headword === other.headword);
-    return hasSameMeaning(word, other) && !isVariant && !hasCommonRoot(word, other);
+    return hasSameMeaning(word, other) && !isSpellingVariant(word, other) && !hasCommonRoot(word, other);
 };
 
 /** The English words must be opposites as well. A negating prefix, as in "unfair", would give the answer away. */
