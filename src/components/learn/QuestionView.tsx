@@ -16,7 +16,7 @@ type QuestionViewProps = {
     run: QuestionRun;
     prompt: ReactNode;
     /** The text of `prompt`, which a screen reader announces after the question's position. */
-    spokenPrompt?: string;
+    spokenPrompt: string;
     options: string[];
     correctIndex: number;
     /** Shown under the options once the question is answered. */
@@ -30,7 +30,7 @@ type QuestionViewProps = {
 export default function QuestionView({
     run,
     prompt,
-    spokenPrompt = "",
+    spokenPrompt,
     options,
     correctIndex,
     feedback,

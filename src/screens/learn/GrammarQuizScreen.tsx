@@ -11,6 +11,7 @@ import { shuffleQuestions } from "@/domain/grammar/lesson-quiz";
 import { useCompleteLesson } from "@/hooks/grammar/use-lessons";
 import { useQuestionRun } from "@/hooks/learn/use-question-run";
 import { useLeaveConfirmation } from "@/hooks/use-leave-confirmation";
+import { GAP_MARKER } from "@/models/lesson";
 import type { RootScreenProps } from "@/navigation/root-routes";
 
 /** Asks a lesson's questions in random order, explains each answer, and saves the score. */
@@ -41,6 +42,7 @@ export default function GrammarQuizScreen({ route, navigation }: RootScreenProps
         <QuestionView
             run={run}
             prompt={<GapPrompt question={question} isAnswered={run.selectedIndex !== null} />}
+            spokenPrompt={question.prompt.replace(GAP_MARKER, t("gap"))}
             options={question.options}
             correctIndex={question.options.indexOf(question.correctOption)}
             feedback={
