@@ -115,7 +115,8 @@ defineScenario("largest word grid", async (scenario) => {
     await page.getByRole("radio", { name: "8×8" }).click();
     await page.getByRole("button", { name: strings.games.grid.play, exact: true }).click();
     await page.getByTestId("board").waitFor();
-    await captureScreenshot("grid-run-largest");
+    // Eight cells of 48 dp exceed a 360 dp window. The button that types a word is their alternative.
+    await captureScreenshot("grid-run-largest", { minTargetWidth: 42 });
 });
 
 defineScenario("last circle quiz level", async (scenario) => {

@@ -24,7 +24,8 @@ export type Scenario = {
     /** The interface strings in the variant's language. */
     strings: typeof en;
     openApp: (options?: StartOptions) => Promise<void>;
-    captureScreenshot: (name: string) => Promise<void>;
+    /** Also audits the controls on screen. */
+    captureScreenshot: (name: string, options?: { minTargetWidth: number }) => Promise<void>;
 };
 
 /** Runs `runScenario` once per variant. Screenshots are saved as screenshots/VARIANT/NAME.png. */
@@ -37,10 +38,10 @@ export function defineScenario(title: string, runScenario: (scenario: Scenario) 
                     page,
                     strings: options.locale === "en" ? en : sk,
                     openApp: ({ path, settings } = {}) => openApp(page, { path, settings: { fontSize, ...settings } }),
-                    captureScreenshot: async (name) => {
+                    captureScreenshot: async (name, auditOptions) => {
                         await page.waitForTimeout(TRANSITION_DURATION_MS);
                         await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
-                        await auditControls(page, name);
+                        await auditControls(page, name, auditOptions?.minTargetWidth);
                     },
                 }),
             );
