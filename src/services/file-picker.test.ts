@@ -10,6 +10,7 @@ const mockCopyFile = jest.fn(async (uri: string, targetUri: string) => {
 });
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: mockGetDocument }));
+jest.mock("expo-file-system/legacy", () => ({ copyAsync: ({ from, to }) => mockCopyFile(from, to) }));
 jest.mock("expo-file-system", () => ({
     Paths: { cache: "file:///cache" },
     File: jest.fn((...segments: string[]) => {
@@ -23,7 +24,6 @@ jest.mock("expo-file-system", () => ({
                 return mockFiles.get(uri)?.length;
             },
             bytes: () => mockReadFile(uri),
-            copy: (target: { uri: string }) => mockCopyFile(uri, target.uri),
             delete: () => mockFiles.delete(uri),
         };
     }),

@@ -13,7 +13,8 @@ async function measureFileSize(uri: string): Promise<number> {
     const { File, Paths } = nativePackages.loadFileSystem();
     const cachedCopy = new File(Paths.cache, "picked-file.tmp");
     try {
-        await new File(uri).copy(cachedCopy, { overwrite: true });
+        // File.copy trusts the size of the source's descriptor, which is 0 for a pipe.
+        await nativePackages.loadLegacyFileSystem().copyAsync({ from: uri, to: cachedCopy.uri });
         return cachedCopy.size;
     } finally {
         if (cachedCopy.exists) {
