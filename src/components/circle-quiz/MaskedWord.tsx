@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-n
 import WordCover from "@/components/circle-quiz/WordCover";
 import AppText from "@/components/ui/AppText";
 import { getRevealRadius, listVisibleLetters } from "@/domain/circle-quiz/reveal";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 const GROWTH_DURATION_MS = 400;
 const MAX_LETTER_WIDTH_EM = 1.1;
@@ -31,14 +32,16 @@ export default function MaskedWord({ word, step, countdownSec }: MaskedWordProps
         borderRadius: radius.get(),
     }));
     const fontSize = Math.min(width / (word.length * MAX_LETTER_WIDTH_EM), height * MAX_FONT_SIZE_TO_HEIGHT);
-    const spokenLetters = listVisibleLetters(word, step).map((letter) => letter ?? t("circle.blank"));
+    const letters = listVisibleLetters(word, step);
+    const label = t("circle.hiddenWord", { letters: letters.map((letter) => letter ?? t("circle.blank")).join(", ") });
+    // A live region would also speak on each tick of the countdown inside it.
+    useAnnouncement(letters.some((letter) => letter !== null) ? label : undefined);
 
     return (
         <View
             accessible
             role="img"
-            aria-label={t("circle.hiddenWord", { letters: spokenLetters.join(", ") })}
-            aria-live="polite"
+            aria-label={label}
             onLayout={(event) => setSize(event.nativeEvent.layout)}
             className="flex-1 items-center justify-center overflow-hidden rounded-dialog bg-accent"
         >

@@ -38,7 +38,7 @@ export default function PassageCard({ passage, lang, onSelect }: PassageCardProp
                 <Pressable
                     role="button"
                     aria-label={text || t("emptyCue")}
-                    accessibilityHint={t("lineHint")}
+                    accessibilityHint={[t("lineHint"), block.cue?.timing].filter(Boolean).join("\n")}
                     disabled={tokens.length === 0}
                     onPress={() => onSelect({ text })}
                     className={`min-h-12 flex-1 pb-1.5 pl-3.5 pt-3.5 active:bg-border ${isTranslatable ? "" : "pr-3.5"}`}
@@ -66,7 +66,7 @@ export default function PassageCard({ passage, lang, onSelect }: PassageCardProp
                     />
                 )}
             </View>
-            <View aria-live="polite" className="px-3.5">
+            <View collapsable={false} aria-live="polite" className="px-3.5">
                 <LineTranslation translation={translation} isFetching={isFetching} isError={isError} />
             </View>
             {visibleGlosses.length > 0 && (

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Button from "@/components/controls/Button";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Action } from "@/models/action";
 
 const TONES = {
@@ -22,9 +23,10 @@ type BannerProps = {
 /** An inline notice, such as a denied permission with its link to system settings. */
 export default function Banner({ tone, title, message, action }: BannerProps): ReactNode {
     const { className, icon, color } = TONES[tone];
+    useAnnouncement(tone === "info" ? undefined : message);
 
     return (
-        <View role="alert" aria-live="polite" className={`gap-3 rounded-card p-3.5 ${className}`}>
+        <View role="alert" className={`gap-3 rounded-card p-3.5 ${className}`}>
             <View className="flex-row gap-2.5">
                 <Icon name={icon} color={color} />
                 <View className="flex-1 gap-0.5">
