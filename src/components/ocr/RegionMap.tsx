@@ -13,6 +13,7 @@ import type { ImageFile } from "@/models/recognized-text";
 const IMAGE_PADDING = 8;
 const ZOOM_FACTOR = 2.5;
 const MAX_TAP_DISTANCE = 12;
+const MAX_TAP_DURATION_MS = 5000;
 
 type RegionMapProps = {
     image: ImageFile;
@@ -37,6 +38,7 @@ export default function RegionMap({ image, boxes, selectedIndex, isZoomed, onSel
     const tap = Gesture.Tap()
         .runOnJS(true)
         .maxDistance(MAX_TAP_DISTANCE)
+        .maxDuration(MAX_TAP_DURATION_MS)
         .onBegin((point) => setPressedIndex(findTappedIndex(point)))
         .onStart((point) => {
             const index = findTappedIndex(point);
