@@ -4,7 +4,6 @@ import { FlatList } from "react-native";
 import MemoizedRow from "@/components/home/MemoizedRow";
 import RowDivider from "@/components/home/RowDivider";
 import { useHomeListProps } from "@/hooks/dictionary/use-home-list-props";
-import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 
 export type SectionedListProps<Item> = {
     testID: string;
@@ -28,7 +27,6 @@ export default function SectionedList<Item>({
     headerAction,
     onEndReached,
 }: SectionedListProps<Item>): ReactNode {
-    const reportScroll = useListScrollReport();
     const listProps = useHomeListProps();
 
     return (
@@ -48,7 +46,6 @@ export default function SectionedList<Item>({
                     <MemoizedRow item={item} renderRow={renderRow} />
                 </>
             )}
-            onScroll={reportScroll}
             onEndReached={onEndReached}
         />
     );

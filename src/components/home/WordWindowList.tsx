@@ -6,7 +6,6 @@ import ListSeparator, { SEPARATOR_HEIGHT } from "@/components/ui/ListSeparator";
 import WordRow from "@/components/word/WordRow";
 import { useTheme } from "@/context/theme-context";
 import { useHomeListProps } from "@/hooks/dictionary/use-home-list-props";
-import { useListScrollReport } from "@/hooks/dictionary/use-list-scroll-report";
 import { useOpenWord } from "@/hooks/dictionary/use-open-word";
 import type { WordSummary } from "@/models/word";
 import type { WordWindow } from "@/storage/words/word-window-storage";
@@ -27,12 +26,11 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
     const { headword, detail } = useTheme().typography;
     const { fontScale } = useWindowDimensions();
     const openWord = useOpenWord();
-    const reportScroll = useListScrollReport();
-    const listProps = useHomeListProps();
     const rowHeight = Math.ceil((headword.lineHeight + detail.lineHeight) * fontScale) + ROW_PADDING;
     const itemHeight = rowHeight + SEPARATOR_HEIGHT;
 
     const [initialScrollIndex] = useState(anchorIndex);
+    const listProps = useHomeListProps(initialScrollIndex * itemHeight);
     const listRef = useRef<FlatList>(null);
     const scrollOffsetRef = useRef(anchorIndex * itemHeight);
     const previousAnchorIndexRef = useRef(anchorIndex);
@@ -50,7 +48,7 @@ export default function WordWindowList({ wordWindow, onEndReached, onScrollIdle 
     useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
 
     function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-        reportScroll(event);
+        listProps.onScroll(event);
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         const firstVisibleIndex = Math.round(scrollOffsetRef.current / itemHeight);
         clearTimeout(idleTimeoutRef.current);

@@ -7,8 +7,10 @@ import { useHomeSearch } from "@/context/home-search-context";
 /** Exceeds the height of the daily cards, so that the room they give up cannot scroll the list back to its start. */
 const SCROLLED_OFFSET = 240;
 
+export type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+
 /** Returns the `onScroll` handler with which one of Home's lists collapses and restores the daily cards. */
-export function useListScrollReport(): (event: NativeSyntheticEvent<NativeScrollEvent>) => void {
+export function useListScrollReport(): ScrollHandler {
     const { query, setIsListScrolled } = useHomeSearch();
     const selectedTabIndex = useNavigationState((state) => state.index);
 
