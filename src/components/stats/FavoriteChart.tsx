@@ -32,6 +32,7 @@ export default function FavoriteChart({ weeks }: FavoriteChartProps): ReactNode 
                         disableScroll
                         hideRules
                         hideYAxisText
+                        animationDuration={0}
                         data={counts.map((value) => ({
                             value,
                             topLabelComponent: () => <AxisLabel className="mb-0.5">{value}</AxisLabel>,

@@ -34,6 +34,8 @@ export default function LookupChart({ days }: LookupChartProps): ReactNode {
                         areaChart
                         disableScroll
                         hideDataPoints
+                        // Otherwise the chart runs four seconds of invisible animations on the JavaScript thread.
+                        animationDuration={0}
                         data={counts.map((value) => ({ value }))}
                         width={width - Y_AXIS_WIDTH}
                         height={CHART_HEIGHT}
