@@ -16,6 +16,7 @@ import {
 const ROUND_COUNT = Number(process.env.ROUND_COUNT ?? 5);
 /** Every letter must change the suggestions. */
 const TYPED_WORD = "house";
+const FIRST_SENSE_SELECTOR = "div:has(> [role=link][aria-label^=dom])";
 const KEYSTROKE_DELAY_MS = 100;
 
 /** The content that appears when each tab is first opened. */
@@ -59,7 +60,7 @@ async function measureMainApp(context: BrowserContext, recordSamples: RecordSamp
     recordSamples("Keystroke", await measureInputs(target, "[data-testid=suggestions]", keystrokes));
 
     const suggestion = page.getByTestId("suggestions").getByRole("button").first();
-    recordSamples("Open an entry", await measureTap(target, suggestion, "[role=link][aria-label=dom]"));
+    recordSamples("Open an entry", await measureTap(target, suggestion, FIRST_SENSE_SELECTOR));
     await page.close();
 }
 
@@ -113,6 +114,7 @@ test("prints the response times with new and with heavy user data", async ({ bro
     }
 
     for (let round = 0; round < ROUND_COUNT; round++) {
+        console.log(`Round ${round + 1} of ${ROUND_COUNT}`);
         for (const { context, samplesByAction } of dataSets) {
             const recordSamples: RecordSamples = (action, samples) => (samplesByAction[action] ??= []).push(...samples);
             await measureMainApp(context, recordSamples);

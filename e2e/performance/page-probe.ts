@@ -17,7 +17,8 @@ export function installPageProbe(startupSelector: string) {
     function observeText(selector: string) {
         const readText = () => document.querySelector(selector)?.textContent;
         const initialText = readText();
-        probe.paintTime = new Promise((resolve) => {
+        probe.paintTime = new Promise((resolve, reject) => {
+            setTimeout(() => reject(new Error(`The text of "${selector}" did not change within 60 s`)), 60_000);
             const observer = new MutationObserver(() => {
                 if (readText() && readText() !== initialText) {
                     observer.disconnect();
