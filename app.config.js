@@ -33,7 +33,7 @@ module.exports = {
         userInterfaceStyle: "automatic",
         android: {
             package: variant.packageName,
-            versionCode: 1,
+            versionCode: 2,
             adaptiveIcon: {
                 backgroundColor: BRAND_COLOR,
                 foregroundImage: resolvePath("assets/icons/adaptive-icon.png"),
