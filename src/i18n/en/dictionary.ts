@@ -84,7 +84,7 @@ export default {
         quantity: "Amount and degree",
         relationships: "Relationships",
         society: "Society and politics",
-        sport: "Sport and free time",
+        sport: "Sports and leisure",
         success: "Success and failure",
         technology: "Science and technology",
         thinking: "Thinking and opinions",

@@ -94,7 +94,7 @@ export default {
         foreignFile: "Tento súbor nie je záloha Slovka. Hľadajte názov, ktorý sa začína na „slovko-backup“.",
         unsupportedVersion:
             "Táto záloha má verziu {{detail}}, no aplikácia podporuje verziu {{version}}. Aktualizujte Slovko a skúste to znova.",
-        invalidField: "V zálohe chýba alebo je neplatná hodnota: {{detail}}.",
+        invalidField: "Hodnota v zálohe chýba alebo je neplatná: {{detail}}.",
         notFound: "Zatiaľ tam nie je žiadna záloha.",
         offline: "Offline – skúste to neskôr",
         readFailed: "Zálohu sa nepodarilo prečítať. Overte, či je stále dostupná, a skúste to znova.",

@@ -39,7 +39,7 @@ export default {
         deleteItem: "Odstrániť {{headword}} z histórie",
         clearPrompt: {
             title: "Vymazať históriu?",
-            message: "Všetky vyhľadania zmiznú zo zoznamu aj zo štatistík. Obľúbené slová zostanú.",
+            message: "Všetky hľadania zmiznú zo zoznamu aj zo štatistík. Obľúbené slová zostanú.",
             confirmLabel: "Vymazať",
         },
     },

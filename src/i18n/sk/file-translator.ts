@@ -44,7 +44,7 @@ export default {
         },
         corrupt: {
             title: "Nečitateľný súbor",
-            message: "Súbor „{{name}}“ je poškodený. Stiahnite alebo uložte ho znova.",
+            message: "Súbor „{{name}}“ je poškodený. Znova ho stiahnite alebo uložte.",
         },
         readFailed: {
             title: "Nečitateľný súbor",

@@ -181,7 +181,7 @@ export default {
         privacy: {
             local: {
                 title: "Bez účtu",
-                text: "Vaše vyhľadávania, slová aj pokrok sú uložené v tomto telefóne. Reklamy sú súčasťou aplikácie a nič o vás nevedia.",
+                text: "Vaše hľadania, slová aj pokrok sú uložené v tomto telefóne. Reklamy sú súčasťou aplikácie a nič o vás nevedia.",
             },
             backups: {
                 title: "Zálohy a zdieľanie",

@@ -2,7 +2,7 @@ import type en from "@/i18n/en/word";
 import type { TranslationOf } from "@/i18n/translation-of";
 
 export default {
-    addFavorite: "Pridať medzi obľúbené",
+    addFavorite: "Pridať k obľúbeným",
     removeFavorite: "Odobrať z obľúbených",
     addWord: "Pridať toto slovo",
     chooseEntry: "Čo chcete upraviť?",
