@@ -41,11 +41,20 @@ function findEasiestReading(readings: TokenReading[]): TokenReading | undefined 
     return readings.find(({ result }) => result.level === easiestLevel) ?? readings[0];
 }
 
+/** Before another noun, such a word is the adjective that it derives from: "vstupné dvere", "materské mlieko". */
+function isAdjectivalNoun(reading: TokenReading | undefined): boolean {
+    return reading?.tag === "noun" && /[áéý]$/.test(reading.result.headword);
+}
+
 /** In a clause that is typed without diacritics, "nove" is the common "nové" rather than a form of the rare "nova". */
 function selectSlovakReadings(tokens: MatchedToken[]): (TokenReading | null)[] {
     const isUnaccented =
         tokens.some(({ readings }) => readings[0]?.result.matchType === "unaccented") && !hasDiacritics(tokens);
-    return tokens.map(({ readings }) => (isUnaccented ? findEasiestReading(readings) : readings[0]) ?? null);
+    return tokens.map(({ readings }, index) => {
+        const reading = isUnaccented ? findEasiestReading(readings) : readings.at(0);
+        const isAttribute = isAdjectivalNoun(reading) && tokens[index + 1]?.lookaheadTag === "noun";
+        return (isAttribute ? readings.find(({ tag }) => tag === "adj") : undefined) ?? reading ?? null;
+    });
 }
 
 /** Selects the likeliest reading of each of a clause's `tokens`; null for an unknown token or a name. */
