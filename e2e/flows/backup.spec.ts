@@ -1,22 +1,12 @@
 import fs from "node:fs";
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
+import { clickButton, clickTab } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
+import { openSettingsScreen } from "../support/navigation";
 import { pickFile } from "../support/pick-file";
 
-function clickButton(page: Page, name: string) {
-    return page.getByRole("button", { name, exact: true }).click();
-}
-
-async function reopenSettingsScreen(page: Page, name: string) {
-    await openApp(page);
-    await page.getByRole("tab", { name: "More" }).click();
-    await clickButton(page, name);
-}
-
-test("a downloaded backup brings back favorites, history and user words after all data is deleted", async ({
-    page,
-}) => {
+test("a downloaded backup restores favorites, history and user words after all data is deleted", async ({ page }) => {
     test.slow(true, "The app starts three times");
     await openApp(page);
     await clickButton(page, "Add a word");
@@ -25,7 +15,8 @@ test("a downloaded backup brings back favorites, history and user words after al
     await clickButton(page, "Save");
     await clickButton(page, "Add to favorites");
     await expect(page.getByRole("button", { name: "Remove from favorites" })).toBeVisible();
-    await reopenSettingsScreen(page, "Backup");
+    await openApp(page);
+    await openSettingsScreen(page, "Backup");
 
     const download = page.waitForEvent("download");
     await clickButton(page, "Export a backup");
@@ -46,7 +37,7 @@ test("a downloaded backup brings back favorites, history and user words after al
 
     await openApp(page);
     for (const tab of ["Favorites", "History"]) {
-        await page.getByRole("tab", { name: tab }).click();
+        await clickTab(page, tab);
         await expect(page.getByTestId(`${tab.toLowerCase()}-list`)).toContainText(/brblanina.*grumbling/);
     }
 });

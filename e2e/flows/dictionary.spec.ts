@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { clickTab } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 
 test("a word found by its form and starred is still a favorite after a reload", async ({ page }) => {
@@ -11,7 +12,7 @@ test("a word found by its form and starred is still a favorite after a reload", 
     await expect(page.getByRole("button", { name: "Remove from favorites" })).toBeVisible();
 
     await page.reload();
-    await page.getByRole("tab", { name: "Favorites" }).click();
+    await clickTab(page, "Favorites");
 
     await expect(page.getByTestId("favorites-list").getByRole("button", { name: /^go,/ })).toBeVisible();
 });
@@ -30,7 +31,7 @@ test("a tap on the text of a meaning leads to the entry of one of its translatio
     await expect(page.getByRole("heading", { name: "knižka" })).toBeVisible();
 });
 
-test("the visible rows stay still while the word list loads rows above them", async ({ page }) => {
+test("the visible rows keep their position while the word list loads rows above them", async ({ page }) => {
     await openApp(page, { settings: { suggestApp: { on: false, max: 8 } } });
     await page.getByLabel("Search the dictionary").fill("house");
     const anchorRow = page.getByTestId("word-list").getByRole("button", { name: /^house,/ });

@@ -3,12 +3,13 @@ import fs from "node:fs/promises";
 import { expect } from "@playwright/test";
 
 import { SAMPLE_SUBTITLES } from "../../dev/fakes/sample-subtitles";
+import { clickButton, clickTab, getButton } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 import { pickFile } from "../support/pick-file";
 
 test.beforeEach(async ({ page }) => {
     await openApp(page);
-    await page.getByRole("tab", { name: "Translate" }).click();
+    await clickTab(page, "Translate");
 });
 
 test("glosses subtitles, opens a word and exports a playable file", async ({ page }) => {
@@ -16,8 +17,8 @@ test("glosses subtitles, opens a word and exports a playable file", async ({ pag
     await page.getByText("swore", { exact: true }).click();
     await expect(page.getByRole("heading", { name: "swear", exact: true })).toBeVisible();
     await page.getByRole("button", { name: "Open in app" }).click();
-    await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
-    await page.getByRole("button", { name: "Back", exact: true }).click();
+    await expect(getButton(page, "Edit")).toBeVisible();
+    await clickButton(page, "Back");
 
     const download = page.waitForEvent("download");
     await page.getByRole("button", { name: "Export" }).click();

@@ -1,50 +1,40 @@
 import { expect, type Page } from "@playwright/test";
 
 import { SAMPLE_BOARD } from "../../test/support/sample-board";
-import { openApp, test } from "../support/fixtures";
-import {
-    advanceSeconds,
-    dragThroughCells,
-    dragThroughPoints,
-    dragWord,
-    seedSampleBoard,
-    tapCells,
-    typeGuess,
-} from "../support/games";
+import { clickButton } from "../support/controls";
+import { getBoundingBox } from "../support/device-page";
+import { advanceSeconds } from "../support/fake-services";
+import { test } from "../support/fixtures";
+import { dragThroughCells, dragThroughPoints, dragWord, seedSampleBoard, tapCells, typeGuess } from "../support/games";
+import { openActivity } from "../support/navigation";
 
 const { paths } = SAMPLE_BOARD;
 
-async function openGame(page: Page, name: string) {
-    await openApp(page);
-    await page.getByRole("tab", { name: "Learn" }).click();
-    await page.getByRole("button", { name }).click();
-}
-
 async function startSampleBoard(page: Page) {
-    await openGame(page, "Word grid");
+    await openActivity(page, "Word grid");
     await seedSampleBoard(page);
-    await page.getByRole("button", { name: "Play", exact: true }).click();
+    await clickButton(page, "Play");
 }
 
 async function startBoard(page: Page, sizeLabel: string) {
-    await openGame(page, "Word grid");
+    await openActivity(page, "Word grid");
     await page.getByRole("radio", { name: sizeLabel }).click();
-    await page.getByRole("button", { name: "Play", exact: true }).click();
+    await clickButton(page, "Play");
     return page.getByTestId("board").getByRole("button");
 }
 
 test("a circle quiz level is played to its end and unlocks the next", async ({ page }) => {
-    await openGame(page, "Circle quiz");
+    await openActivity(page, "Circle quiz");
     await page.getByRole("button", { name: "Play level 1" }).click();
     await expect(page.getByRole("textbox", { name: "Missing word" })).toBeFocused();
 
-    await test.step("a wrong guess is named", async () => {
+    await test.step("an incorrect guess is named", async () => {
         await typeGuess(page, "silk");
         await expect(page.getByText("It isn’t “silk”.")).toBeVisible();
     });
 
     await test.step("the circle grows until it spans the diagonal of its container", async () => {
-        const container = (await page.getByRole("img", { name: "Hidden word" }).boundingBox())!;
+        const container = await getBoundingBox(page.getByRole("img", { name: "Hidden word" }));
         await advanceSeconds(page, 30);
         await expect
             .poll(async () => (await page.getByTestId("circle-mask").boundingBox())?.width)
@@ -70,11 +60,11 @@ test("a word grid is played to its end with drags and taps", async ({ page }) =>
     });
 
     await test.step("diagonals may cut the corners of other cells", async () => {
-        const xs = [3.5, 2.8, 2.5, 1.8, 1.5, 1.5];
-        const ys = [1.5, 1.85, 2.5, 2.15, 1.5, 0.5];
+        const xCoordinates = [3.5, 2.8, 2.5, 1.8, 1.5, 1.5];
+        const yCoordinates = [1.5, 1.85, 2.5, 2.15, 1.5, 0.5];
         await dragThroughPoints(
             page,
-            xs.map((x, index) => ({ x, y: ys[index] })),
+            xCoordinates.map((x, index) => ({ x, y: yCoordinates[index] })),
         );
         await page.mouse.up();
         await expect(selection).toContainText(/TREE.*\+20 points/);
@@ -97,7 +87,7 @@ test("a word grid is played to its end with drags and taps", async ({ page }) =>
     await expect(page.getByRole("heading", { name: "60 points" })).toBeVisible();
     await expect(page.getByRole("heading", { name: /^Missed/ })).toBeVisible();
 
-    await openGame(page, "Word grid");
+    await openActivity(page, "Word grid");
     await expect(page.getByLabel(/^Rank 1: score 60,/)).toBeVisible();
 });
 
@@ -138,7 +128,7 @@ test.describe("on a touch screen", () => {
         const session = await context.newCDPSession(page);
 
         for (const [index, cellIndex] of paths.tree.entries()) {
-            const box = (await page.getByTestId("board").getByRole("button").nth(cellIndex).boundingBox())!;
+            const box = await getBoundingBox(page.getByTestId("board").getByRole("button").nth(cellIndex));
             await session.send("Input.dispatchTouchEvent", {
                 type: index === 0 ? "touchStart" : "touchMove",
                 touchPoints: [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }],

@@ -2,12 +2,10 @@ import { expect, type Page } from "@playwright/test";
 
 import strings from "@/i18n/en/settings";
 
+import { clickButton, getButton } from "../support/controls";
 import { DEVICE_PAGE_PATH, dragElement, getBoundingBox, openPanel, sendText } from "../support/device-page";
 import { openApp, test } from "../support/fixtures";
-
-function getButton(page: Page, name: string) {
-    return page.getByRole("button", { name, exact: true });
-}
+import { openSettingsScreen } from "../support/navigation";
 
 function selectArticleText(page: Page, text: string) {
     const paragraph = page.getByTestId("reader-article").getByText(text);
@@ -17,22 +15,16 @@ function selectArticleText(page: Page, text: string) {
     }, text);
 }
 
-async function openSettings(page: Page, title: string) {
-    await openPanel(page, "Slovko");
-    await page.getByRole("tab", { name: "More" }).click();
-    await page.getByRole("button", { name: title }).click();
-}
-
 test("a selected sentence opens the Instant Window, which leads into the app", async ({ page }) => {
     await openApp(page, { path: DEVICE_PAGE_PATH });
     await selectArticleText(page, "passengers would have given up");
-    await getButton(page, "Slovko").click();
+    await clickButton(page, "Slovko");
     await expect(page.getByRole("heading", { name: "give up" })).toBeVisible();
 
-    await getButton(page, "passengers").click();
+    await clickButton(page, "passengers");
     await expect(page.getByRole("heading", { name: "passenger" })).toBeVisible();
-    await getButton(page, "Favorite").click();
-    await getButton(page, "Open in app").click();
+    await clickButton(page, "Favorite");
+    await clickButton(page, "Open in app");
 
     await expect(page.getByTestId("instant-window")).toBeHidden();
     await expect(getButton(page, "Remove from favorites")).toBeVisible();
@@ -47,7 +39,7 @@ test("scrolling a long text reaches its last word", async ({ page }) => {
         await page.mouse.wheel(0, 600);
         expect(await getButton(page, "Umbrella").count()).toBe(1);
     }).toPass({ intervals: [200] });
-    await getButton(page, "Umbrella").click();
+    await clickButton(page, "Umbrella");
 
     await expect(page.getByRole("heading", { name: "umbrella" })).toBeVisible();
 });
@@ -55,7 +47,7 @@ test("scrolling a long text reaches its last word", async ({ page }) => {
 test("Back returns from shared text to the calling app", async ({ page }) => {
     await openApp(page, { path: DEVICE_PAGE_PATH });
     await selectArticleText(page, "book");
-    await getButton(page, "Share").click();
+    await clickButton(page, "Share");
     await expect(page.getByRole("heading", { name: "book" })).toBeVisible();
 
     await page.keyboard.press("Escape");
@@ -65,12 +57,13 @@ test("Back returns from shared text to the calling app", async ({ page }) => {
 
 test("the bubble looks up copied text, snaps to an edge and can be dismissed", async ({ page }) => {
     await openApp(page, { path: DEVICE_PAGE_PATH });
-    await openSettings(page, strings.display.title);
+    await openPanel(page, "Slovko");
+    await openSettingsScreen(page, strings.display.title);
     const bubbleSwitch = page.getByRole("switch", { name: strings.display.bubble.label });
     await bubbleSwitch.click();
     await openPanel(page, "Reader");
     await selectArticleText(page, "book");
-    await getButton(page, "Copy").click();
+    await clickButton(page, "Copy");
 
     const bubble = getButton(page, "Slovko bubble");
     await bubble.click();
@@ -87,11 +80,12 @@ test("the bubble looks up copied text, snaps to an edge and can be dismissed", a
 
 test("a scheduled notification opens its entry after a restart", async ({ page }) => {
     await openApp(page, { path: DEVICE_PAGE_PATH });
-    await openSettings(page, strings.notifications.title);
+    await openPanel(page, "Slovko");
+    await openSettingsScreen(page, strings.notifications.title);
     await page.getByRole("switch", { checked: false }).click();
     await expect(page.getByRole("switch", { checked: false })).toBeHidden();
     await openPanel(page, "Fakes");
-    await getButton(page, "Restart Slovko").click();
+    await clickButton(page, "Restart Slovko");
     await page.getByTestId("home-tabs").waitFor();
     await page.waitForFunction("fakeServices.notifications.schedule.length > 0");
 
@@ -104,7 +98,7 @@ test("a scheduled notification opens its entry after a restart", async ({ page }
 test("a dragged crop limits recognition to the framed paragraph", async ({ page }) => {
     await openApp(page);
     for (const name of ["Scan text with the camera", "Allow camera", "Take photo"]) {
-        await getButton(page, name).click();
+        await clickButton(page, name);
     }
     const frame = page.getByTestId("crop-frame");
     await frame.hover();
@@ -112,18 +106,18 @@ test("a dragged crop limits recognition to the framed paragraph", async ({ page 
 
     await dragElement(page.getByLabel("Bottom right corner"), -10, -height * 0.7);
     await dragElement(frame, 0, height * 0.55);
-    await getButton(page, "Read text").click();
+    await clickButton(page, "Read text");
 
     await expect(getButton(page, "grandmother")).toBeVisible();
     await expect(getButton(page, "children")).toBeHidden();
-    await getButton(page, "book").click();
+    await clickButton(page, "book");
     await expect(page.getByTestId("instant-window")).toContainText("kniha");
 });
 
 test("a tap in the margin of a photo selects the nearest word, also when zoomed", async ({ page }) => {
     await openApp(page);
     for (const name of ["Scan text with the camera", "Choose from gallery", "Read text"]) {
-        await getButton(page, name).click();
+        await clickButton(page, name);
     }
     const photo = page.getByRole("img", { name: "Your photo" });
     async function tapPhoto(xRatio: number, yRatio: number) {
@@ -135,7 +129,7 @@ test("a tap in the margin of a photo selects the nearest word, also when zoomed"
     await tapPhoto(0.4, 0.9);
     await expect(page.getByRole("heading", { name: "mountain" })).toBeVisible();
     await page.keyboard.press("Escape");
-    await getButton(page, "Zoom in").click();
+    await clickButton(page, "Zoom in");
     await tapPhoto(0.05, 0.8);
     await expect(page.getByRole("heading", { name: "behind" })).toBeVisible();
 });

@@ -1,18 +1,16 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import { getBoundingBox } from "../support/device-page";
+import { configureFake } from "../support/fake-services";
 import { openApp, test } from "../support/fixtures";
+import { openSettingsScreen } from "../support/navigation";
 
 const HOLD_DURATION_MS = 400;
-
-async function openSettingsScreen(page: Page, name: string) {
-    await page.getByRole("tab", { name: "More" }).click();
-    await page.getByRole("button", { name, exact: true }).click();
-}
 
 /** Returns the point at the given fractions of the width and height of `locator`, once it has stopped moving. */
 async function getPoint(locator: Locator, widthFraction: number, heightFraction = 0.5) {
     await locator.hover();
-    const { x, y, width, height } = (await locator.boundingBox())!;
+    const { x, y, width, height } = await getBoundingBox(locator);
     return { x: x + width * widthFraction, y: y + height * heightFraction };
 }
 
@@ -49,11 +47,11 @@ test("dragging Idioms to the top shows it first on Home after a reload", async (
     ]);
 });
 
-test("a drag that cannot be saved moves the tab back and says so", async ({ page }) => {
+test("a drag that cannot be saved restores the tab order and shows an error", async ({ page }) => {
     await openApp(page);
     await openSettingsScreen(page, "Display");
     await page.getByRole("button", { name: "Tab order" }).click();
-    await page.evaluate("fakeServices.keyValueStore.shouldFailWrites = true");
+    await configureFake(page, "keyValueStore", { shouldFailWrites: true });
     const row = page.getByLabel("Idioms, 5 of 7");
     const start = await getPoint(row, 0.1);
 

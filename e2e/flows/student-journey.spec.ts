@@ -3,6 +3,7 @@ import { createInstance } from "i18next";
 
 import sk from "@/i18n/sk/namespaces";
 
+import { clickButton, clickTab } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 import { pickFile } from "../support/pick-file";
 import { selectFiveQuestions } from "../support/study";
@@ -30,14 +31,6 @@ void i18n.init();
 const t = i18n.getFixedT("sk", ["learn", "common", "dictionary", "fileTranslator", "settings", "stats"]);
 
 test.use({ viewport: { width: 360, height: 640 }, locale: "sk-SK", timezoneId: "Europe/Bratislava" });
-
-function clickButton(page: Page, name: string | RegExp) {
-    return page.getByRole("button", { name, exact: true }).click();
-}
-
-function clickTab(page: Page, name: string) {
-    return page.getByRole("tab", { name }).click();
-}
 
 /** Restarts the app on a day of a week in which daylight saving time begins. */
 async function openAppOnDay(page: Page, dayIndex: number) {

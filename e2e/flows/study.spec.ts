@@ -1,20 +1,13 @@
 import { expect, type Page } from "@playwright/test";
 
+import { clickButton, clickTab } from "../support/controls";
+import { advanceDays } from "../support/fake-services";
 import { openApp, test } from "../support/fixtures";
-import { advanceDays, dragFlashCard, selectFiveQuestions } from "../support/study";
-
-function clickButton(page: Page, name: string | RegExp) {
-    return page.getByRole("button", { name, exact: true }).click();
-}
+import { openActivity } from "../support/navigation";
+import { dragFlashCard, selectFiveQuestions } from "../support/study";
 
 function expectHeading(page: Page, name: string) {
     return expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
-}
-
-async function openActivity(page: Page, tileName: RegExp) {
-    await openApp(page);
-    await page.getByRole("tab", { name: "Learn" }).click();
-    await clickButton(page, tileName);
 }
 
 async function swipeFlashCard(page: Page, distance: number, expectedHeading: string) {
@@ -24,7 +17,7 @@ async function swipeFlashCard(page: Page, distance: number, expectedHeading: str
 }
 
 test("swiped flash cards are rated, and the unknown ones are due the next day", async ({ page }) => {
-    await openActivity(page, /^Flash cards,/);
+    await openActivity(page, "Flash cards");
     await page.getByRole("radio", { name: "5", exact: true }).click();
     await clickButton(page, "Start round");
     await swipeFlashCard(page, -160, "2 of 5");
@@ -56,7 +49,7 @@ test("swiped flash cards are rated, and the unknown ones are due the next day", 
 });
 
 test("a finished test shows its score in the result and, after a restart, in Stats", async ({ page }) => {
-    await openActivity(page, /^Test,/);
+    await openActivity(page, "Test");
     await selectFiveQuestions(page, "Decrease: Number of questions");
     await clickButton(page, "Start test");
     let correctCount = 0;
@@ -70,6 +63,6 @@ test("a finished test shows its score in the result and, after a restart, in Sta
     await expect(page.getByRole("link")).toHaveCount(5 - correctCount);
 
     await openApp(page);
-    await page.getByRole("tab", { name: "Stats" }).click();
+    await clickTab(page, "Stats");
     await expect(page.getByLabel(`Test average: ${correctCount * 20}%`)).toBeVisible();
 });

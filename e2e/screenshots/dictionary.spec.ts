@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import type { FakeServices } from "../../dev/fakes/create-fake-services";
+import { clickTab, getButton } from "../support/controls";
 import { setDatabaseMode } from "../support/database-failures";
+import { configureFake } from "../support/fake-services";
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 
@@ -26,8 +28,8 @@ const ENTRY_QUERIES = {
     idiom: "kick the bucket",
 };
 
-function clickButton(page: Page, name: string) {
-    return page.getByRole("button", { name, exact: true }).last().click();
+function clickLastButton(page: Page, name: string) {
+    return getButton(page, name).last().click();
 }
 
 function openDeepLink(page: Page, path: string) {
@@ -50,12 +52,12 @@ defineScenario("search and entries", async ({ page, strings, openApp, captureScr
         await searchField.press("Enter");
         await page.getByRole("button", { name: strings.common.actions.share }).waitFor();
         await captureScreenshot(`entry-${name}`);
-        await clickButton(page, strings.common.actions.back);
+        await clickLastButton(page, strings.common.actions.back);
     }
 
     await searchField.clear();
     for (const tab of ["history", "favorites", "important", "idioms", "verbs", "prepositions"] as const) {
-        await page.getByRole("tab", { name: strings.dictionary.tabs[tab] }).click();
+        await clickTab(page, strings.dictionary.tabs[tab]);
         await captureScreenshot(`home-${tab}`);
     }
     await page.getByRole("button", { name: strings.dictionary.filters.category.allLabel }).click();
@@ -66,16 +68,16 @@ defineScenario("list and entry states", async (scenario) => {
     const { page, strings, openApp, captureScreenshot } = scenario;
     const { tabs, filters, categories, search } = strings.dictionary;
     await openApp();
-    await captureLoadStates(scenario, "home", () => page.getByRole("tab", { name: tabs.history }).click());
+    await captureLoadStates(scenario, "home", () => clickTab(page, tabs.history));
     await captureScreenshot("home-history-empty");
-    await clickButton(page, strings.word.addFavorite);
-    await page.getByRole("tab", { name: tabs.favorites }).click();
+    await clickLastButton(page, strings.word.addFavorite);
+    await clickTab(page, tabs.favorites);
     await captureScreenshot("home-favorites-full");
     await page.getByLabel(search.label).fill("marigold");
     await captureScreenshot("home-list-no-match");
     await page.getByLabel(search.label).clear();
 
-    await page.getByRole("tab", { name: tabs.important }).click();
+    await clickTab(page, tabs.important);
     await page.getByRole("button", { name: filters.topic.allLabel }).click();
     await page.getByRole("radio", { name: categories.law }).click();
     await page.getByRole("button", { name: filters.level.allLabel }).click();
@@ -94,8 +96,8 @@ defineScenario("list and entry states", async (scenario) => {
     await captureScreenshot("entry-missing");
 
     await openDeepLink(page, "word/en/color");
-    await page.evaluate(() => (fakeServices.speech.installedLanguages = []));
-    await clickButton(page, strings.word.speech.label.replace("{{headword}}", "color"));
+    await configureFake(page, "speech", { installedLanguages: [] });
+    await clickLastButton(page, strings.word.speech.label.replace("{{headword}}", "color"));
     await captureScreenshot("entry-no-voice");
 });
 
@@ -105,36 +107,36 @@ defineScenario("word editor", async (scenario) => {
     const { fields, merge, removeButton } = strings.editor;
     const getField = (name: string) => page.getByRole("textbox", { name, exact: true });
     await openApp();
-    await captureLoadStates(scenario, "editor", () => clickButton(page, strings.dictionary.addWord));
+    await captureLoadStates(scenario, "editor", () => clickLastButton(page, strings.dictionary.addWord));
     await getField(fields.headword).waitFor();
     await captureScreenshot("editor-empty");
     await getField(fields.headword).fill("book");
-    await clickButton(page, actions.save);
+    await clickLastButton(page, actions.save);
     await captureScreenshot("editor-invalid");
     await page.getByRole("button", { name: fields.pos }).click();
     await captureScreenshot("editor-parts-of-speech");
     await page.keyboard.press("Escape");
 
     await getField(fields.meanings).fill("bichľa");
-    await clickButton(page, actions.save);
+    await clickLastButton(page, actions.save);
     await captureScreenshot("editor-merge");
-    await clickButton(page, merge.confirmLabel);
+    await clickLastButton(page, merge.confirmLabel);
     await page.getByText(strings.word.sources.override).waitFor();
     await captureScreenshot("entry-edited");
 
-    await clickButton(page, actions.edit);
+    await clickLastButton(page, actions.edit);
     await captureScreenshot("entry-edit-sheet");
     await page.getByRole("radio", { name: strings.word.partsOfSpeech.noun }).click();
     await captureScreenshot("editor-full");
-    await clickButton(page, removeButton.override);
+    await clickLastButton(page, removeButton.override);
     await captureScreenshot("editor-reset");
-    await clickButton(page, actions.cancel);
+    await clickLastButton(page, actions.cancel);
 
     await getField(fields.antonyms).fill("e-book");
-    await clickButton(page, actions.close);
+    await clickLastButton(page, actions.close);
     await captureScreenshot("editor-discard");
     await page.keyboard.press("Escape");
     await setDatabaseMode(page, "failing");
-    await clickButton(page, actions.save);
+    await clickLastButton(page, actions.save);
     await captureScreenshot("editor-save-failed");
 });

@@ -1,7 +1,9 @@
 import { MAX_DOCUMENT_SIZE } from "@/domain/documents/document-reading";
 
 import { SAMPLE_SUBTITLES, SAMPLE_WINDOWS_1250_BYTES } from "../../dev/fakes/sample-subtitles";
+import { clickTab } from "../support/controls";
 import { setDatabaseMode } from "../support/database-failures";
+import { configureFake } from "../support/fake-services";
 import { captureLoadStates } from "../support/load-states";
 import { pickFile } from "../support/pick-file";
 import { defineScenario } from "../support/screenshot-scenario";
@@ -10,16 +12,16 @@ defineScenario("file translator", async (scenario) => {
     const { page, openApp, captureScreenshot } = scenario;
     const { common, fileTranslator } = scenario.strings;
     const vocabularyTab = page.getByRole("tab", { name: fileTranslator.views.vocabulary.split(" ")[0] });
-    const clickButton = (name: string) =>
+    const clickEnabledButton = (name: string) =>
         page.getByRole("button", { name, exact: true, disabled: false }).first().click();
     await openApp();
-    await page.getByRole("tab", { name: common.tabs.Translate }).click();
+    await clickTab(page, common.tabs.Translate);
     await captureScreenshot("translate");
     await page.getByText(fileTranslator.otherApps.wallpaper.description).scrollIntoViewIfNeeded();
     await captureScreenshot("translate-end");
 
     const fileChooser = page.waitForEvent("filechooser");
-    await clickButton(fileTranslator.sources.file.label);
+    await clickEnabledButton(fileTranslator.sources.file.label);
     await (await fileChooser).element().dispatchEvent("cancel");
     await captureScreenshot("file-none");
     await pickFile(page, fileTranslator.file.choose, "episode-04.srt", SAMPLE_SUBTITLES);
@@ -29,22 +31,22 @@ defineScenario("file translator", async (scenario) => {
     await page.getByTestId("instant-window").waitFor();
     await captureScreenshot("file-sheet");
     await page.keyboard.press("Escape");
-    await clickButton(fileTranslator.online.translate);
+    await clickEnabledButton(fileTranslator.online.translate);
     await page.getByText("[sk]").waitFor();
-    await page.evaluate("fakeServices.online.mode = 'refusing'");
-    await clickButton(fileTranslator.online.translate);
+    await configureFake(page, "online", { mode: "refusing" });
+    await clickEnabledButton(fileTranslator.online.translate);
     await captureScreenshot("file-online");
     await vocabularyTab.click();
     await captureScreenshot("file-vocabulary");
     await page.getByRole("button", { name: new RegExp(`^${fileTranslator.vocabulary.confirm} \\d`) }).click();
     await captureScreenshot("file-vocabulary-confirm");
-    await clickButton(fileTranslator.vocabulary.confirm);
+    await clickEnabledButton(fileTranslator.vocabulary.confirm);
     await captureScreenshot("file-vocabulary-added");
     await page.getByRole("alert").waitFor({ state: "detached" });
-    await clickButton(fileTranslator.export.title);
+    await clickEnabledButton(fileTranslator.export.title);
     await captureScreenshot("file-export");
     await page.keyboard.press("Escape");
-    await clickButton(common.actions.back);
+    await clickEnabledButton(common.actions.back);
 
     await pickFile(page, fileTranslator.sources.file.label, "season-1.srt", "a".repeat(MAX_DOCUMENT_SIZE + 1));
     await captureScreenshot("file-too-large");
@@ -57,29 +59,29 @@ defineScenario("file translator", async (scenario) => {
     await page.getByRole("button", { name: fileTranslator.encodings["windows-1250"] }).click();
     await page.getByRole("switch").click();
     await captureScreenshot("file-slovak");
-    await clickButton(common.actions.back);
+    await clickEnabledButton(common.actions.back);
 
     await pickFile(page, fileTranslator.sources.file.label, "season-2.srt", SAMPLE_SUBTITLES.repeat(5_000));
     await page.getByRole("progressbar", { name: fileTranslator.progress.label }).waitFor();
     await setDatabaseMode(page, "pending");
     await captureScreenshot("file-glossing");
-    await clickButton(common.actions.cancel);
+    await clickEnabledButton(common.actions.cancel);
     await setDatabaseMode(page, "normal");
     await captureScreenshot("file-canceled");
-    await clickButton(common.actions.back);
+    await clickEnabledButton(common.actions.back);
 
-    await clickButton(fileTranslator.sources.paste.label);
-    await clickButton(fileTranslator.paste.submit);
+    await clickEnabledButton(fileTranslator.sources.paste.label);
+    await clickEnabledButton(fileTranslator.paste.submit);
     await captureScreenshot("paste-text-error");
     const textField = page.getByRole("textbox", { name: fileTranslator.paste.field, exact: true });
     await textField.fill("qzx qzx");
-    await captureLoadStates(scenario, "file", () => clickButton(fileTranslator.paste.submit));
+    await captureLoadStates(scenario, "file", () => clickEnabledButton(fileTranslator.paste.submit));
     await vocabularyTab.click();
     await captureScreenshot("file-vocabulary-empty");
-    await clickButton(common.actions.back);
+    await clickEnabledButton(common.actions.back);
     await textField.fill("The dog is in the house.");
     await captureScreenshot("paste-text");
-    await clickButton(fileTranslator.paste.submit);
+    await clickEnabledButton(fileTranslator.paste.submit);
     await page.getByRole("switch").click();
     await vocabularyTab.click();
     await captureScreenshot("file-vocabulary-easy");

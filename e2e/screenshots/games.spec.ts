@@ -1,17 +1,18 @@
 import { readFileSync } from "node:fs";
 
 import { SAMPLE_BOARD } from "../../test/support/sample-board";
-import { test } from "../support/fixtures";
-import { advanceSeconds, dragThroughCells, dragWord, seedSampleBoard, tapCells, typeGuess } from "../support/games";
-import { captureLoadStates } from "../support/load-states";
+import { clickButton, clickTab } from "../support/controls";
+import { advanceSeconds } from "../support/fake-services";
+import { dragThroughCells, dragWord, seedSampleBoard, tapCells, typeGuess } from "../support/games";
+import { captureLoadStates, openIdleApp } from "../support/load-states";
+import { restoreRows } from "../support/restore-rows";
 import { defineScenario, type Scenario } from "../support/screenshot-scenario";
-import { openIdleApp } from "../support/study";
 
 const KEYBOARD_HEIGHT = 290;
 
 async function openLearnTab(scenario: Scenario) {
     await openIdleApp(scenario);
-    await scenario.page.getByRole("tab", { name: scenario.strings.common.tabs.Learn }).click();
+    await clickTab(scenario.page, scenario.strings.common.tabs.Learn);
 }
 
 /** The preview has no keyboard, so a lower window stands in for the space above it. */
@@ -49,7 +50,7 @@ async function captureCircleQuiz(scenario: Scenario) {
     await captureScreenshot("circle-result");
     await page.getByRole("button", { name: strings.common.actions.close }).click();
     await captureScreenshot("circle-map");
-    await page.getByRole("button", { name: strings.common.actions.back, exact: true }).click();
+    await clickButton(page, strings.common.actions.back);
     await tile.getByText("·").waitFor();
 }
 
@@ -57,12 +58,11 @@ async function captureWordGrid(scenario: Scenario) {
     const { page, strings, captureScreenshot } = scenario;
     const { grid } = strings.games;
     const { paths } = SAMPLE_BOARD;
-    const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await captureLoadStates(scenario, "grid-setup", () => page.getByRole("button", { name: grid.title }).click());
     await captureScreenshot("grid-setup-new");
 
     await seedSampleBoard(page);
-    await captureLoadStates(scenario, "grid-run", () => pressButton(grid.play));
+    await captureLoadStates(scenario, "grid-run", () => clickButton(page, grid.play));
     await dragWord(page, paths.frn);
     await captureScreenshot("grid-run-unknown");
     await dragWord(page, paths.cat);
@@ -71,13 +71,13 @@ async function captureWordGrid(scenario: Scenario) {
     await dragThroughCells(page, paths.tree);
     await captureScreenshot("grid-run-drag");
     await page.mouse.up();
-    await pressButton(grid.typeWord);
+    await clickButton(page, grid.typeWord);
     await page.getByRole("textbox").fill("STREET");
     await captureScreenshot("grid-run-typed");
     await typeGuess(page, "HOUSE");
     await captureScreenshot("grid-run-not-on-board");
 
-    await pressButton(grid.finish);
+    await clickButton(page, grid.finish);
     const showPathButton = page.getByRole("button", { name: grid.result.showOnBoard.replace("{{text}}", "cat") });
     await showPathButton.waitFor();
     await captureScreenshot("grid-result");
@@ -86,18 +86,18 @@ async function captureWordGrid(scenario: Scenario) {
     await showPathButton.click();
     await captureScreenshot("grid-result-path");
     await page.keyboard.press("Escape");
-    await pressButton(strings.common.actions.done);
+    await clickButton(page, strings.common.actions.done);
     await captureScreenshot("grid-setup");
 
     await page.getByRole("radio", { name: "7×7" }).click();
-    await pressButton(grid.play);
+    await clickButton(page, grid.play);
     await tapCells(page, [8, 9, 17, 24]);
     await captureScreenshot("grid-run-taps");
-    await captureLoadStates(scenario, "grid-result", () => pressButton(grid.finish));
+    await captureLoadStates(scenario, "grid-result", () => clickButton(page, grid.finish));
     await page.getByRole("button", { name: grid.result.showMore }).waitFor();
     await captureScreenshot("grid-result-unscored");
-    await pressButton(strings.common.actions.done);
-    await pressButton(strings.common.actions.back);
+    await clickButton(page, strings.common.actions.done);
+    await clickButton(page, strings.common.actions.back);
     await page.getByText(strings.learn.direction.label).scrollIntoViewIfNeeded();
     await captureScreenshot("learn-game-progress");
 }
@@ -113,24 +113,22 @@ defineScenario("largest word grid", async (scenario) => {
     await openLearnTab(scenario);
     await page.getByRole("button", { name: strings.games.grid.title }).click();
     await page.getByRole("radio", { name: "8×8" }).click();
-    await page.getByRole("button", { name: strings.games.grid.play, exact: true }).click();
+    await clickButton(page, strings.games.grid.play);
     await page.getByTestId("board").waitFor();
     // Eight cells of 48 dp exceed a 360 dp window. The button that types a word is their alternative.
     await captureScreenshot("grid-run-largest", { minTargetWidth: 42 });
 });
 
 defineScenario("last circle quiz level", async (scenario) => {
-    test.slow();
     const { page, strings, captureScreenshot } = scenario;
     const { circle } = strings.games;
     const words = readFileSync("data/games/circle-levels.txt", "utf8").match(/^\w+/gm)!;
-    await openLearnTab(scenario);
+    const quizProgress = words.slice(0, -1).map((_word, index) => ({ level: index + 1, bestStars: 3 }));
+    await scenario.openApp();
+    await restoreRows(scenario, { quizProgress });
+    await clickTab(page, strings.common.tabs.Learn);
     await page.getByRole("button", { name: circle.title }).click();
-    await page.getByRole("button", { name: circle.playLevel.replace("{{levelNumber}}", "1") }).click();
-    for (const word of words.slice(0, -1)) {
-        await typeGuess(page, word);
-        await page.getByRole("button", { name: circle.nextLevel }).click();
-    }
+    await clickButton(page, circle.playLevel.replace("{{levelNumber}}", String(words.length)));
     await page.getByRole("textbox").waitFor();
     await advanceSeconds(page, 30);
     await captureAboveKeyboard(scenario, "circle-run-revealed");

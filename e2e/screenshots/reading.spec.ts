@@ -1,12 +1,7 @@
 import { ARTICLE_PARAGRAPHS } from "../../dev/preview/device/sample-article";
-import {
-    configureFake,
-    DEVICE_PAGE_PATH,
-    dragElement,
-    getBoundingBox,
-    openPanel,
-    sendText,
-} from "../support/device-page";
+import { clickButton } from "../support/controls";
+import { DEVICE_PAGE_PATH, dragElement, getBoundingBox, openPanel, sendText } from "../support/device-page";
+import { configureFake } from "../support/fake-services";
 import { captureLoadStates } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
 
@@ -27,7 +22,7 @@ defineScenario("instant window", async (scenario) => {
     const { page, strings, openApp, captureScreenshot } = scenario;
     await openApp({ path: DEVICE_PAGE_PATH });
     const instantWindow = page.getByTestId("instant-window");
-    const pressButton = (name: string) => instantWindow.getByRole("button", { name, exact: true }).click();
+    const clickWindowButton = (name: string) => instantWindow.getByRole("button", { name, exact: true }).click();
     for (const [name, text] of Object.entries(REQUESTS)) {
         await page.keyboard.press("Escape");
         await instantWindow.waitFor({ state: "detached" });
@@ -42,15 +37,15 @@ defineScenario("instant window", async (scenario) => {
 
     await sendText(page, "The qzxqzx vanished.");
     await page.getByTestId("instant-sentence").waitFor();
-    await pressButton(strings.reading.favorite);
+    await clickWindowButton(strings.reading.favorite);
     await captureScreenshot("instant-saved");
-    await pressButton("qzxqzx");
+    await clickWindowButton("qzxqzx");
     await captureScreenshot("instant-unknown-word");
-    await pressButton(strings.reading.searchAnother);
+    await clickWindowButton(strings.reading.searchAnother);
     await captureScreenshot("instant-search");
     await sendText(page, REQUESTS["no-match"]);
     await configureFake(page, "online", { mode: "refusing" });
-    await pressButton(strings.reading.detectOnline);
+    await clickWindowButton(strings.reading.detectOnline);
     await captureScreenshot("instant-offline");
 
     await page.keyboard.press("Escape");
@@ -61,35 +56,34 @@ defineScenario("instant window", async (scenario) => {
 
 defineScenario("text capture", async ({ page, strings, openApp, captureScreenshot }) => {
     const { ocr, common, dictionary, settings } = strings;
-    const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openApp();
-    await pressButton(dictionary.search.camera);
+    await clickButton(page, dictionary.search.camera);
     await page.getByText(ocr.cameraStates.undetermined.title).waitFor();
     await captureScreenshot("ocr-permission");
     await configureFake(page, "camera", { permissionResponse: "denied" });
-    await pressButton(ocr.allowCamera);
+    await clickButton(page, ocr.allowCamera);
     await captureScreenshot("ocr-denied");
     await configureFake(page, "camera", { permissionResponse: "blocked" });
-    await pressButton(ocr.allowCamera);
+    await clickButton(page, ocr.allowCamera);
     await captureScreenshot("ocr-blocked");
 
-    await pressButton(common.actions.back);
+    await clickButton(page, common.actions.back);
     await configureFake(page, "camera", { permission: "granted", shouldFail: true });
-    await pressButton(dictionary.search.camera);
+    await clickButton(page, dictionary.search.camera);
     await captureScreenshot("ocr-camera-failed");
     await configureFake(page, "camera", { shouldFail: false });
-    await pressButton(common.actions.retry);
+    await clickButton(page, common.actions.retry);
     await captureScreenshot("ocr-viewfinder");
-    await pressButton(ocr.viewfinder.takePhoto);
+    await clickButton(page, ocr.viewfinder.takePhoto);
     await dragElement(page.getByLabel(ocr.crop.corners.topLeft), 20, 45);
     const frame = await getBoundingBox(page.getByTestId("crop-frame"));
     await dragElement(page.getByLabel(ocr.crop.corners.bottomRight), -20, -frame.height * 0.15);
     await captureScreenshot("ocr-crop");
 
-    await pressButton(ocr.crop.confirm);
+    await clickButton(page, ocr.crop.confirm);
     await captureScreenshot("ocr-words");
     await page.getByRole("alert").waitFor({ state: "detached" });
-    await pressButton("gave");
+    await clickButton(page, "gave");
     await page.getByTestId("instant-window").waitFor();
     await captureScreenshot("ocr-sheet");
     await page.keyboard.press("Escape");
@@ -97,18 +91,18 @@ defineScenario("text capture", async ({ page, strings, openApp, captureScreensho
     await page.getByRole("radio", { name: settings.ocr.details.block.label }).click();
     await captureScreenshot("ocr-blocks");
     await page.getByRole("radio", { name: settings.ocr.details.line.label }).click();
-    await pressButton(ocr.result.zoomIn);
+    await clickButton(page, ocr.result.zoomIn);
     await captureScreenshot("ocr-lines-zoomed");
 
-    await pressButton(common.actions.back);
+    await clickButton(page, common.actions.back);
     await configureFake(page, "ocr", { shouldFail: true });
-    await pressButton(ocr.crop.confirm);
+    await clickButton(page, ocr.crop.confirm);
     await captureScreenshot("ocr-failed");
     await configureFake(page, "ocr", { shouldFail: false, blocks: [] });
-    await pressButton(ocr.crop.confirm);
+    await clickButton(page, ocr.crop.confirm);
     await captureScreenshot("ocr-no-text");
-    await pressButton(ocr.noText.changeCrop);
+    await clickButton(page, ocr.noText.changeCrop);
     await page.evaluate("void (fakeServices.ocr.recognizeText = () => new Promise(() => {}))");
-    await pressButton(ocr.crop.confirm);
+    await clickButton(page, ocr.crop.confirm);
     await captureScreenshot("ocr-recognizing");
 });

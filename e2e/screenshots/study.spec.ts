@@ -1,18 +1,19 @@
 import { DEFAULT_ROUND_SIZE } from "@/models/flash-card";
 
-import { captureLoadStates } from "../support/load-states";
+import { clickButton, clickTab } from "../support/controls";
+import { advanceDays } from "../support/fake-services";
+import { captureLoadStates, openIdleApp } from "../support/load-states";
 import { defineScenario } from "../support/screenshot-scenario";
-import { advanceDays, dragFlashCard, openIdleApp, selectFiveQuestions } from "../support/study";
+import { dragFlashCard, selectFiveQuestions } from "../support/study";
 
 defineScenario("multiple-choice test", async (scenario) => {
     const { page, strings, captureScreenshot } = scenario;
     const { common, learn } = strings;
-    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openIdleApp(scenario);
-    await captureLoadStates(scenario, "stats", () => page.getByRole("tab", { name: common.tabs.Stats }).click());
+    await captureLoadStates(scenario, "stats", () => clickTab(page, common.tabs.Stats));
     await page.getByText(strings.stats.empty.title).waitFor();
     await captureScreenshot("stats-empty");
-    await captureLoadStates(scenario, "learn", () => page.getByRole("tab", { name: common.tabs.Learn }).click());
+    await captureLoadStates(scenario, "learn", () => clickTab(page, common.tabs.Learn));
     await page.getByText(learn.today.new.title).waitFor();
     await captureScreenshot("learn-new");
     await page.getByRole("button", { name: learn.direction.label }).click();
@@ -21,29 +22,29 @@ defineScenario("multiple-choice test", async (scenario) => {
 
     await page.getByRole("button", { name: learn.activities.test.invitation }).click();
     await page.getByRole("radio", { name: learn.sources.options.history }).click();
-    await clickButton(learn.test.start);
+    await clickButton(page, learn.test.start);
     await captureScreenshot("test-too-few-words");
-    await clickButton(learn.tooFewWords.changeSource);
+    await clickButton(page, learn.tooFewWords.changeSource);
     await page.getByRole("radio", { name: learn.sources.options.important }).click();
     await captureScreenshot("test-setup");
 
     await selectFiveQuestions(page, strings.settings.slider.decrease.replace("{{label}}", learn.test.countLabel));
     await captureScreenshot("test-setup-count");
-    await captureLoadStates(scenario, "test", () => clickButton(learn.test.start));
+    await captureLoadStates(scenario, "test", () => clickButton(page, learn.test.start));
     await page.getByTestId("question-prompt").waitFor();
     await captureScreenshot("test-question");
     for (const type of ["meaning", "synonym", "antonym", "grammar"]) {
         await page.getByTestId("answer-option").first().click();
         await captureScreenshot(`test-answer-${type}`);
-        await clickButton(common.actions.next);
+        await clickButton(page, common.actions.next);
     }
     await page.getByTestId("answer-option").first().click();
-    await clickButton(learn.question.finish);
+    await clickButton(page, learn.question.finish);
     await page.getByText(learn.result.maxScore).waitFor();
     await captureScreenshot("test-result");
-    await clickButton(common.actions.done);
+    await clickButton(page, common.actions.done);
 
-    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await clickTab(page, common.tabs.Stats);
     await page.getByText(learn.sources.options.important).scrollIntoViewIfNeeded();
     await captureScreenshot("stats-recent-tests");
 });
@@ -51,15 +52,14 @@ defineScenario("multiple-choice test", async (scenario) => {
 defineScenario("flash cards and stats", async (scenario) => {
     const { page, strings, openApp, captureScreenshot } = scenario;
     const { common, learn } = strings;
-    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openApp({ path: "/?sample=typical" });
-    await page.getByRole("tab", { name: common.tabs.Learn }).click();
-    await clickButton(learn.today.new.action);
+    await clickTab(page, common.tabs.Learn);
+    await clickButton(page, learn.today.new.action);
     await page.getByRole("radio", { name: learn.sources.options.important }).click();
     await captureScreenshot("flash-setup");
 
     await page.getByRole("radio", { name: "5", exact: true }).click();
-    await captureLoadStates(scenario, "flash", () => clickButton(learn.flashCards.start));
+    await captureLoadStates(scenario, "flash", () => clickButton(page, learn.flashCards.start));
     await page.getByTestId("flash-card").waitFor();
     await captureScreenshot("flash-front");
     await page.getByTestId("flash-card").click();
@@ -68,31 +68,30 @@ defineScenario("flash cards and stats", async (scenario) => {
     await captureScreenshot("flash-swipe");
     await page.mouse.up();
     for (const rating of ["unknown", "known", "unknown", "known"] as const) {
-        await clickButton(learn.flashCards.showAnswer);
-        await clickButton(learn.flashCards[rating]);
+        await clickButton(page, learn.flashCards.showAnswer);
+        await clickButton(page, learn.flashCards[rating]);
     }
     await page.getByText(learn.result.maxScore).waitFor();
     await captureScreenshot("flash-summary");
-    await clickButton(common.actions.done);
+    await clickButton(page, common.actions.done);
     await captureScreenshot("learn-done");
 
-    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await clickTab(page, common.tabs.Stats);
     await page.getByText(strings.stats.takeTest).waitFor();
     await captureScreenshot("stats");
     await page.getByText(strings.stats.takeTest).scrollIntoViewIfNeeded();
     await captureScreenshot("stats-charts");
 
     await advanceDays(page, 1);
-    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await clickTab(page, common.tabs.Learn);
     await page.getByText(learn.today.startReview).waitFor();
     await captureScreenshot("learn-due");
 });
 
 defineScenario("study edge states", async ({ page, strings, openApp, captureScreenshot }) => {
     const { common, learn } = strings;
-    const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
     await openApp({ settings: { studyDirection: "sk-en" } });
-    await page.getByRole("tab", { name: common.tabs.Learn }).click();
+    await clickTab(page, common.tabs.Learn);
     await page.getByRole("button", { name: learn.activities.test.invitation }).click();
     await page.getByRole("radio", { name: learn.sources.options.favorites }).click();
     for (const name of Object.values(learn.test.types)) {
@@ -100,30 +99,30 @@ defineScenario("study edge states", async ({ page, strings, openApp, captureScre
     }
     await page.getByText(learn.test.shortSource).scrollIntoViewIfNeeded();
     await captureScreenshot("test-setup-invalid");
-    await clickButton(common.actions.back);
+    await clickButton(page, common.actions.back);
 
-    await clickButton(learn.today.new.action);
+    await clickButton(page, learn.today.new.action);
     await page.getByRole("radio", { name: learn.sources.options.favorites }).click();
-    await clickButton(learn.flashCards.start);
+    await clickButton(page, learn.flashCards.start);
     await page.getByText(learn.tooFewWords.flashCards).waitFor();
     await captureScreenshot("flash-empty");
-    await clickButton(learn.tooFewWords.changeSource);
+    await clickButton(page, learn.tooFewWords.changeSource);
     await page.getByRole("radio", { name: learn.sources.options.important }).click();
-    await clickButton(learn.flashCards.start);
+    await clickButton(page, learn.flashCards.start);
     await page.getByTestId("flash-card").waitFor();
     await captureScreenshot("flash-front-reversed");
-    await clickButton(common.actions.close);
+    await clickButton(page, common.actions.close);
     await captureScreenshot("flash-leave-confirmation");
     await page.keyboard.press("Escape");
     for (let position = 1; position <= DEFAULT_ROUND_SIZE; position++) {
-        await clickButton(learn.flashCards.showAnswer);
-        await clickButton(learn.flashCards.known);
+        await clickButton(page, learn.flashCards.showAnswer);
+        await clickButton(page, learn.flashCards.known);
     }
     await page.getByText(learn.result.headings.perfect).waitFor();
     await captureScreenshot("flash-summary-perfect");
 
     await openApp({ path: "/?sample=heavy" });
-    await page.getByRole("tab", { name: common.tabs.Stats }).click();
+    await clickTab(page, common.tabs.Stats);
     await page.getByText(strings.stats.takeTest).waitFor();
     await captureScreenshot("stats-heavy");
 });

@@ -11,16 +11,6 @@ export function sendText(page: Page, text: string | null) {
     return page.evaluate((value) => fakeServices.instantWindow.sendText(value), text);
 }
 
-/** Assigns `controls` to the fake service `name`. */
-export function configureFake<Name extends keyof FakeServices>(
-    page: Page,
-    name: Name,
-    controls: Partial<FakeServices[Name]>,
-) {
-    const patch: { name: keyof FakeServices; controls: object } = { name, controls };
-    return page.evaluate((value) => void Object.assign(fakeServices[value.name], value.controls), patch);
-}
-
 export function openPanel(page: Page, name: string) {
     return page.getByRole("tablist", { name: "Device simulator" }).getByRole("tab", { name }).click();
 }

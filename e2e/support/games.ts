@@ -3,25 +3,20 @@ import type { Page } from "@playwright/test";
 import { getCellCenter } from "@/domain/word-grid/geometry";
 import type { Point } from "@/models/geometry";
 
-import type { FakeServices } from "../../dev/fakes/create-fake-services";
 import { SAMPLE_BOARD } from "../../test/support/sample-board";
-
-declare const fakeServices: FakeServices;
+import { getBoundingBox } from "./device-page";
+import { configureFake } from "./fake-services";
 
 const GRID_SIZE = SAMPLE_BOARD.rows.length;
 
 /** Makes the next game use the sample board. */
 export function seedSampleBoard(page: Page) {
-    return page.evaluate((seed) => void (fakeServices.random.seed = seed), SAMPLE_BOARD.seed);
-}
-
-export function advanceSeconds(page: Page, durationSec: number) {
-    return page.evaluate((durationMs) => fakeServices.clock.advanceTime(durationMs), durationSec * 1000);
+    return configureFake(page, "random", { seed: SAMPLE_BOARD.seed });
 }
 
 /** Drags through `points` of the sample board, which are in cell units, without releasing the pointer. */
 export async function dragThroughPoints(page: Page, [start, ...points]: Point[]) {
-    const box = (await page.getByTestId("board").boundingBox())!;
+    const box = await getBoundingBox(page.getByTestId("board"));
     const cellWidth = box.width / GRID_SIZE;
     await page.mouse.move(box.x + start.x * cellWidth, box.y + start.y * cellWidth);
     await page.mouse.down();

@@ -6,17 +6,17 @@ import sk from "@/i18n/sk/namespaces";
 import { auditControls } from "./control-audit";
 import { openApp, type StartOptions, test } from "./fixtures";
 
-const SMALL = { width: 360, height: 640 };
-const LARGE = { width: 412, height: 915 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_VIEWPORT = { width: 412, height: 915 };
 const TRANSITION_DURATION_MS = 450;
 
 /** Every pair of viewport, color scheme and language occurs together once. */
 const VARIANTS = [
-    { name: "large-light-en", viewport: LARGE, colorScheme: "light", locale: "en", fontSize: 16 },
-    { name: "large-dark-sk", viewport: LARGE, colorScheme: "dark", locale: "sk", fontSize: 16 },
-    { name: "small-light-sk", viewport: SMALL, colorScheme: "light", locale: "sk", fontSize: 16 },
-    { name: "small-dark-en", viewport: SMALL, colorScheme: "dark", locale: "en", fontSize: 16 },
-    { name: "small-font28-sk", viewport: SMALL, colorScheme: "dark", locale: "sk", fontSize: 28 },
+    { name: "large-light-en", viewport: LARGE_VIEWPORT, colorScheme: "light", locale: "en", fontSize: 16 },
+    { name: "large-dark-sk", viewport: LARGE_VIEWPORT, colorScheme: "dark", locale: "sk", fontSize: 16 },
+    { name: "small-light-sk", viewport: SMALL_VIEWPORT, colorScheme: "light", locale: "sk", fontSize: 16 },
+    { name: "small-dark-en", viewport: SMALL_VIEWPORT, colorScheme: "dark", locale: "en", fontSize: 16 },
+    { name: "small-font28-sk", viewport: SMALL_VIEWPORT, colorScheme: "dark", locale: "sk", fontSize: 28 },
 ] as const;
 
 export type Scenario = {
