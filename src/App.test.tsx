@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../test/support/interactions";
-import { createTestDevice, mountRoot, renderApp } from "../test/support/render-app";
+import { mountRoot, renderApp } from "../test/support/render-app";
+import { createTestDevice } from "../test/support/test-device";
 
 test("starts after a retry when the databases fail to open once", async () => {
     // React logs every error that a boundary catches.

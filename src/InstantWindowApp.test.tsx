@@ -5,10 +5,9 @@ import InstantWindowApp from "@/InstantWindowApp";
 import type { Settings } from "@/models/settings";
 import { getFavorite } from "@/storage/user/favorite-storage";
 
-import { enterText, pressButton, searchDictionary } from "../test/support/interactions";
-import { createTestDevice, mountRoot } from "../test/support/render-app";
-
-const SEARCH_LABEL = "Search the dictionary";
+import { enterText, pressButton, SEARCH_LABEL, searchDictionary } from "../test/support/interactions";
+import { mountRoot } from "../test/support/render-app";
+import { createTestDevice } from "../test/support/test-device";
 
 async function openWindow(text: string | null, settings?: Partial<Settings>) {
     const device = await createTestDevice(settings);

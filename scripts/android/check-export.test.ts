@@ -1,7 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { writeFiles } from "../../test/support/data-directory";
 import { inspectExport } from "./check-export";
 
 const PRODUCTION_SOURCE = "/src/services/create-device-services.ts";
@@ -27,7 +28,7 @@ function writeExport({ sources = [PRODUCTION_SOURCE], fontBytes = 10 }) {
         dictionary: Buffer.alloc(20),
         font: Buffer.alloc(fontBytes),
     };
-    Object.entries(files).forEach(([name, content]) => writeFileSync(path.join(directory, name), content));
+    writeFiles(directory, files);
 }
 
 test("does not count the dictionary against the asset limit", () => {

@@ -20,7 +20,7 @@ beforeEach(() => {
     mockGetString.mockResolvedValue("book");
 });
 
-function subscribeWith(storedRequest: NativeInstantRequest, service = createInstantWindow(createClipboard())) {
+function subscribeToRequests(storedRequest: NativeInstantRequest, service = createInstantWindow(createClipboard())) {
     const requests: InstantRequest[] = [];
     mockModule.getRequest.mockReturnValue(storedRequest);
     const unsubscribe = service.subscribeToRequests((request) => requests.push(request));
@@ -28,21 +28,21 @@ function subscribeWith(storedRequest: NativeInstantRequest, service = createInst
 }
 
 test("reports a request that arrived before JavaScript started", async () => {
-    const { requests } = subscribeWith(SHARE_REQUEST);
+    const { requests } = subscribeToRequests(SHARE_REQUEST);
     await flushPromises();
     expect(requests).toEqual([SHARE_REQUEST]);
 });
 
 test("reports a request once when it is both stored and emitted", async () => {
-    const { requests, emitRequest } = subscribeWith(SHARE_REQUEST);
+    const { requests, emitRequest } = subscribeToRequests(SHARE_REQUEST);
     emitRequest(SHARE_REQUEST);
     await flushPromises();
     expect(requests).toHaveLength(1);
 });
 
 test("reads the clipboard once for all subscribers", async () => {
-    const { service } = subscribeWith(CLIPBOARD_REQUEST);
-    const { requests } = subscribeWith(CLIPBOARD_REQUEST, service);
+    const { service } = subscribeToRequests(CLIPBOARD_REQUEST);
+    const { requests } = subscribeToRequests(CLIPBOARD_REQUEST, service);
     await flushPromises();
     expect(requests).toEqual([{ ...CLIPBOARD_REQUEST, text: "book" }]);
     expect(mockGetString).toHaveBeenCalledTimes(1);
@@ -50,7 +50,7 @@ test("reads the clipboard once for all subscribers", async () => {
 
 test("never reads a sensitive clip", async () => {
     mockModule.hasReadableClip.mockResolvedValue(false);
-    const { requests } = subscribeWith(CLIPBOARD_REQUEST);
+    const { requests } = subscribeToRequests(CLIPBOARD_REQUEST);
     await flushPromises();
     expect(requests).toEqual([CLIPBOARD_REQUEST]);
     expect(mockGetString).not.toHaveBeenCalled();
@@ -58,20 +58,20 @@ test("never reads a sensitive clip", async () => {
 
 test("reports no text when the clipboard read fails", async () => {
     mockGetString.mockRejectedValue(new Error("Access denied"));
-    const { requests } = subscribeWith(CLIPBOARD_REQUEST);
+    const { requests } = subscribeToRequests(CLIPBOARD_REQUEST);
     await flushPromises();
     expect(requests).toEqual([CLIPBOARD_REQUEST]);
 });
 
 test("a pending clipboard read does not replace a newer request", async () => {
-    const { requests, emitRequest } = subscribeWith(CLIPBOARD_REQUEST);
+    const { requests, emitRequest } = subscribeToRequests(CLIPBOARD_REQUEST);
     emitRequest(SHARE_REQUEST);
     await flushPromises();
     expect(requests).toEqual([SHARE_REQUEST]);
 });
 
 test("reports nothing after unsubscribing", async () => {
-    const { requests, unsubscribe } = subscribeWith(CLIPBOARD_REQUEST);
+    const { requests, unsubscribe } = subscribeToRequests(CLIPBOARD_REQUEST);
     unsubscribe();
     await flushPromises();
     expect(requests).toEqual([]);

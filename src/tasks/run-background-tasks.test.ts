@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from "@/models/settings";
 
-import { loadHeadlessRuntime } from "../../test/support/headless-runtime";
 import { saveTestEntry } from "../../test/support/save-test-entry";
+import { loadHeadlessRuntime } from "../../test/support/test-device";
 import { runBackgroundTasks } from "./run-background-tasks";
 
 test.each(["backup", "notifications", "wallpaper"] as const)(

@@ -9,13 +9,14 @@ import { recordWordView } from "@/storage/user/history-storage";
 import { recordWordOfDay } from "@/storage/user/word-of-day-storage";
 
 import { createSampleBackup } from "../../dev/fakes/sample-backup";
-import { loadHeadlessRuntime } from "../../test/support/headless-runtime";
+import { loadHeadlessRuntime } from "../../test/support/test-device";
 import { runBackup, runScheduledBackup } from "./run-backup";
 
 const DIRECTORY_URI = "content://documents/Backups";
 const HOUSE = { lang: "en", headword: "house" } as const;
 const OTHER_BACKUP = JSON.stringify(createSampleBackup(3));
 
+// `runBackup` logs the cause of each failure that these tests inject.
 beforeEach(() => {
     jest.spyOn(console, "info").mockImplementation();
 });

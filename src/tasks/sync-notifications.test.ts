@@ -3,7 +3,7 @@ import { getWordOfDay, recordWordOfDay } from "@/storage/user/word-of-day-storag
 import { syncNotifications } from "@/tasks/sync-notifications";
 import { toDateKey } from "@/utils/date";
 
-import { loadHeadlessRuntime } from "../../test/support/headless-runtime";
+import { loadHeadlessRuntime } from "../../test/support/test-device";
 
 test("schedules a different word at wodTime on each of the next 30 days", async () => {
     const { runtime, services } = await loadHeadlessRuntime({ wodNotify: true, wodTime: "19:30" });

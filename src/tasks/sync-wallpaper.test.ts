@@ -5,8 +5,8 @@ import { addFavorites } from "@/storage/user/favorite-storage";
 import { recordWordView } from "@/storage/user/history-storage";
 import { syncWallpaper } from "@/tasks/sync-wallpaper";
 
-import { loadHeadlessRuntime } from "../../test/support/headless-runtime";
 import { saveTestEntry } from "../../test/support/save-test-entry";
+import { loadHeadlessRuntime } from "../../test/support/test-device";
 
 const HOUSE: WordKey = { lang: "en", headword: "house" };
 const HOUSE_ONLY = [{ headword: "house", meaning: expect.stringMatching(/^dom/) }];

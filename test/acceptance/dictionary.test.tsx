@@ -3,7 +3,8 @@ import { screen, within } from "@testing-library/react-native";
 import { listUserEntries } from "@/storage/user/user-entry-storage";
 
 import { enterText, openEntry, pressButton, pressControl, searchDictionary } from "../support/interactions";
-import { createTestDevice, renderApp } from "../support/render-app";
+import { renderApp } from "../support/render-app";
+import { createTestDevice } from "../support/test-device";
 
 async function returnToHomeTab(name: string) {
     await pressButton("Back");

@@ -6,7 +6,8 @@ import { getFavorite } from "@/storage/user/favorite-storage";
 import { SAMPLE_SUBTITLES, SAMPLE_WINDOWS_1250_BYTES } from "../../dev/fakes/sample-subtitles";
 import { openFile } from "../support/file-translator";
 import { enterText, pressButton, pressControl } from "../support/interactions";
-import { createTestDevice, renderApp } from "../support/render-app";
+import { renderApp } from "../support/render-app";
+import { createTestDevice } from "../support/test-device";
 
 let device: Awaited<ReturnType<typeof createTestDevice>>;
 
@@ -180,6 +181,8 @@ describe("online translation", () => {
     });
 
     test.each(["slow", "offline", "refusing"] as const)("keeps the glosses when the service is %s", async (mode) => {
+        // The query client logs each failed query.
+        jest.spyOn(console, "info").mockImplementation();
         Object.assign(device.services.online, { mode, timeoutMs: 0 });
         await startWithFile("note.txt", "They will testify.");
         await findLines();
@@ -217,7 +220,7 @@ describe("pasted text", () => {
         expect(screen.getByText("Paste or type some text first.")).toBeOnTheScreen();
     });
 
-    test("is not discarded without a question", async () => {
+    test("is not discarded without a confirmation", async () => {
         await enterText("Text", "They will testify.");
         await pressButton("Back");
         expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();

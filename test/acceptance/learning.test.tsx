@@ -2,6 +2,7 @@ import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { listRecentTests } from "@/storage/user/test-session-storage";
 
+import { failNextWrite } from "../support/failure-injection";
 import { renderActivity, startSampleBoard, submitGridWord } from "../support/learn-interactions";
 import { pressButton, pressControl } from "../support/interactions";
 import { TRANSLATIONS } from "../support/study-words";
@@ -74,7 +75,7 @@ describe("the multiple-choice test", () => {
         expect(screen.getByText(/^No question repeats/)).toBeOnTheScreen();
     });
 
-    test("scores 4 right answers of 5 from 10 favorites as 80 and lists the wrong one", async () => {
+    test("scores 4 correct answers of 5 from 10 favorites as 80 and lists the incorrect one", async () => {
         await startFavoritesTest();
         const { headword, answer, correctAnswer } = await answerWithOneMistake();
         await pressButton("See result");
@@ -86,7 +87,7 @@ describe("the multiple-choice test", () => {
         }
     });
 
-    test("marks a wrong answer and the right one at once", async () => {
+    test("marks an incorrect answer and the correct one at once", async () => {
         const { services } = await startFavoritesTest();
         const { answer, correctAnswer } = await answerQuestion(false);
 
@@ -95,7 +96,7 @@ describe("the multiple-choice test", () => {
         expect(services.haptics.playedEffects).toEqual(["error"]);
     });
 
-    test("repeats only the wrong question and keeps the saved score", async () => {
+    test("repeats only the incorrect question and keeps the saved score", async () => {
         const { databases } = await startFavoritesTest();
         const mistake = await answerWithOneMistake();
         await pressButton("See result");
@@ -113,7 +114,7 @@ describe("the multiple-choice test", () => {
     test("keeps the answers when saving fails", async () => {
         const { databases } = await startFavoritesTest();
         await answerWithOneMistake();
-        jest.spyOn(databases.user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+        failNextWrite(databases.user);
         await pressButton("See result");
         await screen.findByText(/^Couldn’t save/);
         await pressButton("See result");

@@ -5,8 +5,9 @@ import InstantWindowApp from "@/InstantWindowApp";
 import { SAMPLE_SUBTITLES } from "../../dev/fakes/sample-subtitles";
 import { openFile } from "../support/file-translator";
 import { pressButton, pressControl } from "../support/interactions";
-import { createTestDevice, mountRoot, renderApp } from "../support/render-app";
+import { mountRoot, renderApp } from "../support/render-app";
 import { openSettingsScreen } from "../support/settings-interactions";
+import { createTestDevice } from "../support/test-device";
 
 test("refuses a subtitle file over 2 MB without reading it", async () => {
     const { services } = await createTestDevice();
@@ -18,7 +19,7 @@ test("refuses a subtitle file over 2 MB without reading it", async () => {
     expect(services.filePicker.readCount).toBe(0);
 });
 
-async function turnBubbleOn(shouldGrantPermission: boolean) {
+async function enableBubble(shouldGrantPermission: boolean) {
     const { services } = await createTestDevice();
     services.bubble.shouldGrantPermission = shouldGrantPermission;
     await renderApp(services);
@@ -28,7 +29,7 @@ async function turnBubbleOn(shouldGrantPermission: boolean) {
 }
 
 test("shows the meaning of a copied word in the Instant Window after a tap on the bubble", async () => {
-    const services = await turnBubbleOn(true);
+    const services = await enableBubble(true);
     await waitFor(() => expect(services.bubble.isVisible).toBe(true));
     screen.unmount();
 
@@ -41,7 +42,7 @@ test("shows the meaning of a copied word in the Instant Window after a tap on th
 });
 
 test("turns the bubble's switch back off and links to system settings when the permission is refused", async () => {
-    const services = await turnBubbleOn(false);
+    const services = await enableBubble(false);
 
     await pressButton("Open settings");
 

@@ -1,10 +1,11 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 
 import { importBackup } from "../support/backup-interactions";
-import { openEntry, pressButton, pressControl } from "../support/interactions";
-import { createTestDevice, renderApp, restartApp } from "../support/render-app";
+import { getHomeTabLabels, openEntry, pressButton, pressControl } from "../support/interactions";
+import { renderApp, restartApp } from "../support/render-app";
 import { saveTestEntry } from "../support/save-test-entry";
-import { getHomeTabLabels, openSettingsScreen, renderSettingsScreen } from "../support/settings-interactions";
+import { openSettingsScreen, renderSettingsScreen } from "../support/settings-interactions";
+import { createTestDevice } from "../support/test-device";
 
 const IDIOMS_FIRST = ["Idioms", "Words", "Important", "History", "Favorites", "Verbs", "Prepositions"];
 

@@ -1,5 +1,3 @@
-import "./set-up-text-decoding";
-
 import type { FakeServices } from "../../dev/fakes/create-fake-services";
 import { pressButton } from "./interactions";
 

@@ -38,3 +38,8 @@ export async function failEachCall(
         }
     }
 }
+
+/** Rejects the next `runAsync` call of `database` with SQLite's error for a full disk. */
+export function failNextWrite(database: Database) {
+    jest.spyOn(database, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+}

@@ -1,5 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen, within } from "@testing-library/react-native";
 
+export const SEARCH_LABEL = "Search the dictionary";
+
 /** Waits for the control with `role` and accessible `name`, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
     const control = await screen.findByRole(role, { name });
@@ -13,6 +15,11 @@ export function pressButton(name: string | RegExp) {
     return pressControl("button", name);
 }
 
+/** Performs `actionName` on `element`, as a screen reader does. */
+export function performAccessibilityAction(element: ReturnType<typeof screen.getByRole>, actionName: string) {
+    return fireEventAsync(element, "accessibilityAction", { nativeEvent: { actionName } });
+}
+
 /** Waits for the field with `label`, and replaces its text. */
 export async function enterText(label: string, text: string) {
     await fireEventAsync.changeText(await screen.findByLabelText(label), text);
@@ -20,7 +27,7 @@ export async function enterText(label: string, text: string) {
 
 /** Types `query` on Home and returns queries scoped to its suggestions. */
 export async function searchDictionary(query: string) {
-    await enterText("Search the dictionary", query);
+    await enterText(SEARCH_LABEL, query);
     return within(await screen.findByTestId("suggestions"));
 }
 
@@ -30,4 +37,11 @@ export async function openEntry(headword: string) {
     const [row] = await suggestions.findAllByLabelText(new RegExp(`^${headword},`));
     await fireEventAsync.press(row);
     await screen.findByRole("heading", { name: headword });
+}
+
+/** Returns the labels of Home's tabs in display order. */
+export function getHomeTabLabels() {
+    return within(screen.getByTestId("home-tabs"))
+        .getAllByRole("tab")
+        .map((tab) => tab.props.accessibilityLabel);
 }

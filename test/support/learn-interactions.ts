@@ -1,11 +1,12 @@
-import { fireEventAsync, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import type { Services } from "@/services/services";
 
-import { enterText, pressButton, pressControl } from "./interactions";
-import { createTestDevice, renderApp } from "./render-app";
+import { enterText, performAccessibilityAction, pressButton, pressControl } from "./interactions";
+import { renderApp } from "./render-app";
 import { SAMPLE_BOARD } from "./sample-board";
 import { addEnglishFavorites } from "./study-words";
+import { createTestDevice } from "./test-device";
 
 /** Starts the app and opens the Learn tab. */
 export async function renderLearnTab(services: Services) {
@@ -48,7 +49,7 @@ export async function startSampleBoard() {
 export async function submitGridWord(text: keyof typeof SAMPLE_BOARD.paths) {
     const cells = within(screen.getByTestId("board")).getAllByRole("button");
     for (const cellIndex of SAMPLE_BOARD.paths[text]) {
-        await fireEventAsync(cells[cellIndex], "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+        await performAccessibilityAction(cells[cellIndex], "activate");
     }
     await pressButton("Submit word");
 }

@@ -3,12 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 
 import App from "@/App";
 import { loadRuntime } from "@/context/runtime";
-import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
 import type { Services } from "@/services/services";
-import { writeSettings } from "@/storage/settings/settings-storage";
-
-import { createFakeServices } from "../../dev/fakes/create-fake-services";
-import { openTestDatabases } from "./test-databases";
 
 // With the default timer, the result of a save would be rendered after the `act` scope of its press has ended.
 notifyManager.setScheduler(queueMicrotask);
@@ -22,16 +17,6 @@ afterEach(async () => {
     }
     startedServices.clear();
 });
-
-/** Creates a freshly installed device: the real dictionary, an empty user database and fake services. */
-export async function createTestDevice(settings?: Partial<Settings>) {
-    const databases = await openTestDatabases();
-    const services = createFakeServices(databases);
-    if (settings) {
-        await writeSettings(services.keyValueStore, { ...DEFAULT_SETTINGS, ...settings });
-    }
-    return { databases, services };
-}
 
 /** Renders `Root` without waiting for any screen. */
 export function mountRoot(services: Services, Root = App) {

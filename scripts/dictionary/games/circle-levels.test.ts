@@ -1,18 +1,8 @@
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
-
+import { readDataFiles } from "../../../test/support/data-directory";
 import { readCircleLevels } from "./circle-levels";
 
 function parseLevels(text: string) {
-    const dataDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "slovko-"));
-    try {
-        fs.mkdirSync(path.join(dataDirectory, "games"));
-        fs.writeFileSync(path.join(dataDirectory, "games/circle-levels.txt"), text);
-        return readCircleLevels(dataDirectory);
-    } finally {
-        fs.rmSync(dataDirectory, { recursive: true });
-    }
+    return readDataFiles({ "games/circle-levels.txt": text }, readCircleLevels);
 }
 
 test("splits the sentence around the whole word", () => {

@@ -19,7 +19,7 @@ test("takes the id from the file name and the title from the header", () => {
     expect(parseFile([HEADER, ...QUESTIONS])).toMatchObject({ id: "be", level: "A1", title: { en: "Be", sk: "Byť" } });
 });
 
-test("takes the first option as the right one", () => {
+test("takes the first option as the correct one", () => {
     expect(parseFile([HEADER, ...QUESTIONS]).questions[0]).toEqual({
         prompt: "I ___.",
         options: ["am", "is", "are"],

@@ -3,6 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
+import { writeFiles } from "../../../test/support/data-directory";
 import { assertNoIssues, readDataLines } from "./data-reader";
 import { formatLexicon } from "./formatting";
 import { readLexicon } from "./lexicon";
@@ -19,15 +20,8 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(dataDirectory, { recursive: true }));
 
-function writeFiles(files) {
-    for (const [file, content] of Object.entries(files)) {
-        fs.mkdirSync(path.dirname(path.join(dataDirectory, file)), { recursive: true });
-        fs.writeFileSync(path.join(dataDirectory, file), content);
-    }
-}
-
 function findIssues(files) {
-    writeFiles({ "english/a.txt": "house|n|dom|1", ...files });
+    writeFiles(dataDirectory, { "english/a.txt": "house|n|dom|1", ...files });
     const { lexicon, issues } = readLexicon(dataDirectory);
     return [...issues, ...validateLexicon(lexicon, REFERENCES)];
 }
@@ -67,7 +61,7 @@ describe("validation", () => {
         });
         fc.assert(
             fc.property(fields, (values) => {
-                writeFiles({ "english/a.txt": values.join("|") });
+                writeFiles(dataDirectory, { "english/a.txt": values.join("|") });
                 const { lexicon, issues } = readLexicon(dataDirectory);
                 expect(lexicon.englishSenses.length + Math.sign(issues.length)).toBe(1);
             }),
@@ -77,7 +71,7 @@ describe("validation", () => {
 });
 
 test("formatting reshards by initial letter, keeps the sense order and drops repeated lines", () => {
-    writeFiles({
+    writeFiles(dataDirectory, {
         "english/1.txt": "zoo|n|zoo|1\nact|v|konať|2\nact|n|čin|1",
         "english/2.txt": "April|n|apríl|1\nzoo|n|zoo|1",
     });

@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { SETTINGS_KEY } from "@/storage/settings/settings-storage";
 
 import { pressButton } from "../../../test/support/interactions";
-import { createTestDevice, mountRoot } from "../../../test/support/render-app";
+import { mountRoot } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => undefined));

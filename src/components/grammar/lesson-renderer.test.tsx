@@ -1,8 +1,6 @@
 import { MarkedLexer, type Token, type Tokens } from "react-native-marked";
 
-import { getLesson, listLessons } from "@/storage/dictionary/lesson-storage";
-
-import { openTestDatabases } from "../../../test/support/test-databases";
+import { loadLessons } from "../../../test/support/bundled-lessons";
 
 const THEMED_TYPES = [
     "heading",
@@ -25,9 +23,7 @@ function flattenToken(token: Tokens.Generic): Token[] {
 }
 
 async function tokenizeLessons() {
-    const { dictionary } = await openTestDatabases();
-    const lessons = await Promise.all((await listLessons(dictionary)).map(({ id }) => getLesson(dictionary, id)));
-    return lessons
+    return (await loadLessons())
         .flatMap(({ body }) => Object.values(body))
         .flatMap((text) => MarkedLexer(text).flatMap(flattenToken));
 }

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { mockAppState } from "../../../test/support/app-state";
 import { pressButton, pressControl } from "../../../test/support/interactions";
 import { restartApp } from "../../../test/support/render-app";
-import { mockAppState, openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
+import { openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
 
@@ -65,7 +66,7 @@ test.each([true, false])("a failed write leaves the bubble and its switch at %s"
     expect(services.bubble.isVisible).toBe(wasOn);
 });
 
-test("the link to system settings goes away once the permission is granted there", async () => {
+test("the link to system settings is removed once the permission is granted there", async () => {
     const { services } = await renderSettingsScreen("Display");
     services.bubble.shouldGrantPermission = false;
     await pressControl("switch", "Floating bubble");

@@ -2,29 +2,33 @@ import * as fc from "fast-check";
 
 import { MAX_PASSAGE_LENGTH, splitPassages } from "@/domain/documents/passages";
 
-const FIRST = "00:00:01,000 --> 00:00:02,000";
-const SECOND = "00:00:03,000 --> 00:00:04,000";
+const FIRST_TIMING = "00:00:01,000 --> 00:00:02,000";
+const SECOND_TIMING = "00:00:03,000 --> 00:00:04,000";
 
 function listTexts(text: string) {
     return Array.from(splitPassages(text), (passage) => passage.text);
 }
 
 test.each([
-    ["two text lines", `1\n${FIRST}\nOne\ntwo\n\n2\n${SECOND}\nThree\n`, ["One\ntwo", "Three"]],
-    ["no blank lines", `1\n${FIRST}\nOne\n2\n${SECOND}\nTwo`, ["One", "Two"]],
-    ["a blank line after every line", `1\n\n${FIRST}\n\nOne\n\n\n\n2\n\n${SECOND}\n\nTwo`, ["One", "Two"]],
-    ["an empty cue", `1\n${FIRST}\n\n2\n${SECOND}\nTwo`, ["", "Two"]],
-    ["a number as text and no cue numbers", `${FIRST}\n42\n\n${SECOND}\n43\n`, ["42", "43"]],
-    ["tags", `1\n${FIRST}\n{\\an8}<font color="red"><i>One</i></font>`, ["One"]],
-    ["comparison signs", `1\n${FIRST}\n1 < 2 > 0`, ["1 < 2 > 0"]],
-    ["a title before the first cue", `Title\n\n1\n${FIRST}\nOne`, ["Title", "One"]],
+    ["two text lines", `1\n${FIRST_TIMING}\nOne\ntwo\n\n2\n${SECOND_TIMING}\nThree\n`, ["One\ntwo", "Three"]],
+    ["no blank lines", `1\n${FIRST_TIMING}\nOne\n2\n${SECOND_TIMING}\nTwo`, ["One", "Two"]],
+    [
+        "a blank line after every line",
+        `1\n\n${FIRST_TIMING}\n\nOne\n\n\n\n2\n\n${SECOND_TIMING}\n\nTwo`,
+        ["One", "Two"],
+    ],
+    ["an empty cue", `1\n${FIRST_TIMING}\n\n2\n${SECOND_TIMING}\nTwo`, ["", "Two"]],
+    ["a number as text and no cue numbers", `${FIRST_TIMING}\n42\n\n${SECOND_TIMING}\n43\n`, ["42", "43"]],
+    ["tags", `1\n${FIRST_TIMING}\n{\\an8}<font color="red"><i>One</i></font>`, ["One"]],
+    ["comparison signs", `1\n${FIRST_TIMING}\n1 < 2 > 0`, ["1 < 2 > 0"]],
+    ["a title before the first cue", `Title\n\n1\n${FIRST_TIMING}\nOne`, ["Title", "One"]],
 ])("parses subtitles with %s", (_, text, expectedTexts) => {
     expect(listTexts(text)).toEqual(expectedTexts);
 });
 
 test("recovers the timing line and text of every cue in any layout", () => {
     const cue = fc.record({
-        timing: fc.constantFrom(FIRST, "0:00:01.5-->0:00:02.5", ` ${SECOND}  X1:40 X2:600 `),
+        timing: fc.constantFrom(FIRST_TIMING, "0:00:01.5-->0:00:02.5", ` ${SECOND_TIMING}  X1:40 X2:600 `),
         lines: fc.array(fc.constantFrom("Hello.", "42", "- Áno -", "a --> b"), { maxLength: 3 }),
     });
     const lineBreak = fc.constantFrom("\n", "\r\n", "\r", "\r\r\n");

@@ -7,7 +7,7 @@ const QUESTION = {
     explanation: { en: "", sk: "" },
 };
 
-test("the right option appears at every index over many seeds", () => {
+test("the correct option appears at every index over many seeds", () => {
     const indexes = Array.from({ length: 40 }, (_, seed) =>
         shuffleQuestions([QUESTION], seed)[0].options.indexOf("am"),
     );

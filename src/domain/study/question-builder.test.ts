@@ -63,11 +63,11 @@ test("a translation spelled like the word is replaced by the next one", () => {
     expect(listOptions(createWord("problem", ["problém", "úloha"]))).toEqual(["okno", "pes", "strom", "úloha"]);
 });
 
-test("a word with only such a translation gets no question", () => {
+test("a word whose only translation is spelled like it gets no question", () => {
     expect(buildMeaningQuestion(createWord("hotel", ["hotel"]))).toBeNull();
 });
 
-test("reshuffling keeps track of the right answer", () => {
+test("reshuffling updates correctIndex", () => {
     const question = buildMeaningQuestion(createWord("house", ["dom"]))!;
     const questions = [1, 2, 3, 4].map((seed) => reshuffleOptions(question, createSeededRandom(seed)));
 

@@ -2,10 +2,16 @@ import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-
 
 import type { Settings } from "@/models/settings";
 
-import { enterText, openEntry, pressButton, pressControl, searchDictionary } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
-
-const SEARCH_LABEL = "Search the dictionary";
+import {
+    enterText,
+    openEntry,
+    pressButton,
+    pressControl,
+    SEARCH_LABEL,
+    searchDictionary,
+} from "../../../test/support/interactions";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 async function renderHome(settings?: Partial<Settings>) {
     const { services } = await createTestDevice(settings);

@@ -2,7 +2,8 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import type { FakeServices } from "../../../dev/fakes/create-fake-services";
 import { openEntry, pressButton, pressControl } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 let services: FakeServices;
 
@@ -45,7 +46,7 @@ test("speaks the word in its own language", async () => {
     expect(speak).toHaveBeenCalledWith("house", "en");
 });
 
-test("says so when no voice is installed", async () => {
+test("shows a message when no voice is installed", async () => {
     jest.spyOn(services.speech, "speak").mockResolvedValue("noVoice");
 
     await pressButton("Pronounce house");

@@ -4,7 +4,8 @@ import type { Databases } from "@/storage/database";
 import { listUserEntries } from "@/storage/user/user-entry-storage";
 
 import { enterText, openEntry, pressButton, pressControl, searchDictionary } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 let databases: Databases;
 
@@ -83,7 +84,7 @@ describe("a duplicate of a bundled entry", () => {
     });
 });
 
-test("resetting an override brings the bundled meanings back", async () => {
+test("resetting an override restores the bundled meanings", async () => {
     await openEntry("house");
     await pressButton("Edit");
     await pressControl("radio", "Noun");
@@ -115,7 +116,7 @@ test("keeps unsaved text when discarding is declined", async () => {
     expect(screen.getByLabelText("Word")).toHaveDisplayValue("zorbling");
 });
 
-test("keeps the text and says so when the write fails", async () => {
+test("keeps the text and shows an error when the write fails", async () => {
     await databases.user.execAsync("PRAGMA query_only = ON");
 
     await submitNewWord("zorbling", "gúľanie");

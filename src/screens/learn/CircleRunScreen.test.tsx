@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { listQuizProgress } from "@/storage/user/quiz-progress-storage";
 
+import { mockAppState } from "../../../test/support/app-state";
+import { failNextWrite } from "../../../test/support/failure-injection";
 import { renderActivity, submitGuess } from "../../../test/support/learn-interactions";
 import { pressButton } from "../../../test/support/interactions";
-import { mockAppState } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
 
@@ -39,7 +40,7 @@ test("the circle does not grow in the background", async () => {
     expect(await screen.findByLabelText("2 of 3 stars")).toBeOnTheScreen();
 });
 
-test("play goes on after a wrong guess", async () => {
+test("the level continues after an incorrect guess", async () => {
     await startFirstLevel();
 
     await submitGuess("silk");
@@ -49,7 +50,7 @@ test("play goes on after a wrong guess", async () => {
     expect(await screen.findByText("Sharp eyes!")).toBeOnTheScreen();
 });
 
-test("a right guess after nine seconds earns two stars on the map", async () => {
+test("a correct guess after nine seconds earns two stars on the map", async () => {
     const { services } = await startFirstLevel();
     services.clock.advanceTime(9000);
     await screen.findByLabelText("2 of 3 stars");
@@ -71,7 +72,7 @@ test("the result leads to the next level", async () => {
 
 test("retrying a failed save costs no star", async () => {
     const { services, databases } = await startFirstLevel();
-    jest.spyOn(databases.user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(databases.user);
 
     await submitGuess("milk");
     await screen.findByText(/^Couldn’t save/);

@@ -4,9 +4,10 @@ import type { Settings } from "@/models/settings";
 import { listScheduledWords } from "@/storage/user/card-schedule-storage";
 import { addFavorites } from "@/storage/user/favorite-storage";
 
-import { pressButton, pressControl } from "../../../test/support/interactions";
+import { failNextWrite } from "../../../test/support/failure-injection";
+import { performAccessibilityAction, pressButton, pressControl } from "../../../test/support/interactions";
 import { renderLearnTab } from "../../../test/support/learn-interactions";
-import { createTestDevice } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 const SENTENCE = "They sold both houses.";
 
@@ -41,7 +42,7 @@ test("the front is Slovak in the Slovak to English direction", async () => {
 test("an accessibility action rates the card like a swipe", async () => {
     const { card } = await startRound();
 
-    await fireEventAsync(card, "accessibilityAction", { nativeEvent: { actionName: "unknown" } });
+    await performAccessibilityAction(card, "unknown");
 
     expect(within(await screen.findByTestId("unknown-cards")).getByText("house")).toBeOnTheScreen();
 });
@@ -68,7 +69,7 @@ test("the last rating can be undone from the summary", async () => {
 
 test("a card whose rating cannot be saved can be rated again", async () => {
     const { databases } = await startRound();
-    jest.spyOn(databases.user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(databases.user);
     await pressButton("Show answer");
     await pressButton("Knew it");
     await screen.findByText(/^Couldn’t save/);

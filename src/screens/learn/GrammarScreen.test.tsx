@@ -4,6 +4,7 @@ import { GAP_MARKER, type LessonQuestion } from "@/models/lesson";
 import { getLesson } from "@/storage/dictionary/lesson-storage";
 import { getLessonScores } from "@/storage/user/lesson-progress-storage";
 
+import { failNextWrite } from "../../../test/support/failure-injection";
 import { renderActivity } from "../../../test/support/learn-interactions";
 import { pressButton, pressControl } from "../../../test/support/interactions";
 
@@ -47,7 +48,7 @@ test("the language switch changes the text and the quiz's explanations", async (
     expect(screen.getByText(question.explanation.sk)).toBeOnTheScreen();
 });
 
-test("the result shows the score and the wrong answers", async () => {
+test("the result shows the score and the incorrect answers", async () => {
     await finishQuiz((await openFirstLesson()).questions, 1);
 
     expect(await screen.findByLabelText("Score: 83 out of 100")).toBeOnTheScreen();
@@ -66,7 +67,7 @@ test("a repeated quiz raises the score in the list", async () => {
 
 test("a failed save keeps the answers for a retry", async () => {
     const { user, questions } = await openFirstLesson();
-    jest.spyOn(user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(user);
     await finishQuiz(questions, 0);
     await screen.findByText(/^Couldn’t save/);
     await pressButton("See result");

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
+import { mockAppState } from "../../../test/support/app-state";
 import { pressButton, pressControl } from "../../../test/support/interactions";
 import { renderWithFavorites } from "../../../test/support/learn-interactions";
-import { mockAppState } from "../../../test/support/settings-interactions";
 
 const FAVORITES = ["house", "dog", "cat", "tree"];
 

@@ -4,7 +4,8 @@ import { listUserQuotes } from "@/storage/user/user-quote-storage";
 
 import { renderActivity } from "../../../test/support/learn-interactions";
 import { enterText, pressButton } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 async function typeQuote(text: string, author = "") {
     const device = await renderActivity("Quotes");

@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { listBestScores } from "@/storage/user/game-score-storage";
 
+import { mockAppState } from "../../../test/support/app-state";
+import { failNextWrite } from "../../../test/support/failure-injection";
 import { startSampleBoard, submitGridWord } from "../../../test/support/learn-interactions";
 import { enterText, pressButton, pressControl } from "../../../test/support/interactions";
-import { mockAppState } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
 
@@ -69,7 +70,7 @@ test("does not save a game without a found word", async () => {
 test("keeps the game after a failed save, so that it can be finished again", async () => {
     const { databases } = await startSampleBoard();
     await submitGridWord("cat");
-    jest.spyOn(databases.user, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(databases.user);
 
     await pressButton("Finish");
     await screen.findByText(/^Couldn’t save/);

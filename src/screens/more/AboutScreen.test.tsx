@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
 import { openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
+import { createTestDevice } from "../../../test/support/test-device";
 
 test("states the version and that the content is model-written", async () => {
     await renderSettingsScreen("About");

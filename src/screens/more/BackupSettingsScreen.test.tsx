@@ -7,15 +7,12 @@ import { restoreBackupData } from "@/storage/backup/restore-storage";
 import { readSettings } from "@/storage/settings/settings-storage";
 
 import { createSampleBackup } from "../../../dev/fakes/sample-backup";
+import { mockAppState } from "../../../test/support/app-state";
 import { importBackup } from "../../../test/support/backup-interactions";
 import { pressButton, pressControl } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
-import {
-    mockAppState,
-    openSettingsScreen,
-    renderSettingsScreen,
-    selectOption,
-} from "../../../test/support/settings-interactions";
+import { renderApp } from "../../../test/support/render-app";
+import { openSettingsScreen, renderSettingsScreen, selectOption } from "../../../test/support/settings-interactions";
+import { createTestDevice } from "../../../test/support/test-device";
 
 const setAppState = mockAppState();
 const SETTINGS = { themeId: "sepia", bubble: true, backup: { provider: "drive", schedule: "daily" } };
@@ -41,7 +38,7 @@ test("an import shows the file's contents before it changes anything, and then w
     expect(await screen.findByLabelText("Custom words, 2 added, 1 updated")).toBeOnTheScreen();
 });
 
-test("each kind of bad file gets its own message and changes nothing", async () => {
+test("each kind of invalid file gets its own message and changes nothing", async () => {
     const { services, user } = await renderScreen();
     const { favorites } = await readBackupData(user);
     const cases = [
@@ -73,7 +70,7 @@ test("a restore applies the settings, except those of the device", async () => {
     expect(await readSettings(services.keyValueStore)).toEqual({ ...DEFAULT_SETTINGS, themeId: "sepia", backup });
 });
 
-test("a restore leaves the settings alone when their switch is off", async () => {
+test("a restore leaves the settings unchanged when their switch is off", async () => {
     const { services } = await renderScreen();
 
     await importBackup(services, BACKUP_JSON);
@@ -84,7 +81,7 @@ test("a restore leaves the settings alone when their switch is off", async () =>
     expect(await readSettings(services.keyValueStore)).toEqual(DEFAULT_SETTINGS);
 });
 
-test("a failed restore says so and leaves the settings alone", async () => {
+test("a failed restore shows an error and leaves the settings unchanged", async () => {
     const { services, user } = await renderScreen();
     await importBackup(services, BACKUP_JSON);
     jest.spyOn(user, "runAsync").mockRejectedValue(new Error("database or disk is full"));
@@ -95,7 +92,7 @@ test("a failed restore says so and leaves the settings alone", async () => {
     expect(await readSettings(services.keyValueStore)).toEqual(DEFAULT_SETTINGS);
 });
 
-test("a backup to a folder can be restored after deleting all data", async () => {
+test("a backup to a directory can be restored after deleting all data", async () => {
     await renderScreen();
     await selectOption("Back up to", "A folder");
     await pressButton("Back up now");
@@ -114,7 +111,7 @@ test("a backup to a folder can be restored after deleting all data", async () =>
 test.each([
     ["restored", "Restore from the cloud", "Restore", 3],
     ["replaced", "Replace cloud backup", "Replace", 1],
-])("cloud backups go on once another phone's backup is %s", async (_name, action, confirmation, expectedCount) => {
+])("cloud backups resume once another phone's backup is %s", async (_name, action, confirmation, expectedCount) => {
     const { services } = await renderScreen();
     services.cloudBackup.storedJson = BACKUP_JSON;
     await selectOption("Back up to", "Dropbox");

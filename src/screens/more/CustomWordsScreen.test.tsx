@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { enterText, pressButton } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
 import { saveTestEntry } from "../../../test/support/save-test-entry";
 import { openSettingsScreen, renderSettingsScreen } from "../../../test/support/settings-interactions";
+import { createTestDevice } from "../../../test/support/test-device";
 
 const OWN_ROW = "brblošiť, Verb, grumble";
 const OVERRIDE_ROW = "house, Noun · Edited, barak";

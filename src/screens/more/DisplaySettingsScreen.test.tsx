@@ -4,9 +4,14 @@ import { readSettings } from "@/storage/settings/settings-storage";
 import { SWATCH_COLORS } from "@/styles/swatches";
 import { THEMES } from "@/styles/themes";
 
-import { pressButton, pressControl } from "../../../test/support/interactions";
+import {
+    getHomeTabLabels,
+    performAccessibilityAction,
+    pressButton,
+    pressControl,
+} from "../../../test/support/interactions";
 import { restartApp } from "../../../test/support/render-app";
-import { getHomeTabLabels, renderSettingsScreen, selectOption } from "../../../test/support/settings-interactions";
+import { renderSettingsScreen, selectOption } from "../../../test/support/settings-interactions";
 
 function getPreviewText() {
     return screen.getAllByText("dom, budova")[0];
@@ -78,7 +83,7 @@ test("a screen reader mixes a color from white with sliders named in the interfa
 
     for (const [name, actionName] of Object.entries({ Odtieň: "increment", Sýtosť: "increment", Jas: "decrement" })) {
         const slider = screen.getByRole("slider", { name });
-        await fireEventAsync(slider, "accessibilityAction", { nativeEvent: { actionName } });
+        await performAccessibilityAction(slider, actionName);
     }
 
     expect(screen.getByRole("button", { name: "Pozadie, #E6D4CF" })).toBeOnTheScreen();
@@ -94,7 +99,7 @@ test("the search field takes focus at the next start once the keyboard switch is
     expect(screen.getByLabelText("Search the dictionary")).toHaveProp("autoFocus", true);
 });
 
-test("a failed write rolls the switch back and says so", async () => {
+test("a failed write rolls the switch back and shows an error", async () => {
     const { services } = await renderSettingsScreen("Display");
     services.keyValueStore.shouldFailWrites = true;
 

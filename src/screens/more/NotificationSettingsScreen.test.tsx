@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { mockAppState } from "../../../test/support/app-state";
 import { pressButton, pressControl } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
-import { mockAppState, renderSettingsScreen } from "../../../test/support/settings-interactions";
+import { renderApp } from "../../../test/support/render-app";
+import { renderSettingsScreen } from "../../../test/support/settings-interactions";
+import { createTestDevice } from "../../../test/support/test-device";
 
 const BANNER_TITLE = "Notifications aren’t allowed";
 

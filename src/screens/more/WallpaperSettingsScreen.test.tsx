@@ -2,9 +2,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { SWATCH_COLORS } from "@/styles/swatches";
 
+import { mockAppState } from "../../../test/support/app-state";
 import { openEntry, pressButton } from "../../../test/support/interactions";
 import { restartApp } from "../../../test/support/render-app";
-import { mockAppState, renderSettingsScreen, selectOption } from "../../../test/support/settings-interactions";
+import { renderSettingsScreen, selectOption } from "../../../test/support/settings-interactions";
 
 const setAppState = mockAppState();
 

@@ -1,9 +1,10 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { openEntry, pressButton } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
-test("the empty state gives way to the figures after the first lookup", async () => {
+test("the statistics replace the empty state after the first lookup", async () => {
     const { services } = await createTestDevice();
     await renderApp(services);
     await fireEventAsync.press(screen.getByLabelText("Stats"));

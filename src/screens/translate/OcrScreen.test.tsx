@@ -1,10 +1,11 @@
-import { fireEventAsync, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import type { Settings } from "@/models/settings";
 
 import { layOutText } from "../../../dev/fakes/sample-page";
-import { pressButton, pressControl } from "../../../test/support/interactions";
-import { createTestDevice, renderApp } from "../../../test/support/render-app";
+import { performAccessibilityAction, pressButton, pressControl } from "../../../test/support/interactions";
+import { renderApp } from "../../../test/support/render-app";
+import { createTestDevice } from "../../../test/support/test-device";
 
 async function openScreen(settings?: Partial<Settings>) {
     const { services } = await createTestDevice(settings);
@@ -69,7 +70,7 @@ test("keeps a crop made by accessibility action after Back from the result", asy
     await pressButton("Choose from gallery");
 
     const corner = await screen.findByLabelText("Top left corner");
-    await fireEventAsync(corner, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+    await performAccessibilityAction(corner, "decrement");
     await pressButton("Read text");
     await screen.findByTestId("text-regions");
     await pressButton("Back");

@@ -90,7 +90,7 @@ describe("a history above the cap", () => {
     });
 });
 
-test("a failure at any statement leaves the earlier data whole", async () => {
+test("a failure at any statement leaves the earlier data unchanged", async () => {
     const user = await createRestoredDatabase(createSampleBackup(2));
     const expectedData = await readBackupData(user);
     const backup = createSampleBackup(4);

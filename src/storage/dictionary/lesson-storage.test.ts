@@ -1,12 +1,8 @@
 import { LANGUAGES } from "@/models/language";
 
+import { loadLessons } from "../../../test/support/bundled-lessons";
 import { openTestDatabases } from "../../../test/support/test-databases";
-import { getLesson, listLessons } from "./lesson-storage";
-
-async function loadLessons() {
-    const { dictionary } = await openTestDatabases();
-    return Promise.all((await listLessons(dictionary)).map(({ id }) => getLesson(dictionary, id)));
-}
+import { getLesson } from "./lesson-storage";
 
 test("has 30 lessons in ascending level", async () => {
     expect((await loadLessons()).map(({ level }) => level).join("")).toMatch(/^(A1){8}(A2){8}(B1){7}(B2){7}$/);

@@ -1,6 +1,7 @@
 import { GRID_SIZES } from "@/models/word-grid";
 import type { Database } from "@/storage/database";
 
+import { listQueryPlanSteps } from "../../../test/support/query-plan";
 import { SAMPLE_BOARD } from "../../../test/support/sample-board";
 import { openTestDatabases } from "../../../test/support/test-databases";
 import { loadPuzzle } from "./word-grid-storage";
@@ -38,15 +39,9 @@ test.each(GRID_SIZES)("boards of size %i hold at least two common words for each
 });
 
 test("no query scans a table other than the seed words", async () => {
-    const getAllAsync = jest.fn(dictionary.getAllAsync);
-    await loadPuzzle({ ...dictionary, getAllAsync } as Database, SAMPLE_KEY);
+    const steps = await listQueryPlanSteps(dictionary, () => loadPuzzle(dictionary, SAMPLE_KEY));
 
-    const plans = await Promise.all(
-        getAllAsync.mock.calls.map(([sql, parameters]) =>
-            dictionary.getAllAsync<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, parameters),
-        ),
-    );
-    const scannedTables = plans.flat().flatMap(({ detail }) => detail.match(/^SCAN (\w+)/)?.[1] ?? []);
+    const scannedTables = steps.flatMap((step) => step.match(/^SCAN (\w+)/)?.[1] ?? []);
     expect(new Set(scannedTables)).toEqual(new Set(["grid_seed_words", "json_each"]));
 });
 

@@ -4,8 +4,8 @@ import { formatGloss, listGlosses } from "@/domain/glossing/gloss-format";
 import { listWordSpans } from "@/domain/glossing/word-spans";
 import type { Databases } from "@/storage/database";
 import { detectTextLanguage, glossText, glossTexts } from "@/storage/glossing/gloss-storage";
-import { saveUserEntry } from "@/storage/user/user-entry-storage";
 
+import { saveTestEntry } from "../../../test/support/save-test-entry";
 import { openTestDatabases } from "../../../test/support/test-databases";
 
 let databases: Databases;
@@ -113,7 +113,7 @@ test.each([
     ["*Mark the page.", "mark"],
     ["PAY THE *BILL.", "bill"],
     ["Thanks, *Detective.", "detective"],
-])("tells a name from a word in %j", async (markedText, expectedHeadword) => {
+])("distinguishes a name from a word in %j", async (markedText, expectedHeadword) => {
     expect((await glossMarkedWord(markedText))?.headword ?? null).toBe(expectedHeadword);
 });
 
@@ -161,9 +161,7 @@ test("detects the language of a long text from all its parts", async () => {
 });
 
 test("uses the meanings of an entry that the user overrode", async () => {
-    const entry = { lang: "en", headword: "book", pos: "noun", updatedAt: "2026-01-01T00:00:00.000Z" } as const;
-    const lists = { meanings: ["bichľa"], synonyms: [], antonyms: [], examples: [] };
-    await saveUserEntry(databases.user, { ...entry, ...lists });
+    await saveTestEntry(databases.user, { lang: "en", headword: "book", meanings: ["bichľa"] });
     expect((await glossMarkedWord("Read the *books.")).meanings).toEqual(["bichľa"]);
 });
 

@@ -60,7 +60,7 @@ test("a word that falls due this evening is already due in the morning", async (
     expect(await createCards({ source: "due" })).toMatchObject([{ headword: "house" }]);
 });
 
-test("a word without an entry is neither due nor dealt", async () => {
+test("a word without an entry is neither due nor part of a round", async () => {
     await addEnglishFavorites(databases, ["qzxqzx", "house"]);
     await rateWord("qzxqzx", false, subDays(NOW, 2));
 

@@ -128,7 +128,7 @@ async function checkQuestion(question: Question) {
     expect(toSearchKey(options[correctIndex])).not.toBe(toSearchKey(prompt.text));
 }
 
-test("every question has four distinct, inoffensive options of which exactly one is right", async () => {
+test("every question has four distinct, inoffensive options of which exactly one is correct", async () => {
     const property = fc.asyncProperty(optionsArbitrary, async (options) => {
         const questions = await createTestWithoutHints(options);
 

@@ -3,6 +3,7 @@ import type { Databases } from "@/storage/database";
 import { createTest } from "@/storage/study/test-storage";
 import { getWordSummaries } from "@/storage/words/word-summary-storage";
 
+import { listQueryPlanSteps } from "../../../test/support/query-plan";
 import { saveTestEntry } from "../../../test/support/save-test-entry";
 import { addEnglishFavorites, TRANSLATIONS } from "../../../test/support/study-words";
 import { openTestDatabases } from "../../../test/support/test-databases";
@@ -130,16 +131,9 @@ test("the seed determines the questions", async () => {
 });
 
 test("no query scans a table of the dictionary", async () => {
-    const { getAllAsync } = databases.dictionary;
-    const querySpy = jest.spyOn(databases.dictionary, "getAllAsync");
-    await createQuestions({ source: "all", types: ["meaning", "synonym", "antonym", "grammar"] });
-
-    const plans = await Promise.all(
-        querySpy.mock.calls.map(([sql, parameters]) =>
-            getAllAsync<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, parameters),
-        ),
+    const steps = await listQueryPlanSteps(databases.dictionary, () =>
+        createQuestions({ source: "all", types: ["meaning", "synonym", "antonym", "grammar"] }),
     );
-    const steps = plans.flat().map(({ detail }) => detail);
 
     expect(steps).toContainEqual(expect.stringMatching(/^SEARCH words .*search_key=\?/));
     expect(steps.filter((step) => /^SCAN (?!.*VIRTUAL TABLE)|AUTOMATIC|\(lang=\?\)/.test(step))).toEqual([]);

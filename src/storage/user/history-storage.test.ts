@@ -4,7 +4,7 @@ import { openTestDatabases } from "../../../test/support/test-databases";
 
 const START_TIME = Date.UTC(2027, 0, 9);
 
-async function listHeadwordsAfter(views: [headword: string, second: number][], filter = "") {
+async function listViewedHeadwords(views: [headword: string, second: number][], filter = "") {
     const databases = await openTestDatabases();
     for (const [headword, second] of views) {
         await recordWordView(databases.user, { lang: "sk", headword }, new Date(START_TIME + second * 1000));
@@ -15,7 +15,7 @@ async function listHeadwordsAfter(views: [headword: string, second: number][], f
 
 test("adds no row for a word viewed within the last 60 seconds", async () => {
     expect(
-        await listHeadwordsAfter([
+        await listViewedHeadwords([
             ["dom", 0],
             ["čas", 10],
             ["dom", 60],
@@ -25,7 +25,7 @@ test("adds no row for a word viewed within the last 60 seconds", async () => {
 
 test("adds a row for a word viewed again after 60 seconds", async () => {
     expect(
-        await listHeadwordsAfter([
+        await listViewedHeadwords([
             ["dom", 0],
             ["dom", 61],
         ]),
@@ -38,7 +38,7 @@ test("drops the oldest row above the cap", async () => {
         index,
     ]);
 
-    const headwords = await listHeadwordsAfter(views);
+    const headwords = await listViewedHeadwords(views);
 
     expect(headwords).toHaveLength(MAX_HISTORY_ROW_COUNT);
     expect(headwords.at(-1)).toBe("w1");
@@ -46,7 +46,7 @@ test("drops the oldest row above the cap", async () => {
 
 test("filters without regard to case or diacritics", async () => {
     expect(
-        await listHeadwordsAfter(
+        await listViewedHeadwords(
             [
                 ["dom", 0],
                 ["čas", 1],
@@ -57,5 +57,5 @@ test("filters without regard to case or diacritics", async () => {
 });
 
 test("treats SQL wildcards in the filter as text", async () => {
-    expect(await listHeadwordsAfter([["dom", 0]], "d%m")).toEqual([]);
+    expect(await listViewedHeadwords([["dom", 0]], "d%m")).toEqual([]);
 });

@@ -27,17 +27,20 @@ test("applies only the pending migrations", async () => {
     expect(await readState(user)).toEqual([{ user_version: 2 }, { ...data, history: [] }]);
 });
 
-test.each([0, 1, 2, 3])("a failure at statement %i of a script leaves the data and version whole", async (index) => {
-    const user = await createRestoredDatabase(createSampleBackup(2));
-    const expectedState = await readState(user);
-    const migrations = [INITIAL_SCHEMA, insertFailingStatement(STATEMENTS, index)];
+test.each([0, 1, 2, 3])(
+    "a failure at statement %i of a script leaves the data and version unchanged",
+    async (index) => {
+        const user = await createRestoredDatabase(createSampleBackup(2));
+        const expectedState = await readState(user);
+        const migrations = [INITIAL_SCHEMA, insertFailingStatement(STATEMENTS, index)];
 
-    await expect(migrateUserDatabase(user, migrations)).rejects.toThrow("missing_table");
+        await expect(migrateUserDatabase(user, migrations)).rejects.toThrow("missing_table");
 
-    expect(await readState(user)).toEqual(expectedState);
-});
+        expect(await readState(user)).toEqual(expectedState);
+    },
+);
 
-test("a failure between scripts or at the commit leaves the data and version whole", async () => {
+test("a failure between scripts or at the commit leaves the data and version unchanged", async () => {
     const user = await createRestoredDatabase(createSampleBackup(2));
     const expectedState = await readState(user);
 

@@ -4,18 +4,10 @@ import { listUserEntries, saveUserEntry } from "@/storage/user/user-entry-storag
 import { replaceUserEntry } from "@/storage/words/entry-replacement-storage";
 
 import { failEachCall } from "../../../test/support/failure-injection";
+import { createTestEntry } from "../../../test/support/save-test-entry";
 import { openTestDatabases } from "../../../test/support/test-databases";
 
-const MISSPELLED_ENTRY = {
-    lang: "sk",
-    headword: "žblnkod vĺn",
-    pos: "noun",
-    meanings: ["lapping of waves"],
-    synonyms: [],
-    antonyms: [],
-    examples: [],
-    updatedAt: "2026-03-01T00:00:00.000Z",
-};
+const MISSPELLED_ENTRY = createTestEntry({ lang: "sk", headword: "žblnkod vĺn", meanings: ["lapping of waves"] });
 const RENAMED_ENTRY = { ...MISSPELLED_ENTRY, headword: "žblnkot vĺn" };
 
 async function openWithStarredEntry(entry) {

@@ -1,9 +1,9 @@
 import { joinPronunciations } from "@/domain/text/pronunciation";
 import type { Entry } from "@/models/word-detail";
 import { findStudyWords } from "@/storage/study/study-word-storage";
-import { saveUserEntry } from "@/storage/user/user-entry-storage";
 import { getWordDetail } from "@/storage/words/word-detail-storage";
 
+import { saveTestEntry } from "../../../test/support/save-test-entry";
 import { openTestDatabases } from "../../../test/support/test-databases";
 
 async function getEnglishWord(headword: string) {
@@ -71,19 +71,19 @@ test.each([
 
 test("an edited entry keeps the pronunciation of its meanings", async () => {
     const databases = await openTestDatabases();
-    const key = { lang: "en", headword: "lead", pos: "noun" } as const;
-    const lists = { meanings: ["olovo", "prvenstvo"], synonyms: [], antonyms: [], examples: [] };
-    await saveUserEntry(databases.user, { ...key, ...lists, updatedAt: "2026-01-01T00:00:00.000Z" }, null);
+    const key = { lang: "en", headword: "lead" } as const;
+    const meanings = ["olovo", "prvenstvo"];
+    await saveTestEntry(databases.user, { ...key, meanings });
 
     const { entries } = (await getWordDetail(databases, key))!;
 
-    expect(lists.meanings.map((meaning) => findNounIpa(entries, meaning))).toEqual(["led", "liːd"]);
+    expect(meanings.map((meaning) => findNounIpa(entries, meaning))).toEqual(["led", "liːd"]);
 });
 
 test.each([
     ["wind", { noun: "wɪnd", verb: "waɪnd" }],
     ["book", { noun: "bʊk", verb: "bʊk" }],
-])("a test knows how each part of speech of %s is pronounced", async (headword, expectedIpas) => {
+])("the study word %s has a pronunciation for each part of speech", async (headword, expectedIpas) => {
     const [word] = (await findStudyWords(await openTestDatabases(), [{ lang: "en", headword }])).values();
 
     expect(word.pronunciations).toEqual(expectedIpas);

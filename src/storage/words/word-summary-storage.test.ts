@@ -19,6 +19,15 @@ async function isVulgar(text) {
     return (await loadVulgarWordPredicate(dictionary, [parseWordKey(text)]))(parseWordKey(text));
 }
 
+test("summaries keep the order of their keys, and an unknown word has no meanings", async () => {
+    const wordKeys = ["sk:žblnkot vĺn", "en:house"].map(parseWordKey);
+
+    expect(await getWordSummaries(await openTestDatabases(), wordKeys)).toMatchObject([
+        { headword: "žblnkot vĺn", meanings: [] },
+        { headword: "house" },
+    ]);
+});
+
 describe("meanings", () => {
     test("a governed preposition stays", async () => {
         expect((await getSummary("en:forfeit")).meanings[0]).toBe("prísť (o)");
