@@ -1,3 +1,6 @@
+// Date tests need a UTC offset and daylight saving time, which a CI machine's zone lacks. Workers inherit this.
+process.env.TZ = "Europe/Bratislava";
+
 const moduleNameMapper = {
     "\\.css$": "<rootDir>/test/support/empty-stylesheet.js",
     "^@/assets/(.*)$": "<rootDir>/assets/$1",
