@@ -1,15 +1,18 @@
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { Database as Connection } from "node-sqlite3-wasm";
+import { Database as Connection, type Statement } from "node-sqlite3-wasm";
 
 import type { Database, Databases, SqlValue } from "@/storage/database";
 import { migrateUserDatabase } from "@/storage/user/migrations";
 
 import { DICTIONARY_FILE_NAME, OUTPUT_DIRECTORY } from "./paths";
 
+export type ClosableDatabase = Database & { close(): void };
+
 /** Like expo-sqlite, the adapter compiles a statement on each call, except through `prepareAsync`. */
-function adaptConnection(connection: Connection): Database {
+function adaptConnection(connection: Connection): ClosableDatabase {
+    const statements: Statement[] = [];
     return {
         getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) => connection.all(sql, parameters) as Row[],
         getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
@@ -17,6 +20,7 @@ function adaptConnection(connection: Connection): Database {
         runAsync: async (sql, parameters) => connection.run(sql, parameters),
         prepareAsync: async (sql) => {
             const statement = connection.prepare(sql);
+            statements.push(statement);
             return {
                 executeAsync: async <Row>(parameters: SqlValue[]) => ({
                     getAllAsync: async () => statement.all(parameters) as Row[],
@@ -24,6 +28,11 @@ function adaptConnection(connection: Connection): Database {
             };
         },
         execAsync: async (sql) => connection.exec(sql),
+        close() {
+            // SQLite keeps the file open while a statement is not finalized.
+            statements.forEach((statement) => statement.finalize());
+            connection.close();
+        },
     };
 }
 
@@ -33,7 +42,7 @@ export function openMemoryDatabase(): Database {
 }
 
 /** Opens a private read-only copy of `filePath`, because the driver's lock directory admits one reader at a time. */
-function openDatabaseCopy(filePath: string): Database {
+function openDatabaseCopy(filePath: string): ClosableDatabase {
     const directory = fs.mkdtempSync(path.join(os.tmpdir(), "slovko-"));
     try {
         const copyPath = path.join(directory, path.basename(filePath));
@@ -50,7 +59,7 @@ function openDatabaseCopy(filePath: string): Database {
 }
 
 /** Opens the dictionary built in `outputDirectory`. */
-export function openDictionary(outputDirectory: string = OUTPUT_DIRECTORY): Database {
+export function openDictionary(outputDirectory: string = OUTPUT_DIRECTORY): ClosableDatabase {
     return openDatabaseCopy(path.join(outputDirectory, DICTIONARY_FILE_NAME));
 }
 
