@@ -9,7 +9,7 @@ import { useTheme } from "@/context/theme-context";
 import type { Action } from "@/models/action";
 
 /** In lines of the title. In a lower area the icon would push the action out of view. */
-const MIN_LINE_COUNT_WITH_ICON = 9;
+const MIN_LINE_COUNT_WITH_ICON = 8;
 
 type EmptyStateProps = {
     icon: IconName;
