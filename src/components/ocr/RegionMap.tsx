@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 
 import RegionOutline from "@/components/ocr/RegionOutline";
 import ScaledImage from "@/components/ocr/ScaledImage";
 import { findNearestBoxIndex } from "@/domain/ocr/nearest-box";
+import { createPressGesture } from "@/hooks/create-press-gesture";
 import { useFitScale } from "@/hooks/ocr/use-fit-scale";
 import type { Box, Point } from "@/models/geometry";
 import type { ImageFile } from "@/models/recognized-text";
@@ -13,7 +14,6 @@ import type { ImageFile } from "@/models/recognized-text";
 const IMAGE_PADDING = 8;
 const ZOOM_FACTOR = 2.5;
 const MAX_TAP_DISTANCE = 12;
-const MAX_TAP_DURATION_MS = 5000;
 
 type RegionMapProps = {
     image: ImageFile;
@@ -35,10 +35,8 @@ export default function RegionMap({ image, boxes, selectedIndex, isZoomed, onSel
         return findNearestBoxIndex(boxes, { x: (x - IMAGE_PADDING) / scale, y: (y - IMAGE_PADDING) / scale });
     }
 
-    const tap = Gesture.Tap()
-        .runOnJS(true)
+    const tap = createPressGesture()
         .maxDistance(MAX_TAP_DISTANCE)
-        .maxDuration(MAX_TAP_DURATION_MS)
         .onBegin((point) => setPressedIndex(findTappedIndex(point)))
         .onStart((point) => {
             const index = findTappedIndex(point);

@@ -3,11 +3,11 @@ import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
 import type { GameAction } from "@/domain/word-grid/game-state";
 import { getNearestCell } from "@/domain/word-grid/geometry";
+import { createPressGesture } from "@/hooks/create-press-gesture";
 import type { Point, Size } from "@/models/geometry";
 
 /** In cell units. A shorter movement is a tap. */
 const MIN_DRAG_DISTANCE = 0.3;
-const MAX_TAP_DURATION_MS = 5000;
 
 type BoardGesture = { gesture: ComposedGesture; pressedCellIndex: number | null };
 
@@ -31,9 +31,7 @@ export function useBoardGesture(
         .onStart(() => onAction({ type: "dragStart" }))
         .onUpdate((event) => onAction({ type: "dragMove", point: toCellUnits(event) }))
         .onEnd((_event, isReleased) => onAction({ type: isReleased ? "submit" : "clear" }));
-    const tap = Gesture.Tap()
-        .runOnJS(true)
-        .maxDuration(MAX_TAP_DURATION_MS)
+    const tap = createPressGesture()
         .onBegin((event) => setPressedCellIndex(toCellIndex(event)))
         .onStart((event) => onAction({ type: "tap", cellIndex: toCellIndex(event) }))
         .onFinalize(() => setPressedCellIndex(null));
